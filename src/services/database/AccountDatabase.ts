@@ -1,0 +1,126 @@
+import type {
+  BaseRecord,
+  Field,
+  Job,
+  JobSnapshot,
+  LatLon,
+  Machine,
+  Path,
+  Track,
+  TrackPoint,
+} from '@furrowline/contracts';
+import type { Unsubscribe } from '../../platform/ports/common';
+
+export type TableName = 'machines' | 'fields' | 'paths' | 'jobs';
+
+/** A record before it is stored. The repository generates `id` when it is absent. */
+export type NewRecord<T> = Omit<T, keyof BaseRecord> & { id?: string };
+export type RecordChanges<T> = Partial<Omit<T, keyof BaseRecord>>;
+
+/** Each write commits together with its outbox entry. */
+export interface RecordRepository<T> {
+  /** Returns the records that have no tombstone, oldest first. */
+  list(): Promise<T[]>;
+  /** Returns the record even when it has a tombstone. */
+  get(id: string): Promise<T | null>;
+  create(record: NewRecord<T>): Promise<T>;
+  update(id: string, changes: RecordChanges<T>): Promise<T>;
+  /** Writes a tombstone. Deleting a field deletes its paths; nothing cascades to jobs. */
+  delete(id: string): Promise<void>;
+}
+
+export interface PathRepository extends RecordRepository<Path> {
+  listByField(fieldId: string): Promise<Path[]>;
+  /** Returns the number of paths by field id. */
+  countByField(): Promise<Record<string, number>>;
+}
+
+export interface JobFilter {
+  machineId?: string;
+  fieldId?: string;
+  /** Inclusive ISO timestamp. */
+  startedFrom?: string;
+  /** Exclusive ISO timestamp. */
+  startedBefore?: string;
+}
+
+export interface JobTotals {
+  jobCount: number;
+  areaHa: number;
+  distanceWorkedM: number;
+  durationMs: number;
+}
+
+export interface JobRepository
+  extends Pick<RecordRepository<Job>, 'get' | 'update' | 'delete'> {
+  create(job: NewRecord<Job>, snapshot: JobSnapshot): Promise<Job>;
+  /** Returns matching jobs, newest first. */
+  list(
+    filter?: JobFilter,
+    page?: { offset: number; limit: number },
+  ): Promise<Job[]>;
+  getTotals(filter?: JobFilter): Promise<JobTotals>;
+  /** Returns the `running`, `paused` and `interrupted` jobs of every device, newest first. */
+  listUnfinished(): Promise<Job[]>;
+  /** Returns null when the snapshot has not been downloaded to this device. */
+  getSnapshot(jobId: string): Promise<JobSnapshot | null>;
+  replaceSnapshot(jobId: string, snapshot: JobSnapshot): Promise<void>;
+}
+
+export type JobMetrics = Pick<
+  Job,
+  'distanceWorkedM' | 'areaHa' | 'avgErrorCm' | 'durationMs'
+>;
+
+export interface TrackRepository {
+  /**
+   * Commits `point` with the job's `metrics` and `trackPointCount` in a
+   * transaction of its own, ahead of other queued writes. Emits no change event.
+   */
+  appendPoint(
+    jobId: string,
+    point: TrackPoint,
+    metrics: JobMetrics,
+  ): Promise<void>;
+  /** Returns the points that this device holds. */
+  readTrack(jobId: string): Promise<Track>;
+}
+
+/** Values that belong to this device and account, and are never synchronised. */
+export interface LocalValueRepository {
+  getJson<T>(key: string): Promise<T | null>;
+  setJson(key: string, value: unknown): Promise<void>;
+  getBytes(key: string): Promise<Uint8Array | null>;
+  setBytes(key: string, value: Uint8Array): Promise<void>;
+  deleteByPrefix(keyPrefix: string): Promise<void>;
+}
+
+/** Points of a boundary or path recording in progress, each committed on arrival. */
+export interface RecordingRepository {
+  appendPoint(recordingKey: string, point: LatLon): Promise<void>;
+  readPoints(recordingKey: string): Promise<LatLon[]>;
+  delete(recordingKey: string): Promise<void>;
+}
+
+export interface RecordBatch {
+  machines?: Machine[];
+  fields?: Field[];
+  paths?: Path[];
+  jobs?: { job: Job; snapshot: JobSnapshot; track: Track }[];
+}
+
+export interface AccountDatabase {
+  /** `create` and `update` reject with `DuplicateMachineNameError`. */
+  machines: RecordRepository<Machine>;
+  fields: RecordRepository<Field>;
+  paths: PathRepository;
+  jobs: JobRepository;
+  tracks: TrackRepository;
+  localValues: LocalValueRepository;
+  recordings: RecordingRepository;
+  /** Stores every record of `batch` in one transaction, or none. */
+  insertBatch(batch: RecordBatch): Promise<void>;
+  /** Reports each committed change, whether local or pulled from the backend. */
+  subscribe(listener: (table: TableName) => void): Unsubscribe;
+  close(): Promise<void>;
+}
