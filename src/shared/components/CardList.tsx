@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../context/theme';
+
+interface CardListProps<T>
+  extends Pick<
+    FlashListProps<T>,
+    | 'ListHeaderComponent'
+    | 'ListFooterComponent'
+    | 'ListEmptyComponent'
+    | 'onEndReached'
+    | 'onRefresh'
+    | 'refreshing'
+    | 'numColumns'
+  > {
+  items: readonly T[];
+  renderCard: (item: T) => ReactElement;
+}
+
+/**
+ * A recycling list of cards, in two columns on a landscape tablet. A covered
+ * screen has no height, where FlashList would mount every row, so the list
+ * unmounts on blur and restores its position on focus.
+ */
+export function CardList<T extends { id: string }>({
+  items,
+  renderCard,
+  ...listProps
+}: CardListProps<T>): ReactElement | null {
+  const styles = useStyles();
+  const { isTablet, isLandscape } = useTheme();
+  const firstVisibleIndex = useRef(0);
+  if (!useIsFocused()) {
+    return null;
+  }
+  const restoredIndex = Math.min(firstVisibleIndex.current, items.length - 1);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>{renderCard(item)}</View>
+      )}
+      numColumns={isTablet && isLandscape ? 2 : 1}
+      initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
+      onViewableItemsChanged={({ viewableItems }) => {
+        firstVisibleIndex.current =
+          viewableItems[0]?.index ?? firstVisibleIndex.current;
+      }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.cell}
+      ListFooterComponentStyle={styles.cell}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { padding: spacing.md - spacing.xs },
+  cell: { padding: spacing.xs },
+}));

@@ -1,0 +1,67 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { createStyles } from '../context/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+}
+
+/** A modal card, open for as long as it is mounted. Children that can overflow must scroll. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={styles.dialog}>
+          <Row justify="space-between">
+            <Text role="heading" variant="subheading">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, scale }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 460 * scale,
+    maxHeight: '86%',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingTop: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.panel,
+    backgroundColor: colors.background,
+  },
+}));

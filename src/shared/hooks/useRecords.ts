@@ -1,0 +1,49 @@
+import type { BaseRecord, Field, Machine, Path } from '@furrowline/contracts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type {
+  AccountDatabase,
+  TableName,
+} from '../../services/database/AccountDatabase';
+import { useServices } from '../context/services';
+
+type RecordOf<Table extends TableName> = NonNullable<
+  Awaited<ReturnType<AccountDatabase[Table]['get']>>
+>;
+
+/** Reads from the device database, and again whenever the table that starts `queryKey` changes. */
+export function useDatabaseQuery<T>(
+  queryKey: [TableName, ...unknown[]],
+  readData: (database: AccountDatabase) => Promise<T>,
+): UseQueryResult<T> {
+  const { database } = useServices();
+  return useQuery({ queryKey, queryFn: () => readData(database) });
+}
+
+/** Reads one record. The data is null when `id` is absent or the record is deleted. */
+export function useRecord<Table extends TableName>(
+  table: Table,
+  id: string | null | undefined,
+): UseQueryResult<RecordOf<Table> | null> {
+  return useDatabaseQuery([table, 'record', id], async database => {
+    const record: BaseRecord | null = id ? await database[table].get(id) : null;
+    return record?.deletedAt === null ? (record as RecordOf<Table>) : null;
+  });
+}
+
+export function useMachines(): UseQueryResult<Machine[]> {
+  return useDatabaseQuery(['machines', 'list'], ({ machines }) =>
+    machines.list(),
+  );
+}
+
+export function useFields(): UseQueryResult<Field[]> {
+  return useDatabaseQuery(['fields', 'list'], ({ fields }) => fields.list());
+}
+
+export function useFieldPaths(
+  fieldId: string | null | undefined,
+): UseQueryResult<Path[]> {
+  return useDatabaseQuery(['paths', 'field', fieldId], async ({ paths }) =>
+    fieldId ? paths.listByField(fieldId) : [],
+  );
+}

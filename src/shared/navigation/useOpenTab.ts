@@ -1,0 +1,14 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { TabParamList } from './routes';
+
+type OpenTab = <Name extends keyof TabParamList>(
+  name: Name,
+  params?: TabParamList[Name],
+) => void;
+
+/** Returns a function that closes the stacked screens and shows a tab. */
+export function useOpenTab(): OpenTab {
+  const navigation = useNavigation();
+  return (screen, params) =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}

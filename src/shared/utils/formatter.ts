@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ja } from 'date-fns/locale/ja';
+import { ko } from 'date-fns/locale/ko';
+import type { TFunction } from 'i18next';
+import {
+  formatNumber,
+  selectUnit,
+  type Quantity,
+  type Unit,
+} from '../../domain/units/units';
+import type { Preferences } from '../../store/preferencesStore';
+
+const DATE_FORMATS = {
+  en: { locale: enGB, pattern: 'EEE d MMM yyyy' },
+  ja: { locale: ja, pattern: 'yyyy年M月d日(EEE)' },
+  ko: { locale: ko, pattern: 'yyyy년 M월 d일 (EEE)' },
+};
+
+type DateValue = string | number | Date;
+
+/** Formats every quantity and date that the app shows, in the user's units and language. */
+export interface Formatter {
+  getUnit(quantity: Quantity): Unit;
+  /** `value` is in the stored unit of `quantity`. */
+  formatQuantity(quantity: Quantity, value: number): string;
+  /** Like `formatQuantity`, without the unit, which is that of `getUnit`. */
+  formatValue(quantity: Quantity, value: number): string;
+  formatDuration(durationMs: number): string;
+  formatDate(date: DateValue): string;
+  formatTime(date: DateValue): string;
+  formatDateTime(date: DateValue): string;
+}
+
+export function createFormatter(
+  preferences: Preferences,
+  t: TFunction,
+): Formatter {
+  const { locale, pattern } = DATE_FORMATS[preferences.language];
+  return {
+    getUnit: quantity => selectUnit(quantity, preferences),
+    formatQuantity(quantity, value) {
+      const unit = selectUnit(quantity, preferences, value);
+      return formatNumber(value, unit) + unit.suffix;
+    },
+    formatValue: (quantity, value) =>
+      formatNumber(value, selectUnit(quantity, preferences)),
+    formatDuration(durationMs) {
+      const totalSeconds = Math.round(durationMs / 1000);
+      const hours = Math.floor(totalSeconds / 3600);
+      const minutes = Math.floor(totalSeconds / 60) % 60;
+      const seconds = totalSeconds % 60;
+      if (hours > 0) {
+        return t('common.duration.hoursMinutes', { hours, minutes });
+      }
+      return minutes > 0
+        ? t('common.duration.minutes', { minutes })
+        : t('common.duration.seconds', { seconds });
+    },
+    formatDate: date => format(date, pattern, { locale }),
+    formatTime: date => format(date, 'HH:mm'),
+    formatDateTime: date => format(date, `${pattern} HH:mm`, { locale }),
+  };
+}
