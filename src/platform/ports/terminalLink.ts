@@ -1,5 +1,21 @@
 import type { Unsubscribe } from './common';
 
+export type LinkErrorCode =
+  | 'bluetoothOff'
+  | 'bluetoothDenied'
+  | 'bondingRequired'
+  | 'unreachable';
+
+export class LinkError extends Error {
+  readonly code: LinkErrorCode;
+
+  constructor(code: LinkErrorCode) {
+    super(`Terminal link failed with code ${code}`);
+    this.name = 'LinkError';
+    this.code = code;
+  }
+}
+
 export interface TerminalAdvertisement {
   /** Bluetooth device id, which differs from phone to phone. */
   deviceId: string;
@@ -22,7 +38,8 @@ export interface TerminalConnection {
 export interface TerminalLink {
   scan(
     onAdvertisement: (advertisement: TerminalAdvertisement) => void,
-    onError: (error: Error) => void,
+    onError: (code: LinkErrorCode) => void,
   ): Unsubscribe;
+  /** Rejects with `LinkError`. */
   connect(deviceId: string): Promise<TerminalConnection>;
 }

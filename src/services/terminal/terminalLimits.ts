@@ -1,0 +1,19 @@
+/** Limits that the app and the terminal share. docs/terminal-protocol.md explains each. */
+export const TerminalLimits = {
+  statusIntervalMs: 100,
+  linkTimeoutMs: 3000,
+  heartbeatTimeoutMs: 3000,
+  engageExpiryMs: 2000,
+  acknowledgementTimeoutMs: 2000,
+  attemptCount: 4,
+  /** An engage command is refused beyond this distance from the route. */
+  engageCrossTrackM: 1,
+  /** An engage command is refused beyond this angle to the route. */
+  engageHeadingErrorDeg: 30,
+  disengageCrossTrackM: 2,
+  disengageHeadingErrorDeg: 60,
+  /** Steering ends this far above the configured `maxSpeedKmh`. */
+  disengageSpeedMarginKmh: 2,
+  /** Waypoints that a terminal can hold ahead of the machine. */
+  routeCapacityCount: 512,
+} as const;
