@@ -12,14 +12,16 @@ export interface Preferences extends UnitPreferences {
   theme: ThemeName;
 }
 
-export type PreferencesStore = StoreApi<Preferences>;
+export type PreferencesStore = StoreApi<Preferences> & {
+  persist: { rehydrate(): Promise<void> | void };
+};
 
-/** Loads the device's preferences into a store that saves each change. */
-export async function loadPreferencesStore(
+/** Returns a store that saves each change. `persist.rehydrate` loads the saved preferences. */
+export function createPreferencesStore(
   storage: KeyValueStorage,
   deviceLanguageTags: readonly string[],
-): Promise<PreferencesStore> {
-  const store = createStore(
+): PreferencesStore {
+  return createStore(
     persist(
       (): Preferences => ({
         language: selectLanguage(deviceLanguageTags),
@@ -35,6 +37,4 @@ export async function loadPreferencesStore(
       },
     ),
   );
-  await store.persist.rehydrate();
-  return store;
 }

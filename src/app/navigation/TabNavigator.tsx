@@ -1,0 +1,83 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabHeaderProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header } from '../../shared/components/Header';
+import { Icon } from '../../shared/components/Icon';
+import { IconButton } from '../../shared/components/IconButton';
+import { useTheme } from '../../shared/context/theme';
+import type { TabParamList } from '../../shared/navigation/routes';
+import { TAB_ICONS, TAB_SCREENS } from './screens';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function TabHeader({
+  options,
+  navigation,
+}: BottomTabHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Header title={options.title ?? ''}>
+      {options.headerRight?.({ canGoBack: false })}
+      <IconButton
+        icon="cog-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Header>
+  );
+}
+
+function createTabOptions(
+  name: keyof TabParamList,
+  label: string,
+): BottomTabNavigationOptions {
+  return {
+    title: label,
+    tabBarLabel: label,
+    tabBarAccessibilityLabel: label,
+    header: props => <TabHeader {...props} />,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={TAB_ICONS[name]}
+        size={24}
+        color={focused ? 'accentText' : 'secondaryText'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scale, isLandscape } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      safeAreaInsets={{ left: 0, right: 0 }}
+      screenOptions={({ route }) => ({
+        ...createTabOptions(route.name, t(`common.tabs.${route.name}`)),
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarActiveBackgroundColor: colors.card,
+        tabBarLabelPosition: isLandscape ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: { fontSize: 12 * scale, fontWeight: '600' },
+        tabBarAllowFontScaling: false,
+        tabBarIconStyle: { width: 28 * scale, height: 28 * scale },
+        tabBarStyle: { height: (isLandscape ? 50 : 58) * scale + bottom },
+      })}
+    >
+      {TAB_SCREENS.map(({ name, component, titleKey }) => (
+        <Tab.Screen
+          key={name}
+          name={name as keyof TabParamList}
+          component={component as ComponentType}
+          options={{ headerShown: !!titleKey }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
