@@ -1,0 +1,49 @@
+import type { Files, PickedFile } from '../../src/platform/ports/files';
+
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
+function toPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    readBytes: async (offset, byteCount) =>
+      new Uint8Array(
+        await file.slice(offset, offset + byteCount).arrayBuffer(),
+      ),
+  };
+}
+
+/** Picks through a file input, and shares as a download. */
+export function createBrowserFiles(): Files {
+  return {
+    pickFiles: () =>
+      new Promise(resolve => {
+        const input = document.createElement('input');
+        input.type = 'file';
+        input.multiple = true;
+        input.hidden = true;
+        const resolveSelection = (): void => {
+          input.remove();
+          resolve(Array.from(input.files ?? [], toPickedFile));
+        };
+        input.addEventListener('change', resolveSelection);
+        input.addEventListener('cancel', resolveSelection);
+        document.body.append(input);
+        input.click();
+      }),
+    async shareFile({ name, mimeType, writeContent }) {
+      const parts: Blob[] = [];
+      await writeContent(async text => {
+        parts.push(new Blob([text]));
+      });
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+      link.download = name;
+      link.click();
+      setTimeout(
+        () => URL.revokeObjectURL(link.href),
+        DOWNLOAD_URL_LIFETIME_MS,
+      );
+    },
+  };
+}
