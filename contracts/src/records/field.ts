@@ -6,9 +6,13 @@ import {
   ringSchema,
 } from './common';
 
+/** Upper bound on the vertices of a boundary and its obstacles together. */
+export const MAX_FIELD_VERTEX_COUNT = 50_000;
+export const MAX_OBSTACLE_COUNT = 500;
+
 export const fieldGeometrySchema = z.object({
   boundary: ringSchema,
-  obstacles: z.array(ringSchema).max(500),
+  obstacles: z.array(ringSchema).max(MAX_OBSTACLE_COUNT),
   entrance: latLonSchema.nullable(),
 });
 export type FieldGeometry = z.infer<typeof fieldGeometrySchema>;
@@ -19,7 +23,7 @@ export const fieldSchema = baseRecordSchema.extend({
   /** Geodesic area of the boundary less its obstacles. */
   areaHa: z.number().min(0),
   boundarySource: z.enum(['tapped', 'walked', 'driven', 'imported']),
-  /** The user has been told that a boundary not driven with RTK can be metres off. */
+  /** The boundary was driven with an RTK fix, or the user has been told that it can be metres off. */
   isAccuracyAcknowledged: z.boolean(),
 });
 export type Field = z.infer<typeof fieldSchema>;

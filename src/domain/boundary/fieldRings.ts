@@ -1,0 +1,43 @@
+import type { FieldGeometry, LatLon } from '@furrowline/contracts';
+import {
+  computeFieldAreaM2,
+  SQUARE_METRES_PER_HECTARE,
+} from '../geodesy/geodesic';
+
+/** About 0.1 mm. */
+const DUPLICATE_TOLERANCE_DEG = 1e-9;
+
+export type FieldRings = Pick<FieldGeometry, 'boundary' | 'obstacles'>;
+
+function isSamePosition(first: LatLon, second: LatLon): boolean {
+  return (
+    Math.abs(first.lat - second.lat) < DUPLICATE_TOLERANCE_DEG &&
+    Math.abs(first.lon - second.lon) < DUPLICATE_TOLERANCE_DEG
+  );
+}
+
+function removeDuplicateVertices(ring: readonly LatLon[]): LatLon[] {
+  const vertices = ring.filter(
+    (vertex, index) => index === 0 || !isSamePosition(vertex, ring[index - 1]),
+  );
+  const isClosed =
+    vertices.length > 1 &&
+    isSamePosition(vertices[0], vertices[vertices.length - 1]);
+  return isClosed ? vertices.slice(0, -1) : vertices;
+}
+
+/** Removes consecutive duplicate vertices, and a closing vertex that repeats the first. */
+export function normalizeFieldRings(rings: FieldRings): FieldRings {
+  return {
+    boundary: removeDuplicateVertices(rings.boundary),
+    obstacles: rings.obstacles.map(removeDuplicateVertices),
+  };
+}
+
+/** Returns `Field.areaHa` for valid `rings`. */
+export function computeFieldAreaHa(rings: FieldRings): number {
+  return (
+    computeFieldAreaM2(rings.boundary, rings.obstacles) /
+    SQUARE_METRES_PER_HECTARE
+  );
+}
