@@ -1,0 +1,11 @@
+export {
+  createFootprintContainment,
+  type Footprint,
+  type FootprintContainment,
+} from './footprint/containment';
+export { PlanningError, type PlanningErrorCode } from './PlanningError';
+export { planRoute } from './planRoute';
+export { findLargestRectangle } from './rectangle/largestRectangle';
+export { createRectangle, isRectangleInsideField } from './rectangle/rectangle';
+export type { PlanRequest, RoutePlan, RouteSummary } from './types';
+export { computeSpacingM, createVehicleProfile } from './vehicleProfile';
