@@ -1,0 +1,20 @@
+/** Reasons that Start or Resume is refused, in the order in which they are checked. */
+export type JobBlocker =
+  | 'machineDeleted'
+  | 'notCalibrated'
+  | 'bluetoothDenied'
+  | 'terminalDisconnected'
+  | 'terminalFault'
+  | 'noFix'
+  | 'batteryCritical'
+  | 'storageFailed'
+  /** Remedy: confirm, then repeat with `overwriteTerminalSettings`. */
+  | 'sharedTerminal'
+  | 'settingsRejected'
+  /** Remedy: `replanRoute`. */
+  | 'routeOutdated'
+  | 'tooFarFromRoute'
+  | 'notAligned'
+  | 'tooFast'
+  /** The terminal refused or did not answer the route or the engage command. */
+  | 'engageFailed';

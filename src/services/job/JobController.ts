@@ -1,0 +1,114 @@
+import type {
+  Job,
+  JobSnapshot,
+  JobState,
+  Route,
+  RouteSegment,
+  Track,
+  TrackPoint,
+} from '@furrowline/contracts';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Guidance } from '../../domain/guidance/guidance';
+import type { JobBlocker } from '../../domain/job/blockers';
+import type { PauseCause } from '../../domain/job/jobStatus';
+import type { Unsubscribe } from '../../platform/ports/common';
+import type { JobMetrics } from '../database/AccountDatabase';
+
+export type JobSelection = Pick<Job, 'machineId' | 'presetId' | 'pathId'>;
+
+/** The job that the controller holds. Its identity changes only on loading and replanning. */
+export interface ActiveJob
+  extends JobSelection,
+    Pick<Job, 'id' | 'fieldId' | 'machineName' | 'fieldName' | 'pathName'> {
+  snapshot: JobSnapshot;
+}
+
+export interface JobProgress extends JobMetrics {
+  /** `areaHa` plus the coverage inherited from continued jobs. */
+  coveredAreaHa: number;
+  fieldAreaHa: number;
+  remainingTimeMs: number;
+}
+
+/** Each attribute keeps its identity until its value changes. */
+export interface JobControllerState {
+  /** Fraction in 0..1 while a job is being planned or opened; otherwise null. */
+  loadProgress: number | null;
+  job: ActiveJob | null;
+  state: JobState | null;
+  pauseCause: PauseCause | null;
+  /** What would refuse Start or Resume now. Null while `running`. */
+  blocker: JobBlocker | null;
+  /** True from a tap on Start or Resume until the terminal engages or refuses. */
+  isEngaging: boolean;
+  /** The terminal has not confirmed Pause or Stop: the operator must take the wheel. */
+  isDisengageUnconfirmed: boolean;
+  /** The fix is, or was within the last seconds, worse than `fixed`. */
+  isFixDegraded: boolean;
+  /** A write has failed. Its data is held in memory and retried. */
+  isStorageFailing: boolean;
+  /** The snapshot's route with the lateral offset applied. */
+  route: Route | null;
+  /** The segment being steered, or the pass that Start or Resume would take, in the plane of `route`. */
+  activeSegment: RouteSegment | null;
+  /** Number of the active pass; on a connection, of the pass that it leads to. */
+  passNumber: number;
+  passCount: number;
+  workedPassNumbers: readonly number[];
+  skippedPassNumbers: readonly number[];
+  selectedPassNumber: number | null;
+  /** Positive when the line is shifted to the machine's right. */
+  lateralOffsetM: number;
+  /** Updated with each status. Null without a position. */
+  guidance: Guidance | null;
+  /** Updated with each track point. */
+  progress: JobProgress | null;
+}
+
+export interface EngageOptions {
+  /** Confirms the `sharedTerminal` blocker. */
+  overwriteTerminalSettings?: boolean;
+}
+
+/**
+ * Runs at most one job. The loading methods replace the job that is held (an
+ * unfinished one stays resumable) and connect to its machine's terminal. They
+ * reject while a job is `running` and when planning fails, and resolve without
+ * effect when a later call supersedes them.
+ */
+export interface JobController {
+  store: Omit<StoreApi<JobControllerState>, 'setState'>;
+  /** Marks this device's `running` jobs `interrupted`, and opens the job last driven if it is unfinished. */
+  restoreJob(): Promise<void>;
+  /** Plans a `ready` job, which is stored only when it starts. */
+  prepareJob(selection: JobSelection): Promise<void>;
+  /**
+   * Opens an unfinished job of this device. A finished job, or another
+   * device's, becomes a new `ready` job that inherits its coverage.
+   */
+  continueJob(jobId: string): Promise<void>;
+  /** Plans the route again for the field and machine as they are now, keeping coverage. */
+  replanRoute(): Promise<void>;
+  /** Cancels loading and releases the job. Has no effect while `running`. */
+  closeJob(): void;
+  /** Resolves to null once steering is engaged or the attempt is cancelled by Pause or Stop. */
+  start(options?: EngageOptions): Promise<JobBlocker | null>;
+  resume(options?: EngageOptions): Promise<JobBlocker | null>;
+  pause(): void;
+  stop(): void;
+  /** Shifts the route by `deltaM`, positive to the machine's right. */
+  nudgeRoute(deltaM: number): void;
+  /** Shifts the route so that the nearest pass runs under the machine. */
+  moveRouteToMachine(): void;
+  resetNudge(): void;
+  /** Skips the pass that Resume would take or, while `running`, the next one. */
+  skipPass(): void;
+  /** Restricts Start and Resume to one pass, worked or not. Null restores the nearest pass. */
+  selectPass(passNumber: number | null): void;
+  /** Returns the tracks of the continued jobs, then the job's own up to the latest point. */
+  getTracks(): Track[];
+  /** Reports each point appended to the job's own track. */
+  subscribeToTrack(listener: (point: TrackPoint) => void): Unsubscribe;
+  /** Pauses a running job and flushes its writes. */
+  dispose(): Promise<void>;
+}
