@@ -1,0 +1,139 @@
+import { createBattery } from './battery';
+import { createConnectivity } from './connectivity';
+import { createGeolocation } from './geolocation';
+import { createNotifications } from './notifications';
+import { createPermissions } from './permissions';
+import { createSecureStorage } from './secureStorage';
+import { createSound } from './sound';
+
+test('battery reports an unknown level as null, never as empty', async () => {
+  const addListener = jest.fn(() => ({ remove() {} }));
+  const levels = [];
+  createBattery({ getBatteryLevel: async () => -1 }, { addListener }).subscribe(
+    level => levels.push(level),
+  );
+  await new Promise(setImmediate);
+  [0, 0.2].forEach(level => addListener.mock.calls[0][1](level));
+  expect(levels).toEqual([null, null, 0.2]);
+});
+
+test('connectivity treats an unknown state as connected and polls no server', () => {
+  const netInfo = { configure: jest.fn(), addEventListener: jest.fn() };
+  const states = [];
+  createConnectivity(netInfo).subscribe(state => states.push(state));
+  for (const isConnected of [null, false, true]) {
+    netInfo.addEventListener.mock.calls[0][0]({ isConnected });
+  }
+  expect(states).toEqual([true, false, true]);
+  expect(netInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(
+    false,
+  );
+});
+
+test('geolocation yields a position under an approximate grant', async () => {
+  const geolocation = createGeolocation({
+    setRNConfiguration() {},
+    getCurrentPosition: (onPosition, onError, { enableHighAccuracy }) =>
+      enableHighAccuracy
+        ? onError({ code: 1, message: 'denied' })
+        : onPosition({ coords: { latitude: 1, longitude: 2, accuracy: 900 } }),
+  });
+  expect(await geolocation.getCurrentPosition()).toEqual({
+    lat: 1,
+    lon: 2,
+    accuracyM: 900,
+  });
+});
+
+test.each([
+  [true, ['start 16', 'stop']],
+  [false, []],
+])(
+  'foreground service with isAndroid=%s runs %j',
+  async (isAndroid, expected) => {
+    const calls = [];
+    const notifications = createNotifications(
+      {
+        registerForegroundService() {},
+        createChannel: () => new Promise(setImmediate),
+        displayNotification: async ({ android }) =>
+          calls.push(`start ${android.foregroundServiceTypes}`),
+        stopForegroundService: async () => calls.push('stop'),
+      },
+      isAndroid,
+    );
+    await Promise.all([
+      notifications.startForegroundService({ title: 'a', body: 'b' }),
+      notifications.stopForegroundService(),
+    ]);
+    expect(calls).toEqual(expected);
+  },
+);
+
+test.each([
+  [null, 'bluetooth', ['BLUETOOTH'], true],
+  [30, 'bluetooth', ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'], false],
+  [30, 'bluetooth', ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'], true],
+  [31, 'bluetooth', ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT'], true],
+  [31, 'bluetooth', ['BLUETOOTH_SCAN'], false],
+  [31, 'location', ['ACCESS_COARSE_LOCATION'], true],
+])(
+  'at API level %s, %s with %j granted is %s',
+  async (apiLevel, name, grants, expected) => {
+    const library = {
+      requestMultiple: async () => ({ any: 'unavailable' }),
+      checkMultiple: async permissions =>
+        Object.fromEntries(
+          permissions.map(permission => [
+            permission,
+            grants.includes(permission.split('.')[2]) ? 'granted' : 'denied',
+          ]),
+        ),
+    };
+    expect(
+      await createPermissions(library, apiLevel).requestPermission(name),
+    ).toBe(expected);
+  },
+);
+
+test('secure storage erases the item of a previous installation', async () => {
+  const items = new Map();
+  const markers = new Map();
+  const storage = createSecureStorage(
+    {
+      ACCESSIBLE: {},
+      getGenericPassword: async ({ service }) => items.get(service) ?? false,
+      resetGenericPassword: async ({ service }) => items.delete(service),
+      setGenericPassword: async (_username, password, { service }) =>
+        items.set(service, { password }),
+    },
+    {
+      getItem: async key => markers.get(key) ?? null,
+      setItem: async (key, value) => markers.set(key, value),
+    },
+  );
+  await storage.setItem('tokens', 'secret');
+  expect(await storage.getItem('tokens')).toBe('secret');
+  expect([...markers.values()]).not.toContain('secret');
+  markers.clear();
+  expect(await storage.getItem('tokens')).toBeNull();
+  expect(items.size).toBe(0);
+});
+
+test('sounds load after the silent-mode category is set, and vibrate', () => {
+  const calls = [];
+  function Player(fileName) {
+    calls.push(`load ${fileName}`);
+    this.play = () => calls.push(`play ${fileName}`);
+  }
+  Player.setCategory = category => calls.push(category);
+  const vibration = { vibrate: () => calls.push('vibrate') };
+  createSound(Player, vibration, true).playSound('alarm');
+  expect(calls).toEqual([
+    'Alarm',
+    'load alarm.wav',
+    'load cue.wav',
+    'play alarm.wav',
+    'vibrate',
+  ]);
+});
