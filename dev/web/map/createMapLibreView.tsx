@@ -1,0 +1,171 @@
+import { Map as MapLibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import {
+  createBaseStyle,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type MapCamera,
+  type MapScene,
+  type MapView,
+  type MapViewProps,
+} from '../../../src/platform/ports/map';
+import { applyScene } from './applyScene';
+
+const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
+const ATTRIBUTION_STYLE: CSSProperties = {
+  position: 'absolute',
+  margin: 8,
+  color: 'white',
+  font: '11px sans-serif',
+};
+
+function toCameraOptions({ centre, zoom, bearingDeg }: MapCamera): {
+  center: [number, number];
+  zoom: number;
+  bearing: number;
+} {
+  return { center: [centre.lon, centre.lat], zoom, bearing: bearingDeg };
+}
+
+function addImagery(map: MapLibreMap, accessToken: string): void {
+  const query = new URLSearchParams({ access_token: accessToken });
+  map.addSource('satellite', {
+    type: 'raster',
+    tileSize: 256,
+    maxzoom: 19,
+    tiles: [
+      `https://api.mapbox.com/v4/mapbox.satellite/{z}/{x}/{y}@2x.jpg90?${query}`,
+    ],
+  });
+  map.addLayer(
+    { id: 'satellite', type: 'raster', source: 'satellite' },
+    'imagery',
+  );
+}
+
+/** Creates the map, and mirrors its camera and idle state in `data-` attributes for end-to-end tests. */
+function createMap(
+  container: HTMLElement,
+  getProps: () => MapViewProps,
+): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: createBaseStyle(getProps().backgroundColor),
+    ...toCameraOptions(getProps().initialCamera),
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    attributionControl: false,
+    doubleClickZoom: false,
+    dragRotate: false,
+    touchPitch: false,
+    keyboard: false,
+    fadeDuration: 0,
+    validateStyle: false,
+  });
+  map.touchZoomRotate.disableRotation();
+
+  function publishCamera(): MapCamera {
+    const { lat, lng } = map.getCenter();
+    const camera = {
+      centre: { lat, lon: lng },
+      zoom: map.getZoom(),
+      bearingDeg: map.getBearing(),
+    };
+    container.dataset.camera = JSON.stringify(camera);
+    return camera;
+  }
+
+  publishCamera();
+  map.on('move', event =>
+    getProps().onCameraChange(publishCamera(), !!event.originalEvent),
+  );
+  map.on('click', ({ lngLat }) =>
+    getProps().onPress({ lat: lngLat.lat, lon: lngLat.wrap().lng }),
+  );
+  map.on('dataloading', () => (container.dataset.idle = 'false'));
+  map.on('idle', () => (container.dataset.idle = 'true'));
+  return map;
+}
+
+/** Returns the browser's `MapView`. With a Mapbox `accessToken` it shows satellite tiles. */
+export function createMapLibreView(accessToken?: string): MapView {
+  setWorkerUrl(workerUrl);
+
+  return function MapLibreView(props: MapViewProps): ReactElement {
+    const { ref, scene, insets } = props;
+    const containerRef = useRef<HTMLDivElement>(null);
+    const mapRef = useRef<MapLibreMap>(null);
+    const propsRef = useRef(props);
+    const appliedScene = useRef<MapScene>([]);
+    const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
+
+    useLayoutEffect(() => {
+      propsRef.current = props;
+    });
+
+    useLayoutEffect(() => {
+      // Keeps the worker alive between map screens.
+      prewarm();
+      const map = createMap(containerRef.current!, () => propsRef.current);
+      mapRef.current = map;
+      map.once('style.load', () => {
+        if (accessToken) {
+          addImagery(map, accessToken);
+        }
+        appliedScene.current = [];
+        setLoadedMap(map);
+      });
+      return () => map.remove();
+    }, []);
+
+    useEffect(() => {
+      if (loadedMap && loadedMap === mapRef.current) {
+        applyScene(loadedMap, appliedScene.current, scene);
+        appliedScene.current = scene;
+        loadedMap.getContainer().dataset.sources = scene
+          .filter(source => source.data.features.length > 0)
+          .map(source => source.id)
+          .join(' ');
+      }
+    }, [loadedMap, scene]);
+
+    // Always jumps: an animation would render 60 frames a second, which software WebGL cannot afford.
+    useImperativeHandle(
+      ref,
+      () => ({
+        setCamera: camera => mapRef.current?.jumpTo(toCameraOptions(camera)),
+      }),
+      [],
+    );
+
+    return (
+      <>
+        <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />
+        {!!accessToken && (
+          <a
+            href="https://www.mapbox.com/about/maps/"
+            target="_blank"
+            rel="noreferrer"
+            style={{
+              ...ATTRIBUTION_STYLE,
+              left: insets.left,
+              bottom: insets.bottom,
+            }}
+          >
+            © Mapbox © Maxar
+          </a>
+        )}
+      </>
+    );
+  };
+}
