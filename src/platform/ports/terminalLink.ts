@@ -31,10 +31,11 @@ export interface TerminalConnection {
     onBytes: (bytes: Uint8Array) => void,
     onDisconnect: () => void,
   ): Unsubscribe;
+  /** Never rejects. */
   disconnect(): Promise<void>;
 }
 
-/** Carries bytes to and from a terminal. Framing belongs to `TerminalClient`. */
+/** Carries bytes to and from a terminal. Framing belongs to `TerminalClient`. No listener is called synchronously. */
 export interface TerminalLink {
   scan(
     onAdvertisement: (advertisement: TerminalAdvertisement) => void,

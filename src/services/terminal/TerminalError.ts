@@ -31,3 +31,10 @@ export class TerminalError extends Error {
     this.code = code;
   }
 }
+
+/** Rejection handler for a command that is repeated later. Rethrows any other error. */
+export function ignoreTerminalError(error: unknown): void {
+  if (!(error instanceof TerminalError)) {
+    throw error;
+  }
+}

@@ -52,7 +52,7 @@ export interface TerminalService {
   /**
    * Connects to `terminalId`, and reconnects until `disconnect`. Resolves at
    * the first status, or at once when already connected. Rejects after 10 s,
-   * while the attempts continue.
+   * while the attempts continue, and at once while another terminal is engaged.
    */
   connect(terminalId: string): Promise<void>;
   disconnect(): void;

@@ -8,6 +8,8 @@ export const TerminalLimits = {
   attemptCount: 4,
   /** An engage command is refused beyond this distance from the route. */
   engageCrossTrackM: 1,
+  /** The first edge of a route extends backwards by this distance. */
+  engageLeadInM: 5,
   /** An engage command is refused beyond this angle to the route. */
   engageHeadingErrorDeg: 30,
   disengageCrossTrackM: 2,
@@ -15,5 +17,5 @@ export const TerminalLimits = {
   /** Steering ends this far above the configured `maxSpeedKmh`. */
   disengageSpeedMarginKmh: 2,
   /** Waypoints that a terminal can hold ahead of the machine. */
-  routeCapacityCount: 512,
+  routeCapacityCount: 192,
 } as const;

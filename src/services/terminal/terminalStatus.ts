@@ -63,7 +63,7 @@ export interface TerminalStatus extends LatLon {
   routeRevision: number;
   /**
    * Position on the route uploaded as `routeRevision`, frozen at disengagement.
-   * Null when this service did not upload that revision.
+   * Null unless this service uploaded that revision since the last link loss.
    */
   routeProgress: RouteProgress | null;
 }

@@ -1,0 +1,105 @@
+import type { Point, Route } from '@furrowline/contracts';
+import type { Waypoint } from './protocol/messages';
+import type { RouteProgress } from './terminalStatus';
+
+/** Consecutive edges are merged up to this length, which bounds the waypoints per metre. */
+const MERGED_EDGE_LENGTH_M = 0.4;
+/** Millimetre rounding would distort the direction of a shorter edge. */
+const MIN_EDGE_LENGTH_M = 0.05;
+
+/** A waypoint with the part of its segment that the edge ending at it spans. */
+export interface RouteWaypoint extends Waypoint {
+  segmentIndex: number;
+  startDistanceM: number;
+  endDistanceM: number;
+}
+
+function measureEdgeM(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Finds the point `distanceM` along `points`, moved back where too little of its edge would remain. */
+function locateStart(
+  points: readonly Point[],
+  distanceM: number,
+): { point: Point; nextIndex: number; distanceM: number } {
+  let nextIndex = 1;
+  let edgeStartM = 0;
+  let edgeLengthM = measureEdgeM(points[0], points[1]);
+  while (
+    nextIndex < points.length - 1 &&
+    edgeStartM + edgeLengthM < distanceM
+  ) {
+    edgeStartM += edgeLengthM;
+    edgeLengthM = measureEdgeM(points[nextIndex], points[nextIndex + 1]);
+    nextIndex += 1;
+  }
+  const offsetM = Math.max(
+    0,
+    Math.min(distanceM - edgeStartM, edgeLengthM - MERGED_EDGE_LENGTH_M),
+  );
+  const ratio = offsetM > 0 ? offsetM / edgeLengthM : 0;
+  const { x, y } = points[nextIndex - 1];
+  return {
+    point: {
+      x: x + (points[nextIndex].x - x) * ratio,
+      y: y + (points[nextIndex].y - y) * ratio,
+    },
+    nextIndex,
+    distanceM: edgeStartM + offsetM,
+  };
+}
+
+/** Lazily yields the waypoints of `route` from `start` to its next `manual` segment or its end. */
+export function* generateWaypoints(
+  { segments }: Route,
+  start: RouteProgress,
+): Generator<RouteWaypoint, void> {
+  let lastWaypoint: Point | null = null;
+  for (
+    let segmentIndex = start.segmentIndex;
+    segmentIndex < segments.length && segments[segmentIndex].kind !== 'manual';
+    segmentIndex += 1
+  ) {
+    const { points, reverse } = segments[segmentIndex];
+    const entry = locateStart(points, lastWaypoint ? 0 : start.distanceM);
+    let previousPoint = entry.point;
+    let startDistanceM = entry.distanceM;
+    let endDistanceM = entry.distanceM;
+    const createWaypoint = ({ x, y }: Point): RouteWaypoint => ({
+      x,
+      y,
+      reverse,
+      segmentIndex,
+      startDistanceM,
+      endDistanceM,
+    });
+    if (!lastWaypoint) {
+      lastWaypoint = previousPoint;
+      yield createWaypoint(previousPoint);
+    }
+    for (let index = entry.nextIndex; index < points.length; index += 1) {
+      const point = points[index];
+      endDistanceM += measureEdgeM(previousPoint, point);
+      previousPoint = point;
+      if (isWaypointNeeded(lastWaypoint, point, points[index + 1])) {
+        yield createWaypoint(point);
+        lastWaypoint = point;
+        startDistanceM = endDistanceM;
+      }
+    }
+  }
+}
+
+function isWaypointNeeded(
+  lastWaypoint: Point,
+  point: Point,
+  nextPoint: Point | undefined,
+): boolean {
+  const edgeLengthM = measureEdgeM(lastWaypoint, point);
+  return (
+    edgeLengthM >= MIN_EDGE_LENGTH_M &&
+    (!nextPoint ||
+      edgeLengthM + measureEdgeM(point, nextPoint) > MERGED_EDGE_LENGTH_M)
+  );
+}
