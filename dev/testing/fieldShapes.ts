@@ -1,5 +1,6 @@
 import type { LatLon } from '@furrowline/contracts';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
+import { computeDistance, interpolatePoint } from '../../src/domain/geometry';
 
 /** The plane in which the shapes below are given, in metres. */
 export const testPlane = createLocalPlane({ lat: 37.83, lon: 139.02 });
@@ -34,4 +35,17 @@ export function createCircle(radiusM: number, vertexCount: number): LatLon[] {
       y: radiusM * Math.sin(angleRad),
     });
   });
+}
+
+/** Returns positions at most `spacingM` apart along the `x,y` pairs of `waypoints`. */
+export function sampleLine(waypoints: string, spacingM: number): LatLon[] {
+  const points = toPositions(waypoints).map(testPlane.toPoint);
+  const samples = points.slice(1).flatMap((end, edgeIndex) => {
+    const start = points[edgeIndex];
+    const stepCount = Math.ceil(computeDistance(start, end) / spacingM - 1e-6);
+    return Array.from({ length: stepCount }, (_, index) =>
+      interpolatePoint(start, end, (index + 1) / stepCount),
+    );
+  });
+  return [points[0], ...samples].map(testPlane.toLatLon);
 }

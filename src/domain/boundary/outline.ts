@@ -1,7 +1,6 @@
 import { MAX_OUTLINE_POINT_COUNT, type LatLon } from '@furrowline/contracts';
-import { getBoundsD } from 'clipper2-ts';
-import simplify from 'simplify-js';
 import { toRadians } from '../geodesy/angles';
+import { computeBounds, simplifyPolyline } from '../geometry';
 
 const INITIAL_TOLERANCE_RATIO = 0.004;
 
@@ -16,12 +15,12 @@ export function simplifyOutline(ring: readonly LatLon[]): LatLon[] {
     y: position.lat,
     position,
   }));
-  const { left, right, top, bottom } = getBoundsD(points);
+  const { minX, minY, maxX, maxY } = computeBounds(points);
   let tolerance =
-    INITIAL_TOLERANCE_RATIO * Math.hypot(right - left, bottom - top);
+    INITIAL_TOLERANCE_RATIO * Math.hypot(maxX - minX, maxY - minY);
   while (points.length - 1 > MAX_OUTLINE_POINT_COUNT) {
-    // simplify-js returns a subset of the objects that it is given.
-    points = simplify(points, tolerance, true) as typeof points;
+    // The result is a subset of the same objects.
+    points = simplifyPolyline(points, tolerance) as typeof points;
     tolerance *= 1.5;
   }
   return points.slice(0, -1).map(point => point.position);

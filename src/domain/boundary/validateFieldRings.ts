@@ -4,10 +4,9 @@ import {
   type LatLon,
   type Point,
 } from '@furrowline/contracts';
-import { areaD, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 import { computeDistanceM } from '../geodesy/geodesic';
 import { createLocalPlane } from '../geodesy/localPlane';
-import { toClipperRing } from './clipperRings';
+import { computeBounds, computeSignedArea, isPointInRing } from '../geometry';
 import { normalizeFieldRings, type FieldRings } from './fieldRings';
 import { findCrossing } from './findCrossing';
 
@@ -32,16 +31,11 @@ export interface BoundaryProblem {
   position?: LatLon;
 }
 
-export function computeExtentM(positions: readonly LatLon[]): number {
-  const min = { ...positions[0] };
-  const max = { ...positions[0] };
-  for (const { lat, lon } of positions) {
-    min.lat = Math.min(min.lat, lat);
-    min.lon = Math.min(min.lon, lon);
-    max.lat = Math.max(max.lat, lat);
-    max.lon = Math.max(max.lon, lon);
-  }
-  return computeDistanceM(min, max);
+function computeExtentM(positions: readonly LatLon[]): number {
+  const { minX, minY, maxX, maxY } = computeBounds(
+    positions.map(({ lat, lon }) => ({ x: lon, y: lat })),
+  );
+  return computeDistanceM({ lat: minY, lon: minX }, { lat: maxY, lon: maxX });
 }
 
 function findLimitProblem(rings: LatLon[][]): BoundaryProblemCode | null {
@@ -70,23 +64,25 @@ function findShapeProblem(
   }
   const smallRing = rings.find(
     (ring, index) =>
-      Math.abs(areaD(ring)) <
+      Math.abs(computeSignedArea(ring)) <
       (index === 0 ? MIN_BOUNDARY_AREA_M2 : MIN_OBSTACLE_AREA_M2),
   );
   if (smallRing) {
     return ['tooSmall', smallRing[0]];
   }
   // No edges cross, so one vertex decides whether a ring is inside another.
-  const clipperRings = rings.length > 1 ? rings.map(toClipperRing) : [];
-  for (let index = 1; index < clipperRings.length; index++) {
-    const [isInBoundary, ...isInObstacle] = clipperRings.map(
-      ring =>
-        pointInPolygon(clipperRings[index][0], ring) ===
-        PointInPolygonResult.IsInside,
-    );
-    if (!isInBoundary || isInObstacle.includes(true)) {
-      const code = isInBoundary ? 'obstaclesOverlap' : 'obstacleOutside';
-      return [code, rings[index][0]];
+  const [boundary, ...obstacles] = rings;
+  for (const obstacle of obstacles) {
+    const [vertex] = obstacle;
+    if (!isPointInRing(vertex, boundary)) {
+      return ['obstacleOutside', vertex];
+    }
+    if (
+      obstacles.some(
+        other => other !== obstacle && isPointInRing(vertex, other),
+      )
+    ) {
+      return ['obstaclesOverlap', vertex];
     }
   }
   return null;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { simplifyOutline } from '../../domain/boundary/outline';
 import { createLocalPlane } from '../../domain/geodesy/localPlane';
+import { computeBounds } from '../../domain/geometry';
 import { createStyles, useTheme } from '../context/theme';
 
 const VIEW_BOX = '-50 -50 100 100';
@@ -14,10 +15,7 @@ function formatPolygonPoints(outline: readonly LatLon[]): string {
   const points = simplifyOutline(outline).map(
     createLocalPlane(outline[0]).toPoint,
   );
-  const xValues = points.map(point => point.x);
-  const yValues = points.map(point => point.y);
-  const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
-  const [minY, maxY] = [Math.min(...yValues), Math.max(...yValues)];
+  const { minX, minY, maxX, maxY } = computeBounds(points);
   const scale = OUTLINE_SIZE / Math.max(maxX - minX, maxY - minY, 1);
   return points
     .flatMap(({ x, y }) => [x - (minX + maxX) / 2, (minY + maxY) / 2 - y])
@@ -31,7 +29,7 @@ interface FieldThumbnailProps {
 }
 
 /** The leading tile of a field or job card. */
-export const FieldThumbnail = memo(function FieldThumbnail({
+export const FieldThumbnail = memo(function OutlineTile({
   outline,
 }: FieldThumbnailProps): ReactElement {
   const styles = useStyles();
