@@ -1,1 +1,2 @@
-export {};
+export * from './auth';
+export * from './errors';

@@ -1,0 +1,27 @@
+import { Migrator, sql, type Kysely } from 'kysely';
+import { accountsMigration } from './0001_accounts';
+import { recordsMigration } from './0002_records';
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS = {
+  '0001_accounts': accountsMigration,
+  '0002_records': recordsMigration,
+};
+
+/** Applies pending migrations in one transaction, under a lock that serialises instances. */
+export async function migrateDatabase<Tables>(
+  database: Kysely<Tables>,
+): Promise<void> {
+  const { rows } = await sql<{
+    name: string;
+  }>`SELECT current_schema() AS name`.execute(database);
+  const { error } = await new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+    // Without it, Kysely takes a migration table in any other schema for its own.
+    migrationTableSchema: rows[0].name,
+  }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

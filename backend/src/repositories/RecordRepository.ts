@@ -1,0 +1,2 @@
+/** Storage of each account's machines, fields, paths, jobs and tracks. */
+export interface RecordRepository {}

@@ -1,0 +1,17 @@
+import type {
+  IRateLimiterOptions,
+  RateLimiterAbstract,
+} from 'rate-limiter-flexible';
+import type { AccountRepository } from './AccountRepository';
+import type { RecordRepository } from './RecordRepository';
+import type { SessionRepository } from './SessionRepository';
+
+/** All of the backend's state. Instances that share it are interchangeable. */
+export interface Repositories {
+  accounts: AccountRepository;
+  records: RecordRepository;
+  sessions: SessionRepository;
+  createRateLimitStore(options: IRateLimiterOptions): RateLimiterAbstract;
+  /** Rejects when the storage is unreachable. */
+  checkConnection(): Promise<unknown>;
+}

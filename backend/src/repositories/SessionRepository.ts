@@ -1,0 +1,26 @@
+export interface SessionKey {
+  accountId: string;
+  id: string;
+}
+
+/** One signed-in device. */
+export interface StoredSession extends SessionKey {
+  tokenHash: string;
+  previousTokenHash: string | null;
+  refreshedAt: Date;
+}
+
+export interface SessionRepository {
+  insertSession(session: StoredSession): Promise<void>;
+  hasSession(key: SessionKey): Promise<boolean>;
+  /**
+   * Atomically stores `session` if its `previousTokenHash` equals either stored
+   * hash and the stored session was refreshed after `idleCutoff`.
+   */
+  rotateToken(
+    session: StoredSession & { previousTokenHash: string },
+    idleCutoff: Date,
+  ): Promise<boolean>;
+  deleteSession(key: SessionKey): Promise<void>;
+  deleteIdleSessions(accountId: string, idleCutoff: Date): Promise<void>;
+}

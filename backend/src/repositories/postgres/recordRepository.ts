@@ -1,0 +1,6 @@
+import type { RecordRepository } from '../RecordRepository';
+import type { Database } from './Database';
+
+export function createRecordRepository(_database: Database): RecordRepository {
+  return {};
+}

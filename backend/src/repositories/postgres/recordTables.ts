@@ -1,0 +1,2 @@
+/** Row types of the tables that `0002_records` creates. */
+export interface RecordTables {}

@@ -1,0 +1,77 @@
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { deserialize, serialize } from 'node:v8';
+import {
+  connectPool,
+  openPostgres,
+  type PostgresStorage,
+} from '../../backend/src/repositories/postgres/openPostgres';
+import type { Repositories } from '../../backend/src/repositories/Repositories';
+import { createMemoryRepositories } from './memory/createMemoryRepositories';
+import { createMemoryState, type MemoryState } from './memory/MemoryState';
+
+const SAVE_DELAY_MS = 500;
+
+export interface Storage {
+  repositories: Repositories;
+  /** Called after each request that may have changed data. */
+  scheduleSave?(): void;
+  close(): Promise<void>;
+}
+
+export function openMemoryStorage(state?: MemoryState): Storage {
+  return {
+    repositories: createMemoryRepositories(state),
+    close: async () => {},
+  };
+}
+
+/** In-memory repositories that are loaded from and saved to `filePath`. */
+export function openFileStorage(filePath: string): Storage {
+  const state: MemoryState = {
+    ...createMemoryState(),
+    ...(fs.existsSync(filePath) && deserialize(fs.readFileSync(filePath))),
+  };
+  let saveTimer: NodeJS.Timeout | undefined;
+
+  function saveState(): void {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    fs.mkdirSync(path.dirname(filePath), { recursive: true });
+    fs.writeFileSync(`${filePath}.tmp`, serialize(state));
+    fs.renameSync(`${filePath}.tmp`, filePath);
+  }
+
+  return {
+    repositories: createMemoryRepositories(state),
+    scheduleSave() {
+      saveTimer ??= setTimeout(saveState, SAVE_DELAY_MS);
+    },
+    close: async () => saveState(),
+  };
+}
+
+/**
+ * Migrates a new schema in the database at `serverUrl`, and drops it on `close`.
+ * The returned `databaseUrl` lets further instances share that schema.
+ */
+export async function openTemporarySchema(
+  serverUrl: string,
+): Promise<PostgresStorage & { databaseUrl: string }> {
+  const schemaName = `temporary_${randomBytes(8).toString('hex')}`;
+  const adminPool = await connectPool(serverUrl);
+  await adminPool.query(`CREATE SCHEMA ${schemaName}`);
+  const url = new URL(serverUrl);
+  url.searchParams.set('options', `-csearch_path=${schemaName}`);
+  const storage = await openPostgres(url.href);
+  return {
+    ...storage,
+    databaseUrl: url.href,
+    async close() {
+      await storage.close();
+      await adminPool.query(`DROP SCHEMA ${schemaName} CASCADE`);
+      await adminPool.end();
+    },
+  };
+}
