@@ -1,1 +1,4 @@
-export {};
+export * from './attributes';
+export * from './resources';
+export * from './trackChunk';
+export * from './versionVectors';

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+const keySchema = z.string().regex(/^[0-9A-Za-z]{1,40}$/);
+
+/** The counter of the last edit by each replica, that is, each device database. */
+const versionVectorSchema = z.record(keySchema, z.int().positive());
+export type VersionVector = z.infer<typeof versionVectorSchema>;
+
+/**
+ * Version vectors by attribute group. The entry `id` is the record's creation,
+ * and stands for every group that has no entry.
+ */
+export const recordVectorsSchema = z.record(keySchema, versionVectorSchema);
+export type RecordVectors = z.infer<typeof recordVectorsSchema>;
+
+export type VectorOrder = 'equal' | 'older' | 'newer' | 'concurrent';
+
+export function getGroupVector(
+  vectors: RecordVectors,
+  group: string,
+): VersionVector {
+  return vectors[group] ?? vectors.id ?? {};
+}
+
+function hasUnseenEdit(vector: VersionVector, other: VersionVector): boolean {
+  return Object.keys(vector).some(
+    replicaId => vector[replicaId] > (other[replicaId] ?? 0),
+  );
+}
+
+/** Returns how `vector` relates to `other`. */
+export function compareVectors(
+  vector: VersionVector,
+  other: VersionVector,
+): VectorOrder {
+  if (hasUnseenEdit(vector, other)) {
+    return hasUnseenEdit(other, vector) ? 'concurrent' : 'newer';
+  }
+  return hasUnseenEdit(other, vector) ? 'older' : 'equal';
+}
+
+/**
+ * Returns `vectors` after an edit of `groups` by `replicaId`. Counters are at
+ * least `timeMs`, so a database restored from a device backup never reuses one.
+ */
+export function advanceVectors(
+  vectors: RecordVectors,
+  groups: string[],
+  replicaId: string,
+  timeMs: number,
+): RecordVectors {
+  const advanced = { ...vectors };
+  for (const group of groups) {
+    const vector = getGroupVector(vectors, group);
+    const counter = Math.max((vector[replicaId] ?? 0) + 1, Math.floor(timeMs));
+    advanced[group] = { ...vector, [replicaId]: counter };
+  }
+  return advanced;
+}

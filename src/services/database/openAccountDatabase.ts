@@ -1,0 +1,88 @@
+import { idSchema } from '@furrowline/contracts';
+import type { Clock } from '../../platform/ports/common';
+import type { OpenDatabase } from '../../platform/ports/database';
+import type { AccountDatabase } from './AccountDatabase';
+import { insertBatch } from './insertBatch';
+import { createJobRepository } from './jobRepository';
+import {
+  createLocalValueRepository,
+  createRecordingRepository,
+} from './localRepositories';
+import { migrateDatabase } from './migrations';
+import {
+  createFieldRepository,
+  createMachineRepository,
+  createPathRepository,
+} from './recordRepositories';
+import { createSqlStore, type SqlStore } from './sqlStore';
+import { createTrackRepository } from './trackRepository';
+
+interface AccountDatabaseOptions {
+  openDatabase: OpenDatabase;
+  clock: Clock;
+  accountId: string;
+}
+
+export function getDatabaseFileName(accountId: string): string {
+  return `account-${idSchema.parse(accountId)}.sqlite`;
+}
+
+async function openSqlStore(
+  options: AccountDatabaseOptions,
+): Promise<SqlStore> {
+  const { openDatabase, clock, accountId } = options;
+  const connection = await openDatabase(getDatabaseFileName(accountId));
+  try {
+    await migrateDatabase(connection);
+    const [row] = await connection.execute('SELECT replica_id FROM sync_state');
+    return createSqlStore(connection, clock, String(row.replica_id));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+/** Rejects with `UnsupportedSchemaVersionError` when a later app version wrote the database. */
+export async function openAccountDatabase(
+  options: AccountDatabaseOptions,
+): Promise<AccountDatabase> {
+  const store = await openSqlStore(options);
+  return {
+    machines: createMachineRepository(store),
+    fields: createFieldRepository(store),
+    paths: createPathRepository(store),
+    jobs: createJobRepository(store),
+    tracks: createTrackRepository(store),
+    localValues: createLocalValueRepository(store),
+    recordings: createRecordingRepository(store),
+    insertBatch: batch =>
+      store.runTransaction(transaction => insertBatch(transaction, batch)),
+    subscribe(listener) {
+      store.events.on('change', listener);
+      return () => store.events.off('change', listener);
+    },
+    close: store.close,
+  };
+}
+
+/** Empties the closed database of a deleted account, leaving none of its data in the file. */
+export async function eraseAccountDatabase({
+  openDatabase,
+  accountId,
+}: Omit<AccountDatabaseOptions, 'clock'>): Promise<void> {
+  const connection = await openDatabase(getDatabaseFileName(accountId));
+  try {
+    const objects = await connection.execute(
+      "SELECT type, name FROM sqlite_schema WHERE type IN ('table', 'view')",
+    );
+    await connection.executeBatch(
+      [
+        ...objects.map(({ type, name }) => `DROP ${type} ${name}`),
+        'PRAGMA user_version = 0',
+      ].map(sql => [sql, []]),
+    );
+    await connection.execute('VACUUM');
+  } finally {
+    await connection.close();
+  }
+}

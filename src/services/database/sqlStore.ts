@@ -1,0 +1,103 @@
+import {
+  advanceVectors,
+  type RecordVectors,
+  type Resource,
+} from '@furrowline/contracts';
+import { EventEmitter } from 'eventemitter3';
+import type { Clock } from '../../platform/ports/common';
+import type {
+  SqlConnection,
+  SqlStatement,
+  SqlValue,
+} from '../../platform/ports/database';
+import { createTaskQueue, type TaskPriority } from './taskQueue';
+
+export interface SqlReader {
+  select<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+/** Buffers statements until its task ends, so `select` does not see them. */
+export interface Transaction extends SqlReader {
+  /** The start of the transaction, as an ISO timestamp. */
+  timestamp: string;
+  /** Resources whose subscribers are notified after the commit. */
+  changedResources: Set<Resource>;
+  addStatement(sql: string, parameters?: SqlValue[]): void;
+  /** Returns `vectors` after an edit of `groups` on this device. */
+  stampEdit(vectors: RecordVectors, groups: string[]): RecordVectors;
+}
+
+interface SqlStoreEvents {
+  change: [resource: Resource];
+  /** This device has committed something that the backend lacks. */
+  localEdit: [];
+}
+
+export interface SqlStore extends SqlReader {
+  events: EventEmitter<SqlStoreEvents>;
+  /** Runs `task` while nothing else writes, then commits its statements atomically. */
+  runTransaction<T>(
+    task: (transaction: Transaction) => Promise<T> | T,
+    priority?: TaskPriority,
+  ): Promise<T>;
+  commitStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
+  /** Closes the connection after the queued transactions. */
+  close(): Promise<void>;
+}
+
+export function createSqlStore(
+  connection: SqlConnection,
+  clock: Clock,
+  replicaId: string,
+): SqlStore {
+  const queue = createTaskQueue();
+  const events = new EventEmitter<SqlStoreEvents>();
+  let closing: Promise<void> | undefined;
+
+  function select<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
+    return connection.execute(sql, parameters) as Promise<Row[]>;
+  }
+
+  async function executeTransaction<T>(
+    task: (transaction: Transaction) => Promise<T> | T,
+  ): Promise<T> {
+    const timeMs = clock.getWallTimeMs();
+    const statements: SqlStatement[] = [];
+    const changedResources = new Set<Resource>();
+    let hasLocalEdit = false;
+    const result = await task({
+      select,
+      changedResources,
+      timestamp: new Date(timeMs).toISOString(),
+      addStatement(sql, parameters = []) {
+        statements.push([sql, parameters]);
+      },
+      stampEdit(vectors, groups) {
+        hasLocalEdit = true;
+        return advanceVectors(vectors, groups, replicaId, timeMs);
+      },
+    });
+    if (statements.length === 1) {
+      await connection.execute(...statements[0]);
+    } else if (statements.length > 1) {
+      await connection.executeBatch(statements);
+    }
+    changedResources.forEach(resource => events.emit('change', resource));
+    if (hasLocalEdit) {
+      events.emit('localEdit');
+    }
+    return result;
+  }
+
+  const runTransaction: SqlStore['runTransaction'] = (task, priority) =>
+    queue.enqueue(() => executeTransaction(task), priority);
+
+  return {
+    events,
+    select,
+    runTransaction,
+    commitStatement: (sql, parameters) =>
+      runTransaction(transaction => transaction.addStatement(sql, parameters)),
+    close: () => (closing ??= queue.enqueue(() => connection.close())),
+  };
+}
