@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { FAULT_COOKIE_NAME, type FaultMode } from '../../dev/server/devApi';
+
+export function createCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: randomUUID() };
+}
+
+/** Registers through the API, and returns the session with its credentials. */
+export async function registerAccount(request) {
+  const credentials = createCredentials();
+  const response = await request.post('/api/auth/register', {
+    data: credentials,
+  });
+  await expect(response).toBeOK();
+  return { ...(await response.json()), credentials };
+}
+
+export async function submitSignIn(page, { email, password }) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+/** Applies to every later API request of this page's browser context. */
+export async function setFaultMode(page, mode: FaultMode) {
+  await page
+    .context()
+    .addCookies([
+      { name: FAULT_COOKIE_NAME, value: mode, domain: '127.0.0.1', path: '/' },
+    ]);
+}

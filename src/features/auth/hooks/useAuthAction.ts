@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../../services/api/ApiError';
+import { useAction, type Action } from '../../../shared/hooks/useAction';
+
+export interface AuthAction extends Action<[() => Promise<unknown>]> {
+  /** Why the last operation failed, in the user's language. */
+  errorMessage: string | null;
+}
+
+function translateError({ code, details }: ApiError, t: TFunction): string {
+  switch (code) {
+    case 'network':
+    case 'invalid_credentials':
+    case 'email_in_use':
+      return t(`auth.errors.${code}`);
+    case 'rate_limited': {
+      const { retryAfterS } = details as { retryAfterS: number };
+      return t('auth.errors.rate_limited', {
+        minutes: Math.ceil(retryAfterS / 60),
+      });
+    }
+    default:
+      return t('auth.errors.server');
+  }
+}
+
+/** Runs one of a screen's backend operations at a time, and keeps its refusal for display. */
+export function useAuthAction(): AuthAction {
+  const { t } = useTranslation();
+  const [apiError, setApiError] = useState<ApiError | null>(null);
+  const action = useAction(async (operation: () => Promise<unknown>) => {
+    setApiError(null);
+    try {
+      await operation();
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      setApiError(error);
+    }
+  });
+  return { ...action, errorMessage: apiError && translateError(apiError, t) };
+}

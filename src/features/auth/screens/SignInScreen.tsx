@@ -1,0 +1,74 @@
+import { loginRequestSchema } from '@furrowline/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAuth, useAuthState } from '../../../shared/account/auth';
+import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
+import { Row } from '../../../shared/components/Stack';
+import { useZodForm } from '../../../shared/forms/useZodForm';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { AuthErrorBanner } from '../components/AuthErrorBanner';
+import { EmailField, PasswordField } from '../components/CredentialFields';
+import { SignInLayout } from '../components/SignInLayout';
+import { useAuthAction } from '../hooks/useAuthAction';
+
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const auth = useAuth();
+  const { isSessionExpired, lastEmail } = useAuthState();
+  const action = useAuthAction();
+  const form = useZodForm(loginRequestSchema, {
+    email: lastEmail ?? '',
+    password: '',
+  });
+
+  function submitForm(): void {
+    void action.run(form.handleSubmit(auth.signIn));
+  }
+
+  return (
+    <SignInLayout>
+      {isSessionExpired && (
+        <Banner
+          tone="warning"
+          title={t('auth.signIn.expiredTitle')}
+          message={t('auth.signIn.expiredMessage')}
+        />
+      )}
+      <EmailField
+        control={form.control}
+        name="email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        onSubmitEditing={submitForm}
+      />
+      <AuthErrorBanner action={action} />
+      <Button
+        label={t('auth.signIn.submit')}
+        isLoading={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+      <Row isWrapping justify="space-around" gap="none">
+        <Button
+          variant="link"
+          label={t('auth.signIn.forgotPassword')}
+          onPress={() =>
+            navigation.navigate('PasswordReset', {
+              email: form.getValues('email'),
+            })
+          }
+        />
+        <Button
+          variant="link"
+          label={t('auth.signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      </Row>
+    </SignInLayout>
+  );
+}
