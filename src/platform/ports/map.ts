@@ -33,7 +33,16 @@ export interface MapInsets {
   left: number;
 }
 
-type ZoomExpression = ['interpolate', ['linear'], ['zoom'], ...number[]];
+/** Interpolates between two stops, each a zoom followed by its value. */
+type ZoomExpression = [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  number,
+  number,
+  number,
+  number,
+];
 
 interface LayerStyles {
   fill: { fillColor: string; fillOpacity: number; fillAntialias: boolean };

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type {
   MapCamera,
   MapInsets,
+  MapScene,
   MapViewHandle,
 } from '../../platform/ports/map';
 import {
@@ -33,6 +34,7 @@ export interface MapState {
   viewport: MapViewport;
   insets: MapInsets;
   cameraMode: CameraMode;
+  liveScene: MapScene;
 }
 
 export interface MapController {
@@ -44,6 +46,8 @@ export interface MapController {
   /** Centres `position` in the uncovered area, and leaves the camera free. */
   centreOn(position: LatLon, zoom?: number): void;
   zoomBy(zoomDelta: number): void;
+  /** Draws sources that change many times a second, without re-rendering the screen. */
+  setLiveScene(liveScene: MapScene): void;
   setFitPositions(positions: readonly LatLon[]): void;
   setLayout(width: number, height: number, insets: MapInsets): void;
   attachView(view: MapViewHandle | null): void;
@@ -55,6 +59,7 @@ export function createMapController(): MapController {
     viewport: { ...DEFAULT_CAMERA, width: 0, height: 0 },
     insets: { top: 0, right: 0, bottom: 0, left: 0 },
     cameraMode: 'fit',
+    liveScene: [],
   }));
   let view: MapViewHandle | null = null;
   let fitPositions: readonly LatLon[] = [];
@@ -137,6 +142,7 @@ export function createMapController(): MapController {
         viewport.zoom + zoomDelta,
       );
     },
+    setLiveScene: liveScene => store.setState({ liveScene }),
     setFitPositions(positions) {
       fitPositions = positions;
       refreshFit();

@@ -21,6 +21,7 @@ export function MapCanvas({
   const { MapView } = usePlatform();
   const { store, attachView, handleCameraChange } = useParentMap();
   const insets = useStore(store, state => state.insets);
+  const liveScene = useStore(store, state => state.liveScene);
   const hasLayout = useStore(store, state => state.viewport.width > 0);
   const tile = useStore(
     store,
@@ -33,7 +34,7 @@ export function MapCanvas({
   return (
     <MapView
       ref={attachView}
-      scene={[grid, ...scene]}
+      scene={[grid, ...scene, ...liveScene]}
       backgroundColor={MAP_COLORS.background}
       initialCamera={store.getState().viewport}
       insets={insets}
