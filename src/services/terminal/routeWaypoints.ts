@@ -1,4 +1,5 @@
 import type { Point, Route } from '@furrowline/contracts';
+import { computeDistance, interpolatePoint } from '../../domain/geometry/point';
 import type { Waypoint } from './protocol/messages';
 import type { RouteProgress } from './terminalStatus';
 
@@ -6,16 +7,14 @@ import type { RouteProgress } from './terminalStatus';
 const MERGED_EDGE_LENGTH_M = 0.4;
 /** Millimetre rounding would distort the direction of a shorter edge. */
 const MIN_EDGE_LENGTH_M = 0.05;
+/** A lateral step between two segments is spread over this many times its size. */
+const STEP_RAMP_RATIO = 8;
 
 /** A waypoint with the part of its segment that the edge ending at it spans. */
 export interface RouteWaypoint extends Waypoint {
   segmentIndex: number;
   startDistanceM: number;
   endDistanceM: number;
-}
-
-function measureEdgeM(start: Point, end: Point): number {
-  return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
 /** Finds the point `distanceM` along `points`, moved back where too little of its edge would remain. */
@@ -25,26 +24,22 @@ function locateStart(
 ): { point: Point; nextIndex: number; distanceM: number } {
   let nextIndex = 1;
   let edgeStartM = 0;
-  let edgeLengthM = measureEdgeM(points[0], points[1]);
+  let edgeLengthM = computeDistance(points[0], points[1]);
   while (
     nextIndex < points.length - 1 &&
     edgeStartM + edgeLengthM < distanceM
   ) {
     edgeStartM += edgeLengthM;
-    edgeLengthM = measureEdgeM(points[nextIndex], points[nextIndex + 1]);
+    edgeLengthM = computeDistance(points[nextIndex], points[nextIndex + 1]);
     nextIndex += 1;
   }
   const offsetM = Math.max(
     0,
     Math.min(distanceM - edgeStartM, edgeLengthM - MERGED_EDGE_LENGTH_M),
   );
-  const ratio = offsetM > 0 ? offsetM / edgeLengthM : 0;
-  const { x, y } = points[nextIndex - 1];
+  const fraction = offsetM > 0 ? offsetM / edgeLengthM : 0;
   return {
-    point: {
-      x: x + (points[nextIndex].x - x) * ratio,
-      y: y + (points[nextIndex].y - y) * ratio,
-    },
+    point: interpolatePoint(points[nextIndex - 1], points[nextIndex], fraction),
     nextIndex,
     distanceM: edgeStartM + offsetM,
   };
@@ -62,9 +57,14 @@ export function* generateWaypoints(
     segmentIndex += 1
   ) {
     const { points, reverse } = segments[segmentIndex];
-    const entry = locateStart(points, lastWaypoint ? 0 : start.distanceM);
+    const entry = locateStart(
+      points,
+      lastWaypoint
+        ? computeDistance(lastWaypoint, points[0]) * STEP_RAMP_RATIO
+        : start.distanceM,
+    );
     let previousPoint = entry.point;
-    let startDistanceM = entry.distanceM;
+    let startDistanceM = 0;
     let endDistanceM = entry.distanceM;
     const createWaypoint = ({ x, y }: Point): RouteWaypoint => ({
       x,
@@ -74,13 +74,16 @@ export function* generateWaypoints(
       startDistanceM,
       endDistanceM,
     });
-    if (!lastWaypoint) {
+    if (
+      !lastWaypoint ||
+      isWaypointNeeded(lastWaypoint, entry.point, points[entry.nextIndex])
+    ) {
       lastWaypoint = previousPoint;
       yield createWaypoint(previousPoint);
     }
     for (let index = entry.nextIndex; index < points.length; index += 1) {
       const point = points[index];
-      endDistanceM += measureEdgeM(previousPoint, point);
+      endDistanceM += computeDistance(previousPoint, point);
       previousPoint = point;
       if (isWaypointNeeded(lastWaypoint, point, points[index + 1])) {
         yield createWaypoint(point);
@@ -96,10 +99,10 @@ function isWaypointNeeded(
   point: Point,
   nextPoint: Point | undefined,
 ): boolean {
-  const edgeLengthM = measureEdgeM(lastWaypoint, point);
+  const edgeLengthM = computeDistance(lastWaypoint, point);
   return (
     edgeLengthM >= MIN_EDGE_LENGTH_M &&
     (!nextPoint ||
-      edgeLengthM + measureEdgeM(point, nextPoint) > MERGED_EDGE_LENGTH_M)
+      edgeLengthM + computeDistance(point, nextPoint) > MERGED_EDGE_LENGTH_M)
   );
 }

@@ -7,13 +7,15 @@ export const TerminalLimits = {
   acknowledgementTimeoutMs: 2000,
   attemptCount: 4,
   /** An engage command is refused beyond this distance from the route. */
-  engageCrossTrackM: 1,
+  engageCrossTrackM: 2.5,
   /** The first edge of a route extends backwards by this distance. */
   engageLeadInM: 5,
   /** An engage command is refused beyond this angle to the route. */
-  engageHeadingErrorDeg: 30,
-  disengageCrossTrackM: 2,
-  disengageHeadingErrorDeg: 60,
+  engageHeadingErrorDeg: 45,
+  /** Applies instead of `disengageCrossTrackM` until the machine first reaches the route. */
+  acquisitionCrossTrackM: 5,
+  disengageCrossTrackM: 1.5,
+  disengageHeadingErrorDeg: 75,
   /** Steering ends this far above the configured `maxSpeedKmh`. */
   disengageSpeedMarginKmh: 2,
   /** Waypoints that a terminal can hold ahead of the machine. */

@@ -1,0 +1,94 @@
+import { toDegrees, toRadians } from '../../src/domain/geodesy/angles';
+import type { PathLocation, PathTracker } from './PathTracker';
+import { clamp, KMH_PER_MPS, STEP_S, type Controls } from './tractor';
+
+const CREEP_SPEED_MPS = 0.15;
+const BRAKING_MPS2 = 0.7;
+const LATERAL_ACCELERATION_MPS2 = 0.3;
+const PREVIEW_TIME_S = 0.4;
+const MIN_PREVIEW_M = 0.15;
+const MIN_LOOK_AHEAD_M = 1;
+const MAX_APPROACH_ANGLE_RAD = toRadians(35);
+/** The machine almost stops while its wheels are this far from their target. */
+const STOP_WHEEL_ERROR_DEG = 30;
+const MIN_SPEED_RATIO = 0.1;
+
+export interface PursuitSettings {
+  steeringGain: number;
+  lookAheadM: number;
+  maxSpeedKmh: number;
+  wheelbaseM: number;
+  leftLimitDeg: number;
+  rightLimitDeg: number;
+}
+
+/** Returns the speed from which the machine can brake for every bend, cusp and end ahead. */
+function computeSpeedLimitMps(
+  tracker: PathTracker,
+  location: PathLocation,
+  maxSpeedMps: number,
+  stepDistanceM: number,
+): number {
+  let squaredSpeed = maxSpeedMps ** 2;
+  const rangeM = squaredSpeed / (2 * BRAKING_MPS2) + stepDistanceM;
+  tracker.visitCorners(location, rangeM, (distanceM, curvature) => {
+    squaredSpeed = Math.min(
+      squaredSpeed,
+      LATERAL_ACCELERATION_MPS2 / curvature +
+        2 * BRAKING_MPS2 * Math.max(0, distanceM - stepDistanceM),
+    );
+  });
+  return Math.sqrt(squaredSpeed);
+}
+
+/**
+ * Pursues a point on the path's tangent and adds the path's own curvature, so
+ * that bends are not cut. The look-ahead shrinks with the speed in a turn.
+ */
+export function computePursuitControls(
+  tracker: PathTracker,
+  location: PathLocation,
+  current: Controls,
+  settings: PursuitSettings,
+): Controls {
+  const speedMps = Math.abs(current.speedMps);
+  const maxSpeedMps = settings.maxSpeedKmh / KMH_PER_MPS;
+  const speedLimitMps = computeSpeedLimitMps(
+    tracker,
+    location,
+    maxSpeedMps,
+    speedMps * STEP_S,
+  );
+  const lookAheadM = Math.max(
+    MIN_LOOK_AHEAD_M,
+    (settings.lookAheadM * speedLimitMps) / maxSpeedMps,
+  );
+  const approachAngleRad = clamp(
+    Math.atan2(location.crossTrackM, lookAheadM),
+    -MAX_APPROACH_ANGLE_RAD,
+    MAX_APPROACH_ANGLE_RAD,
+  );
+  const pursuitCurvature =
+    (2 * Math.sin(approachAngleRad - location.headingErrorRad)) / lookAheadM;
+  const curvature =
+    settings.steeringGain * pursuitCurvature +
+    tracker.computeCurvature(
+      location,
+      Math.max(MIN_PREVIEW_M, speedMps * PREVIEW_TIME_S),
+    );
+  const direction = location.reverse ? -1 : 1;
+  const wheelAngleDeg = clamp(
+    -direction * toDegrees(Math.atan(curvature * settings.wheelbaseM)),
+    -settings.leftLimitDeg,
+    settings.rightLimitDeg,
+  );
+  const wheelErrorRatio =
+    (wheelAngleDeg - current.wheelAngleDeg) / STOP_WHEEL_ERROR_DEG;
+  return {
+    wheelAngleDeg,
+    speedMps:
+      direction *
+      Math.max(CREEP_SPEED_MPS, speedLimitMps) *
+      Math.max(MIN_SPEED_RATIO, 1 - wheelErrorRatio ** 2),
+  };
+}
