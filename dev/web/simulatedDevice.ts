@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createKeepAwake } from '../../src/platform/createKeepAwake';
 import {
   createUrlOpener,
   RELEASE_URL_SCHEMES,
@@ -21,6 +22,7 @@ export interface DeviceState {
   isConnected: boolean;
   permissions: Record<PermissionName, boolean>;
   position: DevicePosition;
+  isStorageFull: boolean;
   isKeptAwake: boolean;
   isForegroundServiceRunning: boolean;
   events: DeviceEvent[];
@@ -52,6 +54,7 @@ export function createDeviceStore(): DeviceStore {
     isConnected: true,
     permissions: { bluetooth: true, location: true, notifications: true },
     position: { lat: 43.21, lon: 141.72, accuracyM: 3 },
+    isStorageFull: false,
     isKeptAwake: false,
     isForegroundServiceRunning: false,
     events: [],
@@ -115,7 +118,10 @@ export function createDevicePorts(store: DeviceStore): DevicePorts {
       getCurrentPosition: async () => store.getState().position,
       watchPosition: onPosition => observeValue('position', onPosition),
     },
-    keepAwake: { setEnabled: isKeptAwake => store.setState({ isKeptAwake }) },
+    keepAwake: createKeepAwake({
+      activate: () => store.setState({ isKeptAwake: true }),
+      deactivate: () => store.setState({ isKeptAwake: false }),
+    }),
     notifications: {
       showNotification: async ({ title, body }) =>
         recordEvent('notification', `${title}: ${body}`),

@@ -1,4 +1,6 @@
+import type { ApiClient } from './ports/apiClient';
 import type { Clock, KeyValueStorage } from './ports/common';
+import type { OpenDatabase } from './ports/database';
 import type {
   AppLifecycle,
   Battery,
@@ -11,24 +13,34 @@ import type {
   Sound,
   UrlOpener,
 } from './ports/device';
+import type { Files } from './ports/files';
+import type { MapView } from './ports/map';
+import type { OfflineMaps } from './ports/offlineMaps';
+import type { TerminalLink } from './ports/terminalLink';
 
 /** Everything outside the app's own code. An entry point builds it and hands it to `AppRoot`. */
 export interface Platform {
   appVersion: string;
   /** The device's BCP 47 language tags, most preferred first. */
   languageTags: readonly string[];
+  MapView: MapView;
+  apiClient: ApiClient;
   appLifecycle: AppLifecycle;
   battery: Battery;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  files: Files;
   geolocation: Geolocation;
   keepAwake: KeepAwake;
   notifications: Notifications;
+  offlineMaps: OfflineMaps;
+  openDatabase: OpenDatabase;
   permissions: Permissions;
   /** Unencrypted storage: never holds a token. */
   preferences: KeyValueStorage;
   secureStorage: KeyValueStorage;
   sound: Sound;
+  terminalLink: TerminalLink;
   urlOpener: UrlOpener;
 }

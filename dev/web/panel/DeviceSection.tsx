@@ -45,6 +45,11 @@ export function DeviceSection({ store }: { store: DeviceStore }): ReactElement {
           }
         />
       ))}
+      <Checkbox
+        label="Storage full"
+        isChecked={state.isStorageFull}
+        onChange={isStorageFull => store.setState({ isStorageFull })}
+      />
       <div>Walk {WALK_STEP_M} m:</div>
       {Object.entries(WALK_HEADINGS_DEG).map(([direction, headingDeg]) => (
         <button

@@ -16,6 +16,13 @@ body,
   min-width: 0;
 }
 
+#app > p {
+  max-width: 420px;
+  margin: auto;
+  color: #ffffff;
+  font: 16px/1.5 system-ui, sans-serif;
+}
+
 :lang(ko) {
   word-break: keep-all;
 }

@@ -31,7 +31,8 @@ export interface Sound {
 }
 
 export interface KeepAwake {
-  setEnabled(isEnabled: boolean): void;
+  /** Keeps the screen on until every acquisition is released. */
+  acquire(): Unsubscribe;
 }
 
 export type PermissionName = 'bluetooth' | 'location' | 'notifications';

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { LoadFailure } from './LoadFailure';
 import { LoadingState } from './LoadingState';
 
 interface QueryViewProps<T> {
@@ -28,16 +28,9 @@ export function QueryView<T>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (!query.isError) {
-    return <LoadingState />;
-  }
-  return (
-    <EmptyState
-      icon="database-alert-outline"
-      title={t('common.loadFailed.title')}
-      message={t('common.loadFailed.message')}
-    >
-      <Button label={t('common.retry')} onPress={query.refetch} />
-    </EmptyState>
+  return query.isError ? (
+    <LoadFailure onRetry={query.refetch} />
+  ) : (
+    <LoadingState />
   );
 }

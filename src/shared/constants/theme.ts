@@ -62,6 +62,8 @@ export const MAP_COLORS = {
   connection: '#a5a0ff',
   coverage: '#22c55e',
   track: '#fde047',
+  reverse: '#fb7dd0',
+  device: '#3b9dff',
   marker: '#4f46e5',
   outline: '#0b0b1a',
 } as const;

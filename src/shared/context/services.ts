@@ -1,4 +1,6 @@
+import type { BatteryMonitor } from '../../services/battery/BatteryMonitor';
 import type { AccountDatabase } from '../../services/database/AccountDatabase';
+import type { TerminalService } from '../../services/terminal/TerminalService';
 import { createRequiredContext } from './createRequiredContext';
 
 /** The services of the signed-in account. */
@@ -6,6 +8,8 @@ export interface AccountServices {
   /** Identifies this installation as the writer of its jobs. */
   deviceId: string;
   database: AccountDatabase;
+  terminal: TerminalService;
+  batteryMonitor: BatteryMonitor;
 }
 
 export const [ServicesProvider, useServices] =

@@ -36,7 +36,11 @@ export function SegmentedControl<Value>({
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                options.length > 4 && styles.third,
+                isSelected && styles.selected,
+              ]}
             >
               {option.icon && (
                 <Icon name={option.icon} size={20} color={color} />
@@ -83,5 +87,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  // Many short labels fill even rows of three.
+  third: { minWidth: '30%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

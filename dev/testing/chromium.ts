@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE_VIEWPORT = { width: 360, height: 740 };
+export const TABLET_VIEWPORT = { width: 1280, height: 800 };
+
+/** Selects the browser at `CHROMIUM_PATH`, else one on `PATH`, else Playwright's own. */
+export function getLaunchOptions(): LaunchOptions {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory =>
+      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    );
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? candidates.find(existsSync),
+  };
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import type { DevEnvironment } from '../createDevEnvironment';
+import { DeviceSection } from './DeviceSection';
+
+/** Up to a tablet's width, the app fills the page. */
+const MAX_COLLAPSED_WIDTH = 1280;
+
+export function DevPanel({
+  environment,
+}: {
+  environment: DevEnvironment;
+}): ReactElement {
+  const [isOpen, setIsOpen] = useState(window.innerWidth > MAX_COLLAPSED_WIDTH);
+  if (!isOpen) {
+    return <button onClick={() => setIsOpen(true)}>Dev panel</button>;
+  }
+  return (
+    <aside>
+      <header>
+        <h1>Dev panel</h1>
+        <button onClick={() => setIsOpen(false)}>Hide</button>
+      </header>
+      <DeviceSection store={environment.device} />
+    </aside>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Button } from '../shared/components/Button';
+import { EmptyState } from '../shared/components/EmptyState';
+import { LoadFailure } from '../shared/components/LoadFailure';
+import { LoadingState } from '../shared/components/LoadingState';
+import { FeedbackProvider } from '../shared/context/feedback';
+import { usePlatform } from '../shared/context/platform';
+import { createStyles, useTheme } from '../shared/context/theme';
+import { AccountView } from './AccountView';
+import type { Session } from './createSession';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './navigation/RootNavigator';
+
+function SessionView({ session }: { session: Session }): ReactElement {
+  const { status, account } = useStore(session.store);
+  if (account) {
+    return <AccountView account={account} />;
+  }
+  if (status === 'failed') {
+    return <LoadFailure onRetry={session.retry} />;
+  }
+  return status === 'signedOut' ? (
+    <RootNavigator isSignedIn={false} />
+  ) : (
+    <LoadingState />
+  );
+}
+
+/** Clears the status bar and the side insets for every screen, and catches their errors. */
+export function AppFrame({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isDark = useTheme().name === 'dark';
+  const { crashReporter } = usePlatform();
+
+  function handleError(error: Error): void {
+    crashReporter.captureError(error);
+  }
+
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.frame}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <View style={styles.content}>
+        <ErrorBoundary
+          onError={handleError}
+          renderFallback={retry => (
+            <EmptyState
+              icon="alert-circle-outline"
+              title={t('common.crash.title')}
+              message={t('common.crash.message')}
+            >
+              <Button isLarge label={t('common.retry')} onPress={retry} />
+            </EmptyState>
+          )}
+        >
+          <FeedbackProvider>
+            <SessionView session={session} />
+          </FeedbackProvider>
+        </ErrorBoundary>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.surface },
+  content: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,64 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import type { Platform } from '../platform/Platform';
+import type { AuthService } from '../services/auth/createAuthService';
+import { createBatteryMonitor } from '../services/battery/createBatteryMonitor';
+import { openAccountDatabase } from '../services/database/openAccountDatabase';
+import { createTerminalService } from '../services/terminal/createTerminalService';
+import type { AccountServices } from '../shared/context/services';
+import { createQueryClient } from './createQueryClient';
+import { loadDeviceId } from './loadDeviceId';
+
+export interface OpenedAccount {
+  services: AccountServices;
+  queryClient: QueryClient;
+  /** Pauses the job, cancels requests and closes the database. */
+  close(): Promise<void>;
+}
+
+interface AccountDependencies {
+  platform: Platform;
+  auth: AuthService;
+  t: TFunction;
+}
+
+export async function openAccount(
+  accountId: string,
+  { platform, t }: AccountDependencies,
+): Promise<OpenedAccount> {
+  const { clock, crashReporter } = platform;
+  const database = await openAccountDatabase({ ...platform, accountId });
+  const disposers: (() => unknown)[] = [database.close];
+
+  function register<T extends { dispose(): unknown }>(service: T): T {
+    disposers.unshift(() => service.dispose());
+    return service;
+  }
+
+  async function close(): Promise<void> {
+    for (const dispose of disposers) {
+      try {
+        await dispose();
+      } catch (error) {
+        crashReporter.captureError(error);
+      }
+    }
+  }
+
+  async function startServices(): Promise<AccountServices> {
+    const deviceId = await loadDeviceId(database.localValues);
+    const terminal = register(
+      createTerminalService({ link: platform.terminalLink, clock }),
+    );
+    const batteryMonitor = register(createBatteryMonitor({ ...platform, t }));
+    return { deviceId, database, terminal, batteryMonitor };
+  }
+
+  try {
+    const queryClient = createQueryClient(database, crashReporter);
+    return { services: await startServices(), queryClient, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

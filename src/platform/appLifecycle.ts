@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { AppLifecycle } from './ports/device';
+
+export const appLifecycle: AppLifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
