@@ -7,10 +7,10 @@ const BRAKING_MPS2 = 0.7;
 const LATERAL_ACCELERATION_MPS2 = 0.3;
 const PREVIEW_TIME_S = 0.4;
 const MIN_PREVIEW_M = 0.15;
-const MIN_LOOK_AHEAD_M = 1;
+const MIN_LOOK_AHEAD_M = 0.8;
 const MAX_APPROACH_ANGLE_RAD = toRadians(35);
 /** The machine almost stops while its wheels are this far from their target. */
-const STOP_WHEEL_ERROR_DEG = 30;
+const STOP_WHEEL_ERROR_DEG = 20;
 const MIN_SPEED_RATIO = 0.1;
 
 export interface PursuitSettings {

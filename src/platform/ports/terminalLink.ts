@@ -3,6 +3,7 @@ import type { Unsubscribe } from './common';
 export type LinkErrorCode =
   | 'bluetoothOff'
   | 'bluetoothDenied'
+  | 'locationOff'
   | 'bondingRequired'
   | 'unreachable';
 
