@@ -1,6 +1,7 @@
 import path from 'node:path';
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
 const BASE_EXTENSIONS = ['.mjs', '.js', '.ts', '.jsx', '.tsx'];
@@ -15,6 +16,34 @@ const reactNativeLibraryOptions = {
   shimMissingExports: true,
 } as const;
 
+/** Compiles Reanimated's worklets. Babel is slow, so it sees only files that can hold one. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: { include: /\.[jt]sx?$/, exclude: /\.cache/ },
+      code: /['"]worklet['"]|from 'react-native-(reanimated|gesture-handler)'|\b(runOnUI|scheduleOnUI)/,
+    },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      });
+      return { code: result!.code!, map: result!.map };
+    },
+  },
+};
+
 export default defineConfig(({ mode }) => {
   const define = {
     global: 'globalThis',
@@ -26,17 +55,14 @@ export default defineConfig(({ mode }) => {
     envPrefix: ['VITE_', 'MAPBOX_ACCESS_TOKEN'],
     cacheDir: path.join(projectDirectory, '.cache/vite'),
     define,
-    plugins: [
-      react({
-        babel: { plugins: ['react-native-worklets/plugin'] },
-      }),
-    ],
+    plugins: [workletsPlugin, react({ exclude: [/node_modules|\.cache/] })],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
       extensions: ['.jsx', '.tsx'],
       rolldownOptions: {
         ...reactNativeLibraryOptions,
+        plugins: [workletsPlugin],
         resolve: { extensions },
         transform: { define },
       },
