@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const MAX_POINT_COUNT = 500_000;
 export const MAX_NAME_LENGTH = 40;
 
-export const idSchema = z.uuid();
+export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 

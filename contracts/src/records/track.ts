@@ -87,6 +87,14 @@ export function concatenateTracks(parts: Track[]): Track {
   return track;
 }
 
+/** Returns a view of the points from index `start` up to, but excluding, `end`. */
+export function sliceTrack(track: Track, start: number, end: number): Track {
+  const columns = Object.fromEntries(
+    TRACK_COLUMNS.map(name => [name, track[name].subarray(start, end)]),
+  );
+  return { ...track, ...columns, pointCount: columns.lat.length };
+}
+
 function assertColumnRange(name: TrackColumn, values: ArrayLike<number>): void {
   const [min, max] = COLUMN_RANGES[name];
   for (let index = 0, count = values.length; index < count; index++) {

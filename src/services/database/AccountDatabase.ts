@@ -6,12 +6,14 @@ import type {
   LatLon,
   Machine,
   Path,
+  Resource,
   Track,
   TrackPoint,
 } from '@furrowline/contracts';
 import type { Unsubscribe } from '../../platform/ports/common';
+import type { Replica } from './replica/Replica';
 
-export type TableName = 'machines' | 'fields' | 'paths' | 'jobs';
+export type TableName = Resource;
 
 /** A record before it is stored. The repository generates `id` when it is absent. */
 export type NewRecord<T> = Omit<T, keyof BaseRecord> & { id?: string };
@@ -118,6 +120,8 @@ export interface AccountDatabase {
   tracks: TrackRepository;
   localValues: LocalValueRepository;
   recordings: RecordingRepository;
+  /** The sync service's access to this database. */
+  replica: Replica;
   /** Stores every record of `batch` in one transaction, or none. */
   insertBatch(batch: RecordBatch): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */

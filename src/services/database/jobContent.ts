@@ -48,7 +48,7 @@ export function writeSnapshot(
   ]);
 }
 
-/** Returns at most `limit` chunks, starting at sequence number `from`. */
+/** Returns at most `limit` chunks, starting with the one that holds sequence number `from`. */
 export function readChunks(
   reader: SqlReader,
   jobId: string,
@@ -57,22 +57,10 @@ export function readChunks(
 ): Promise<TrackChunk[]> {
   return reader.select(
     `SELECT first_sequence_number AS firstSequenceNumber, point_count AS pointCount, bytes
-     FROM track_chunks WHERE job_id = ? AND first_sequence_number >= ?
+     FROM track_chunks WHERE job_id = ? AND first_sequence_number + point_count > ?
      ORDER BY first_sequence_number LIMIT ?`,
     [jobId, from, limit],
   );
-}
-
-export async function readSealedPointCount(
-  reader: SqlReader,
-  jobId: string,
-): Promise<number> {
-  const [row] = await reader.select<{ pointCount: number }>(
-    `SELECT first_sequence_number + point_count AS pointCount FROM track_chunks
-     WHERE job_id = ? ORDER BY first_sequence_number DESC LIMIT 1`,
-    [jobId],
-  );
-  return row?.pointCount ?? 0;
 }
 
 export function insertChunks(

@@ -14,6 +14,7 @@ import {
   createMachineRepository,
   createPathRepository,
 } from './recordRepositories';
+import { createReplica } from './replica/createReplica';
 import { createSqlStore, type SqlStore } from './sqlStore';
 import { createTrackRepository } from './trackRepository';
 
@@ -55,6 +56,7 @@ export async function openAccountDatabase(
     tracks: createTrackRepository(store),
     localValues: createLocalValueRepository(store),
     recordings: createRecordingRepository(store),
+    replica: createReplica(store),
     insertBatch: batch =>
       store.runTransaction(transaction => insertBatch(transaction, batch)),
     subscribe(listener) {

@@ -22,6 +22,8 @@ export interface Transaction extends SqlReader {
   timestamp: string;
   /** Resources whose subscribers are notified after the commit. */
   changedResources: Set<Resource>;
+  /** Set by a task that changes how data is stored, but not what a reader sees. */
+  isSilent: boolean;
   addStatement(sql: string, parameters?: SqlValue[]): void;
   /** Returns `vectors` after an edit of `groups` on this device. */
   stampEdit(vectors: RecordVectors, groups: string[]): RecordVectors;
@@ -65,8 +67,9 @@ export function createSqlStore(
     const statements: SqlStatement[] = [];
     const changedResources = new Set<Resource>();
     let hasLocalEdit = false;
-    const result = await task({
+    const transaction: Transaction = {
       select,
+      isSilent: false,
       changedResources,
       timestamp: new Date(timeMs).toISOString(),
       addStatement(sql, parameters = []) {
@@ -76,15 +79,18 @@ export function createSqlStore(
         hasLocalEdit = true;
         return advanceVectors(vectors, groups, replicaId, timeMs);
       },
-    });
+    };
+    const result = await task(transaction);
     if (statements.length === 1) {
       await connection.execute(...statements[0]);
     } else if (statements.length > 1) {
       await connection.executeBatch(statements);
     }
-    changedResources.forEach(resource => events.emit('change', resource));
-    if (hasLocalEdit) {
-      events.emit('localEdit');
+    if (!transaction.isSilent) {
+      changedResources.forEach(resource => events.emit('change', resource));
+      if (hasLocalEdit) {
+        events.emit('localEdit');
+      }
     }
     return result;
   }

@@ -54,8 +54,7 @@ async function insertPoint(
   await assertNextSequenceNumber(transaction, jobId, sequenceNumber);
   if (sequenceNumber > 0 && sequenceNumber % MAX_CHUNK_POINT_COUNT === 0) {
     await sealJob(transaction, jobId);
-    // Sealing changes how the job is stored, not what a reader sees.
-    transaction.changedResources.clear();
+    transaction.isSilent = true;
   }
   // The metrics share the point's row, so that a commit usually writes one page.
   transaction.addStatement(

@@ -1,4 +1,7 @@
 export * from './attributes';
+export * from './chunkTransfer';
+export * from './mergeRecord';
+export * from './messages';
 export * from './resources';
 export * from './trackChunk';
 export * from './versionVectors';

@@ -1,8 +1,4 @@
-import {
-  fieldGeometrySchema,
-  fieldSchema,
-  type Field,
-} from '../../records/field';
+import { fieldSchema, type Field } from '../../records/field';
 import { jobSchema, type Job } from '../../records/job';
 import { machineSchema, type Machine } from '../../records/machine';
 import {
@@ -39,7 +35,7 @@ export const GEOMETRY_GROUP = 'geometry';
 /** The attributes of `GEOMETRY_GROUP` that the user supplies. The others are derived from them. */
 export const GEOMETRY_ATTRIBUTES: Record<Resource, string[]> = {
   machines: [],
-  fields: Object.keys(fieldGeometrySchema.shape),
+  fields: ['boundary', 'obstacles'],
   paths: Object.keys(pathDefinitionSchema.shape),
   jobs: [],
 };

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 
-const keySchema = z.string().regex(/^[0-9A-Za-z]{1,40}$/);
+const replicaIdSchema = z.string().regex(/^[0-9a-f]{1,32}$/);
+const groupNameSchema = z.string().regex(/^[0-9A-Za-z]{1,40}$/);
 
 /** The counter of the last edit by each replica, that is, each device database. */
-const versionVectorSchema = z.record(keySchema, z.int().positive());
+const versionVectorSchema = z.record(replicaIdSchema, z.int().positive());
 export type VersionVector = z.infer<typeof versionVectorSchema>;
 
 /**
  * Version vectors by attribute group. The entry `id` is the record's creation,
  * and stands for every group that has no entry.
  */
-export const recordVectorsSchema = z.record(keySchema, versionVectorSchema);
+export const recordVectorsSchema = z.record(
+  groupNameSchema,
+  versionVectorSchema,
+);
 export type RecordVectors = z.infer<typeof recordVectorsSchema>;
 
 export type VectorOrder = 'equal' | 'older' | 'newer' | 'concurrent';
@@ -56,4 +60,27 @@ export function advanceVectors(
     advanced[group] = { ...vector, [replicaId]: counter };
   }
   return advanced;
+}
+
+/** Returns the smallest vector that has seen every edit of both. */
+export function joinVectors(
+  vector: VersionVector,
+  other: VersionVector,
+): VersionVector {
+  const joined = { ...vector };
+  for (const [replicaId, counter] of Object.entries(other)) {
+    joined[replicaId] = Math.max(counter, vector[replicaId] ?? 0);
+  }
+  return joined;
+}
+
+export function compareGroupVectors(
+  group: string,
+  vectors: RecordVectors,
+  otherVectors: RecordVectors,
+): VectorOrder {
+  return compareVectors(
+    getGroupVector(vectors, group),
+    getGroupVector(otherVectors, group),
+  );
 }

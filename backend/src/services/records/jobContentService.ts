@@ -1,0 +1,151 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  assertValidTrack,
+  concatenateTracks,
+  decodeTrackChunk,
+  getChunkEnd,
+  MAX_CHUNKS_PER_TRANSFER,
+  packTrackChunks,
+  trimTrackChunks,
+  unpackTrackChunks,
+  type RecordResponse,
+  type RevisedSnapshot,
+  type Track,
+  type TrackChunk,
+} from '@furrowline/contracts';
+import { HttpError } from '../../http/HttpError';
+import type { RecordReader } from '../../repositories/RecordRepository';
+import {
+  readRecord,
+  requireRecord,
+  writeRecord,
+  type RecordScope,
+} from './recordAccess';
+
+function assertValidChunk(chunk: TrackChunk, previous?: TrackChunk): void {
+  const track = decodeTrackChunk(chunk.bytes);
+  assertValidTrack(track);
+  if (chunk.pointCount !== track.pointCount) {
+    throw new RangeError(
+      `pointCount must be ${track.pointCount}, received ${chunk.pointCount}`,
+    );
+  }
+  if (previous && chunk.firstSequenceNumber !== getChunkEnd(previous)) {
+    const expected = getChunkEnd(previous);
+    throw new RangeError(
+      `firstSequenceNumber must be ${expected}, received ${chunk.firstSequenceNumber}`,
+    );
+  }
+}
+
+/** Returns at least one chunk. Each is complete and follows the one before it. */
+function parseTrackBody(body: Uint8Array): TrackChunk[] {
+  try {
+    const chunks = unpackTrackChunks(body);
+    if (chunks.length < 1 || chunks.length > MAX_CHUNKS_PER_TRANSFER) {
+      throw new RangeError(
+        `Track chunk count must be within 1..${MAX_CHUNKS_PER_TRANSFER}, received ${chunks.length}`,
+      );
+    }
+    chunks.forEach((chunk, index) =>
+      assertValidChunk(chunk, chunks[index - 1]),
+    );
+    return chunks;
+  } catch (error) {
+    throw new HttpError(400, 'invalid_request', (error as RangeError).message);
+  }
+}
+
+function decodeRange(chunks: TrackChunk[], start: number, end: number): Track {
+  return concatenateTracks(
+    trimTrackChunks(chunks, start, end).map(({ bytes }) =>
+      decodeTrackChunk(bytes),
+    ),
+  );
+}
+
+/** Rejects `chunks` that leave a gap after the stored track, or that contradict it. */
+async function assertContinuesTrack(
+  reader: RecordReader,
+  jobId: string,
+  storedPointCount: number,
+  chunks: TrackChunk[],
+): Promise<void> {
+  const start = chunks[0].firstSequenceNumber;
+  if (start > storedPointCount) {
+    const message = `firstSequenceNumber must be at most ${storedPointCount}, received ${start}`;
+    throw new HttpError(409, 'track_gap', message);
+  }
+  const end = Math.min(
+    getChunkEnd(chunks[chunks.length - 1]),
+    storedPointCount,
+  );
+  if (start < end) {
+    const storedChunks = await reader.listChunks(jobId, start, end - start);
+    const storedPoints = decodeRange(storedChunks, start, end);
+    if (!isDeepStrictEqual(decodeRange(chunks, start, end), storedPoints)) {
+      const message = `Points ${start}..${
+        end - 1
+      } differ from the stored track`;
+      throw new HttpError(409, 'track_conflict', message);
+    }
+  }
+}
+
+/** Stores the points of `body` that the track lacks. */
+export async function appendTrack(
+  scope: RecordScope,
+  body: Uint8Array,
+): Promise<RecordResponse> {
+  const chunks = parseTrackBody(body);
+  return writeRecord(scope, async (stored, transaction) => {
+    const job = requireRecord(scope, stored);
+    await assertContinuesTrack(transaction, scope.id, job.pointCount, chunks);
+    const newChunks = trimTrackChunks(chunks, job.pointCount);
+    if (newChunks.length === 0) {
+      return job;
+    }
+    await transaction.insertChunks(scope.id, newChunks);
+    return { ...job, pointCount: getChunkEnd(chunks[chunks.length - 1]) };
+  });
+}
+
+/** Returns an empty body when the track has no point at sequence number `from`. */
+export async function readTrackPage(
+  scope: RecordScope,
+  from: number,
+): Promise<Uint8Array> {
+  await readRecord(scope);
+  const reader = scope.repository.createReader(scope.accountId);
+  return packTrackChunks(
+    await reader.listChunks(scope.id, from, MAX_CHUNKS_PER_TRANSFER),
+  );
+}
+
+/** Stores `snapshot` unless the job has that revision or a later one. */
+export function saveSnapshot(
+  scope: RecordScope,
+  snapshot: RevisedSnapshot,
+): Promise<RecordResponse> {
+  return writeRecord(scope, async (stored, transaction) => {
+    const job = requireRecord(scope, stored);
+    if (snapshot.revision <= job.snapshotRevision) {
+      return job;
+    }
+    await transaction.saveSnapshot(scope.id, snapshot);
+    return { ...job, snapshotRevision: snapshot.revision };
+  });
+}
+
+export async function readSnapshot(
+  scope: RecordScope,
+): Promise<RevisedSnapshot> {
+  await readRecord(scope);
+  const reader = scope.repository.createReader(scope.accountId);
+  const snapshot = await reader.findSnapshot(scope.id);
+  if (!snapshot) {
+    const message = `Job ${scope.id} has no snapshot`;
+    throw new HttpError(404, 'snapshot_not_found', message);
+  }
+  return snapshot;
+}

@@ -1,0 +1,9 @@
+import type { Resource } from '@furrowline/contracts';
+import type { IconName } from '../../../shared/components/Icon';
+
+export const RESOURCE_ICONS: Record<Resource, IconName> = {
+  machines: 'tractor',
+  fields: 'vector-polygon',
+  paths: 'vector-polyline',
+  jobs: 'history',
+};

@@ -1,0 +1,130 @@
+import {
+  GEOMETRY_GROUP,
+  hasGeometryConflict,
+  mergeRecord,
+  areValuesEqual,
+  type AccountRecord,
+  type Attributes,
+  type Field,
+  type Path,
+  type RemoteRecord,
+  type Resource,
+  type VersionedRecord,
+} from '@furrowline/contracts';
+import { upsertRows } from '../insertRows';
+import { deleteJobContent } from '../jobContent';
+import { convertRecordToRow, type LocalRecord } from '../recordRows';
+import type { Transaction } from '../sqlStore';
+import { copyConflictingRecord } from './conflicts';
+import type { RemoteState, ReplicaRecord } from './Replica';
+import { getUploadStep, readReplicaRecords } from './replicaRecords';
+
+function extractRemoteState(remote: RemoteRecord): RemoteState {
+  const { vectors, snapshotRevision, pointCount } = remote;
+  const isDeleted = remote.record.deletedAt !== null;
+  return { vectors, snapshotRevision, pointCount, isDeleted };
+}
+
+/** Keeps this device's unsent edits. A conflicting geometry moves to a copy of the record. */
+async function mergeRemoteRecord(
+  transaction: Transaction,
+  resource: Resource,
+  local: LocalRecord | undefined,
+  remote: RemoteRecord,
+): Promise<LocalRecord> {
+  if (!local || remote.record.deletedAt !== null) {
+    return { record: remote.record as AccountRecord, vectors: remote.vectors };
+  }
+  const { record } = local;
+  if (record.deletedAt !== null) {
+    return local;
+  }
+  let { vectors } = local;
+  if (hasGeometryConflict(resource, local, remote)) {
+    await copyConflictingRecord(
+      transaction,
+      resource,
+      local as VersionedRecord<Field | Path>,
+    );
+    vectors = { ...vectors, [GEOMETRY_GROUP]: {} };
+  }
+  return mergeRecord(
+    resource,
+    { record, vectors },
+    remote,
+    order => order === 'newer' || order === 'equal',
+  );
+}
+
+/** Whether a screen would show, or download, something new after the merge. */
+function isVisibleChange(
+  local: ReplicaRecord,
+  merged: Attributes,
+  remote: RemoteState,
+): boolean {
+  const previous: Attributes = local.record;
+  return (
+    remote.snapshotRevision > local.snapshotRevision ||
+    remote.pointCount > local.pointCount ||
+    Object.keys(merged).some(
+      name => !areValuesEqual(merged[name], previous[name]),
+    )
+  );
+}
+
+export function removeFromOutbox(
+  transaction: Transaction,
+  resource: Resource,
+  ids: string[],
+): void {
+  transaction.addStatement(
+    'DELETE FROM outbox WHERE resource = ? AND record_id IN (SELECT value FROM json_each(?))',
+    [resource, JSON.stringify(ids)],
+  );
+}
+
+/** Merges records from the backend, and removes the outbox entries that they fulfil. */
+export async function applyRemoteRecords(
+  transaction: Transaction,
+  resource: Resource,
+  remoteRecords: RemoteRecord[],
+): Promise<void> {
+  const ids = remoteRecords.map(({ record }) => record.id);
+  const localRecords = await readReplicaRecords(transaction, resource, ids);
+  const localById = new Map(
+    localRecords.map(local => [local.record.id, local]),
+  );
+  const rows = [];
+  const settledIds = [];
+  const deletedIds = [];
+  for (const remoteRecord of remoteRecords) {
+    const { id } = remoteRecord.record;
+    const local = localById.get(id);
+    const remote = extractRemoteState(remoteRecord);
+    const merged = await mergeRemoteRecord(
+      transaction,
+      resource,
+      local,
+      remoteRecord,
+    );
+    rows.push({
+      ...convertRecordToRow(resource, merged),
+      version: remoteRecord.version,
+      remote_state: JSON.stringify(remote),
+    });
+    if (!local || isVisibleChange(local, merged.record, remote)) {
+      transaction.changedResources.add(resource);
+    }
+    if (local && !getUploadStep(resource, { ...local, ...merged, remote })) {
+      settledIds.push(id);
+    }
+    if (local && remote.isDeleted) {
+      deletedIds.push(id);
+    }
+  }
+  upsertRows(transaction, resource, rows);
+  removeFromOutbox(transaction, resource, settledIds);
+  if (resource === 'jobs' && deletedIds.length > 0) {
+    deleteJobContent(transaction, deletedIds);
+  }
+}
