@@ -41,7 +41,8 @@ const importZones = [
   })),
   { target: 'src/domain', from: ['src/platform', 'src/i18n'] },
   {
-    target: 'src/platform',
+    // createNativePlatform assembles the entry point, so it may import any layer.
+    target: 'src/platform/**/!(createNativePlatform).{ts,tsx}',
     from: LAYERS.slice(0, -1).map(layer => `src/${layer}`),
   },
   {
