@@ -30,6 +30,8 @@ export interface MapScreenProps extends MapPanelProps {
   /** Spans the top of the map, above the pills. */
   header?: ReactNode;
   pills?: ReactNode;
+  /** Floats under the pills without moving the camera, and lets touches through. */
+  notice?: ReactNode;
   /** `IconButton`s of variant `map`, after zoom and fit. */
   buttons?: ReactNode;
 }
@@ -44,6 +46,7 @@ export function MapScreen({
   overlay,
   header,
   pills,
+  notice,
   buttons,
   ...panelProps
 }: MapScreenProps): ReactElement {
@@ -83,6 +86,7 @@ export function MapScreen({
                 {!!pills && <View style={styles.pills}>{pills}</View>}
               </View>
               <View style={styles.openArea}>
+                <View style={styles.notice}>{notice}</View>
                 {layout.hasRoomForButtons && (
                   <MapButtons canFit={fitPositions.length > 0}>
                     {buttons}
@@ -98,7 +102,7 @@ export function MapScreen({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, isLandscape }) => ({
+const useStyles = createStyles(({ colors, spacing, sizes, isLandscape }) => ({
   screen: { flex: 1, backgroundColor: colors.mapPanel },
   map: {
     flex: 1,
@@ -108,6 +112,12 @@ const useStyles = createStyles(({ colors, spacing, isLandscape }) => ({
   },
   openArea: { flex: 1, overflow: 'hidden', pointerEvents: 'box-none' },
   top: { gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
+  notice: {
+    maxWidth: sizes.formWidth * 0.6,
+    marginLeft: spacing.sm,
+    marginRight: sizes.touchTarget + spacing.md,
+    pointerEvents: 'none',
+  },
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,9 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from '../../../shared/context/services';
+import type { DriveState } from '../../../store/driveStore';
+
+/** Re-renders only when the selected value, compared shallowly, changes. */
+export function useDriveState<T>(selector: (state: DriveState) => T): T {
+  return useStore(useServices().driveStore.store, useShallow(selector));
+}

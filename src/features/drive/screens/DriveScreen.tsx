@@ -1,0 +1,115 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { isUnfinished } from '../../../domain/job/jobStatus';
+import { useServices } from '../../../shared/context/services';
+import { useTheme } from '../../../shared/context/theme';
+import { MapScreen, useMapController } from '../../../shared/map';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { ActiveJobPanel } from '../components/ActiveJobPanel';
+import { CameraButton } from '../components/CameraButton';
+import { CueCard } from '../components/CueCard';
+import { DrivePills } from '../components/DrivePills';
+import { Instruments } from '../components/Instruments';
+import { JobControls } from '../components/JobControls';
+import { JobStatistics } from '../components/JobStatistics';
+import { JobSummary, JobSummaryActions } from '../components/JobSummary';
+import { LiveOverlay } from '../components/LiveOverlay';
+import { SelectionPanel } from '../components/SelectionPanel';
+import { useDriveState } from '../hooks/useDriveState';
+import { useJobChoice } from '../hooks/useJobChoice';
+import { useJobScene } from '../hooks/useJobScene';
+import { useJobSelection } from '../hooks/useJobSelection';
+import { useMachineTerminal } from '../hooks/useMachineTerminal';
+import type { MapOrientation } from '../utils/followCamera';
+
+type DrivePhase = 'selection' | 'active' | 'summary';
+
+function useDrivePhase(): DrivePhase {
+  const { jobController } = useServices();
+  return useDriveState(({ state }) => {
+    if (state === 'stopped' || state === 'completed') {
+      return 'summary';
+    }
+    // A continued job is `ready` too, but its machine and path are settled.
+    const isContinued =
+      state === 'ready' && jobController.getTracks().length > 1;
+    return isUnfinished(state) || isContinued ? 'active' : 'selection';
+  });
+}
+
+export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
+  const { jobController } = useServices();
+  const { isTablet } = useTheme();
+  const map = useMapController();
+  const [orientation, setOrientation] = useState<MapOrientation>('headingUp');
+  const phase = useDrivePhase();
+  const job = useDriveState(state => state.job);
+  const isRunning = useDriveState(drive => drive.state === 'running');
+  const { choice, setChoice, isPending } = useJobChoice(props);
+  const records = useJobSelection(choice, phase === 'selection');
+  const terminalId = useMachineTerminal(job?.machineId ?? records.machine?.id);
+  const field = job?.snapshot.field ?? records.field;
+  const hasInstruments =
+    phase === 'active' || (isTablet && phase === 'selection' && !!records.path);
+
+  useEffect(() => {
+    if (isRunning) {
+      map.setCameraMode('follow');
+    } else if (phase !== 'active') {
+      map.setCameraMode('fit');
+    }
+  }, [map, isRunning, phase]);
+
+  function closeJob(): void {
+    setChoice({});
+    jobController.closeJob();
+  }
+
+  const footer =
+    job && phase === 'summary' ? (
+      <JobSummaryActions jobId={job.id} onClose={closeJob} />
+    ) : (
+      <>
+        {phase === 'active' && (
+          <JobStatistics names={['pass', 'distance', 'area']} />
+        )}
+        {phase === 'selection' && records.path && (
+          <JobStatistics names={['passCount', 'fieldArea', 'estimate']} />
+        )}
+        <JobControls selectedMachine={records.machine} />
+      </>
+    );
+
+  return (
+    <MapScreen
+      controller={map}
+      scene={useJobScene(field)}
+      fitPositions={field?.boundary}
+      fitKey={job?.fieldId ?? records.field?.id}
+      overlay={<LiveOverlay orientation={orientation} />}
+      header={hasInstruments && <Instruments />}
+      pills={
+        <DrivePills
+          terminalId={terminalId}
+          hasApproachPill={phase === 'selection' && !hasInstruments}
+        />
+      }
+      notice={<CueCard />}
+      buttons={
+        <CameraButton
+          orientation={orientation}
+          onOrientationChange={setOrientation}
+        />
+      }
+      footer={footer}
+    >
+      {phase === 'selection' && !isPending && (
+        <SelectionPanel
+          records={records}
+          onChange={changes => setChoice({ ...choice, ...changes })}
+        />
+      )}
+      {phase === 'active' && <ActiveJobPanel onClose={closeJob} />}
+      {job && phase === 'summary' && <JobSummary job={job} />}
+    </MapScreen>
+  );
+}
