@@ -4,6 +4,7 @@ import type { Platform } from '../platform/Platform';
 import type { AuthService } from '../services/auth/createAuthService';
 import { createBatteryMonitor } from '../services/battery/createBatteryMonitor';
 import { openAccountDatabase } from '../services/database/openAccountDatabase';
+import { createSyncService } from '../services/sync/createSyncService';
 import { createTerminalService } from '../services/terminal/createTerminalService';
 import type { AccountServices } from '../shared/context/services';
 import { createQueryClient } from './createQueryClient';
@@ -24,7 +25,7 @@ interface AccountDependencies {
 
 export async function openAccount(
   accountId: string,
-  { platform, t }: AccountDependencies,
+  { platform, auth, t }: AccountDependencies,
 ): Promise<OpenedAccount> {
   const { clock, crashReporter } = platform;
   const database = await openAccountDatabase({ ...platform, accountId });
@@ -47,11 +48,15 @@ export async function openAccount(
 
   async function startServices(): Promise<AccountServices> {
     const deviceId = await loadDeviceId(database.localValues);
+    const apiClient = auth.getAccountClient(accountId);
+    const sync = register(
+      createSyncService({ ...platform, apiClient, database }),
+    );
     const terminal = register(
       createTerminalService({ link: platform.terminalLink, clock }),
     );
     const batteryMonitor = register(createBatteryMonitor({ ...platform, t }));
-    return { deviceId, database, terminal, batteryMonitor };
+    return { deviceId, database, sync, terminal, batteryMonitor };
   }
 
   try {

@@ -11,6 +11,8 @@ import { Icon } from '../../shared/components/Icon';
 import { IconButton } from '../../shared/components/IconButton';
 import { useTheme } from '../../shared/context/theme';
 import type { TabParamList } from '../../shared/navigation/routes';
+import { SyncBanner } from '../../shared/sync/SyncBanner';
+import { SyncIndicator } from '../../shared/sync/SyncIndicator';
 import { TAB_ICONS, TAB_SCREENS } from './screens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -21,14 +23,18 @@ function TabHeader({
 }: BottomTabHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Header title={options.title ?? ''}>
-      {options.headerRight?.({ canGoBack: false })}
-      <IconButton
-        icon="cog-outline"
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
-    </Header>
+    <>
+      <Header title={options.title ?? ''}>
+        {options.headerRight?.({ canGoBack: false })}
+        <SyncIndicator />
+        <IconButton
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Header>
+      <SyncBanner />
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { usePlatform } from '../../../shared/context/platform';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useSyncSummary } from '../../../shared/sync/useSyncSummary';
 import { PreferenceSections } from '../components/PreferenceSections';
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -19,11 +20,18 @@ export function SettingsScreen({
   const { t } = useTranslation();
   const { appVersion } = usePlatform();
   const { account } = useAuthState();
+  const syncSummary = useSyncSummary();
   const signOut = useSignOut();
   return (
     <ScrollScreen>
       <PreferenceSections />
       <Section title={t('settings.data')}>
+        <ListRow
+          icon="cloud-sync-outline"
+          title={t('settings.sync')}
+          detail={syncSummary.title}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
         <ListRow
           icon="map-check-outline"
           title={t('settings.offlineMaps.title')}
