@@ -6,19 +6,26 @@ import {
 } from 'fastify-type-provider-zod';
 import type { ServerConfig } from './config';
 import { requireBearerToken } from './http/authentication';
+import { drainConnectionsOnClose } from './http/connectionDraining';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
 import { createLoggerConfig, type LoggerOptions } from './http/logging';
+import { registerOpenApi } from './http/openApi';
 import type { Repositories } from './repositories/Repositories';
+import { accountRoutes } from './routes/accountRoutes';
+import { catalogRoutes } from './routes/catalogRoutes';
+import { healthRoutes } from './routes/healthRoutes';
+import { passwordResetRoutes } from './routes/passwordResetRoutes';
+import { passwordRoutes } from './routes/passwordRoutes';
 import { recordRoutes } from './routes/recordRoutes';
 import { sessionRoutes } from './routes/sessionRoutes';
-import { signInRoutes } from './routes/signInRoutes';
+import { singleSignOnRoutes } from './routes/singleSignOnRoutes';
 import { createServices } from './services/createServices';
 import type { Mailer } from './services/mailer';
 import { createSigner } from './services/signer';
 
 /** A route that takes geometry sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 120_000;
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
 export interface ServerDependencies {
   repositories: Repositories;
@@ -50,10 +57,27 @@ export function buildServer({
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
 
-  server.register(signInRoutes, services);
+  server.addHook('onRequest', async (_request, reply) => {
+    // iOS writes cacheable responses to disk, tokens included.
+    reply.header('cache-control', 'no-store');
+  });
+  drainConnectionsOnClose(server);
+  registerOpenApi(server);
+
+  server.register(healthRoutes, { repositories });
   server.register(sessionRoutes, services);
   server.register(async scope => {
+    scope.addHook('onRequest', ({ ip }) =>
+      services.addressLimiter.countAttempt(ip),
+    );
+    scope.register(passwordRoutes, services);
+    scope.register(passwordResetRoutes, services);
+    scope.register(singleSignOnRoutes, services);
+  });
+  server.register(async scope => {
     requireBearerToken(scope, services.sessions);
+    scope.register(accountRoutes, services);
+    scope.register(catalogRoutes, { catalogs: repositories.catalogs });
     scope.register(recordRoutes, { records: repositories.records });
   });
   return server;

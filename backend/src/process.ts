@@ -1,4 +1,8 @@
 import fs from 'node:fs';
+import path from 'node:path';
+
+/** Separate from the root `.env`, whose values are compiled into the app. */
+export const BACKEND_ENVIRONMENT_FILE = path.join(__dirname, '../.env');
 
 /** Loads `filePath` if it exists. Variables that are already set keep their values. */
 export function loadEnvironmentFile(filePath: string): void {

@@ -1,5 +1,7 @@
 /** What the dev server shares with the dev panel and the end-to-end tests. */
 
+export const SSO_CALLBACK_PATH = '/dev-api/sso-callback';
+
 export const FAULT_MODES = [
   'none',
   'delay',
@@ -24,6 +26,7 @@ export function parseFaultMode(cookieHeader = ''): FaultMode {
 /** `GET /dev-api/status` */
 export interface DevStatus {
   backendKind: 'postgres' | 'fake';
+  latestMails: ReceivedMail[];
 }
 
 /** An element of `GET /dev-api/mails?to=<address>`, newest first. */

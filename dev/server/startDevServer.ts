@@ -4,8 +4,10 @@ import { openPostgres } from '../../backend/src/repositories/postgres/openPostgr
 import { createSmtpMailer } from '../../backend/src/services/mailer';
 import { buildControlServer } from './controlServer';
 import { seedDemoData } from './demo/seedDemoData';
+import { SSO_CALLBACK_PATH } from './devApi';
 import { createDevConfig } from './devConfig';
 import { injectFault } from './faults';
+import { startIdentityProvider } from './identityProvider';
 import { startMailServer } from './mailServer';
 import {
   openFileStorage,
@@ -66,10 +68,18 @@ export async function startDevServer(
   try {
     const storage = addResource(await openStorage(options));
     const mailServer = addResource(await startMailServer());
+    // The issuer is part of each identity, so it uses the stable port.
+    const singleSignOn = { issuer: `${url}/oidc`, clientId: 'furrowline-dev' };
+    const identityProvider = addResource(
+      await startIdentityProvider({
+        ...singleSignOn,
+        redirectUri: url + SSO_CALLBACK_PATH,
+      }),
+    );
     const backend = addResource(
       buildServer({
         repositories: storage.repositories,
-        config: createDevConfig(),
+        config: { ...createDevConfig(), singleSignOn },
         mailer: createSmtpMailer(mailServer.url, 'furrowline@example.com'),
         logger: { level: 'warn' },
       }),
@@ -80,14 +90,15 @@ export async function startDevServer(
         storage.scheduleSave?.();
       }
     });
-    await seedDemoData(storage.repositories);
+    await seedDemoData(storage.repositories, url);
     const backendKind = databaseUrl ? 'postgres' : 'fake';
     const controlServer = addResource(
-      buildControlServer({ backendKind }, mailServer.mails),
+      buildControlServer(backendKind, mailServer.mails),
     );
     const proxyTargets = {
       '/api': await backend.listen(FREE_LOOPBACK_PORT),
       '/dev-api': await controlServer.listen(FREE_LOOPBACK_PORT),
+      '/oidc': identityProvider.url,
     };
     const webServer = await startWebServer({
       port,

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
 import {
   connectPool,
@@ -33,11 +34,10 @@ export function openFileStorage(filePath: string): Storage {
     ...createMemoryState(),
     ...(fs.existsSync(filePath) && deserialize(fs.readFileSync(filePath))),
   };
-  let saveTimer: NodeJS.Timeout | undefined;
+  let pendingSave: Promise<void> | null = null;
 
   function saveState(): void {
-    clearTimeout(saveTimer);
-    saveTimer = undefined;
+    pendingSave = null;
     fs.mkdirSync(path.dirname(filePath), { recursive: true });
     fs.writeFileSync(`${filePath}.tmp`, serialize(state));
     fs.renameSync(`${filePath}.tmp`, filePath);
@@ -46,7 +46,7 @@ export function openFileStorage(filePath: string): Storage {
   return {
     repositories: createMemoryRepositories(state),
     scheduleSave() {
-      saveTimer ??= setTimeout(saveState, SAVE_DELAY_MS);
+      pendingSave ??= sleep(SAVE_DELAY_MS).then(saveState);
     },
     close: async () => saveState(),
   };

@@ -1,10 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { expect } from '@playwright/test';
 import { FAULT_COOKIE_NAME, type FaultMode } from '../../dev/server/devApi';
-
-export function createCredentials() {
-  return { email: `${randomUUID()}@example.com`, password: randomUUID() };
-}
+import { createCredentials, expect, getButton } from './fixtures';
 
 /** Registers through the API, and returns the session with its credentials. */
 export async function registerAccount(request) {
@@ -19,7 +14,7 @@ export async function registerAccount(request) {
 export async function submitSignIn(page, { email, password }) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 }
 
 /** Applies to every later API request of this page's browser context. */

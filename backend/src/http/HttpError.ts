@@ -20,3 +20,13 @@ export class RateLimitError extends HttpError {
     );
   }
 }
+
+/** A dependency failed. `cause` is logged and not sent. */
+export class UnavailableError extends HttpError {
+  constructor(
+    dependency: 'database' | 'mail' | 'sso',
+    readonly cause: unknown,
+  ) {
+    super(503, `${dependency}_unavailable`, `${dependency} is unavailable`);
+  }
+}

@@ -36,7 +36,7 @@ export function handleError(
     request,
   );
   if (statusCode >= 500) {
-    request.log.error({ err: error }, code);
+    request.log.error({ err: error.cause ?? error }, code);
   }
   if (statusCode === 401) {
     reply.header('www-authenticate', 'Bearer');

@@ -31,7 +31,8 @@ export interface AccountRepository {
   /** Considers only accounts with a password. */
   findByEmail(email: string): Promise<StoredAccount | undefined>;
   findByIdentity(identity: Identity): Promise<StoredAccount | undefined>;
-  linkIdentity(accountId: string, identity: Identity): Promise<void>;
+  /** Has no effect if the password of `account` has changed since it was read. */
+  linkIdentity(account: StoredAccount, identity: Identity): Promise<void>;
   /** Replaces the account's earlier code. */
   saveResetCode(resetCode: ResetCode): Promise<void>;
   /**

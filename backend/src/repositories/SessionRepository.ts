@@ -11,7 +11,11 @@ export interface StoredSession extends SessionKey {
 }
 
 export interface SessionRepository {
-  insertSession(session: StoredSession): Promise<void>;
+  /** Inserts only while the account has `passwordHash`, so no sign-in outlives a concurrent reset. */
+  insertSession(
+    session: StoredSession,
+    passwordHash: string | null,
+  ): Promise<boolean>;
   hasSession(key: SessionKey): Promise<boolean>;
   /**
    * Atomically stores `session` if its `previousTokenHash` equals either stored

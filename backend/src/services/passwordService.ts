@@ -8,8 +8,12 @@ import type { ServiceContext } from './ServiceContext';
 
 export interface PasswordService {
   registerAccount(credentials: Credentials): Promise<StoredAccount>;
-  /** Resolves to null when the email or the password is wrong. Attempts are rate-limited. */
-  verifyCredentials(credentials: Credentials): Promise<StoredAccount | null>;
+  /** Resolves to undefined when the email or the password is wrong. Attempts are rate-limited. */
+  verifyCredentials(
+    credentials: Credentials,
+  ): Promise<StoredAccount | undefined>;
+  /** Like `verifyCredentials`, but rejects with 401. */
+  authenticateAccount(credentials: Credentials): Promise<StoredAccount>;
   clearAttempts(email: string): Promise<unknown>;
 }
 
@@ -28,8 +32,28 @@ export function createPasswordService({
     config.rateLimits,
     'passwordAttemptsPerEmail',
   );
+
+  async function verifyCredentials({
+    email,
+    password,
+  }: Credentials): Promise<StoredAccount | undefined> {
+    await countAttempt(email);
+    const account = await accounts.findByEmail(email);
+    if (!account?.passwordHash) {
+      // Takes as long as a verification would.
+      await hashPassword(password);
+      return undefined;
+    }
+    if (!(await verify(account.passwordHash, password))) {
+      return undefined;
+    }
+    await clearAttempts(email);
+    return account;
+  }
+
   return {
     clearAttempts,
+    verifyCredentials,
 
     async registerAccount({ email, password }) {
       const account = {
@@ -43,18 +67,15 @@ export function createPasswordService({
       return account;
     },
 
-    async verifyCredentials({ email, password }) {
-      await countAttempt(email);
-      const account = await accounts.findByEmail(email);
-      if (!account?.passwordHash) {
-        // Takes as long as a verification would.
-        await hashPassword(password);
-        return null;
+    async authenticateAccount(credentials) {
+      const account = await verifyCredentials(credentials);
+      if (!account) {
+        throw new HttpError(
+          401,
+          'invalid_credentials',
+          'email or password is incorrect',
+        );
       }
-      if (!(await verify(account.passwordHash, password))) {
-        return null;
-      }
-      await clearAttempts(email);
       return account;
     },
   };

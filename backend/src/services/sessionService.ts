@@ -59,12 +59,19 @@ export function createSessionService({
       const secret = randomBytes(32).toString('base64url');
       const refreshToken = formatRefreshToken(key, secret);
       await sessions.deleteIdleSessions(id, getIdleCutoff());
-      await sessions.insertSession({
+      const session = {
         ...key,
         tokenHash: computeSha256(refreshToken),
         previousTokenHash: null,
         refreshedAt: new Date(getTimeMs()),
-      });
+      };
+      if (!(await sessions.insertSession(session, passwordHash))) {
+        throw new HttpError(
+          401,
+          'invalid_credentials',
+          'Account was reset or deleted during sign-in',
+        );
+      }
       return {
         account: { id, email, hasPassword: passwordHash !== null },
         accessToken: await signAccessToken(key),

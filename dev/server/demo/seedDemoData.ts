@@ -1,11 +1,41 @@
+import path from 'node:path';
+import { CATALOG_NAMES, MAX_CATALOG_ENTRY_COUNT } from '@furrowline/contracts';
+import { readCatalogFile } from '../../../backend/src/catalogs/readCatalogFile';
 import type { Repositories } from '../../../backend/src/repositories/Repositories';
 import { hashPassword } from '../../../backend/src/services/passwordService';
 import { EMPTY_ACCOUNT, FARM_ACCOUNT } from './demoAccounts';
+import { createDemoSupportItems } from './demoSupportItems';
 
-/** Adds whichever demo data is absent, and never overwrites. */
-export async function seedDemoData(repositories: Repositories): Promise<void> {
+const DEALERS_FILE = path.join(__dirname, 'dealers.csv');
+
+/** Demo entries are renewed, as their URLs hold the port. A catalog with other entries is kept. */
+async function seedCatalogs(
+  { catalogs }: Repositories,
+  appUrl: string,
+): Promise<void> {
+  const demoEntries = {
+    dealers: await readCatalogFile('dealers', DEALERS_FILE),
+    'support-items': createDemoSupportItems(appUrl),
+  };
+  for (const name of CATALOG_NAMES) {
+    const entries = await catalogs.listEntries(name, {
+      offset: 0,
+      limit: MAX_CATALOG_ENTRY_COUNT,
+    });
+    if (entries.every(({ id }) => id.startsWith('demo-'))) {
+      await catalogs.replaceEntries(name, demoEntries[name]);
+    }
+  }
+}
+
+/** Adds whichever demo data is absent, and never overwrites a user's changes. */
+export async function seedDemoData(
+  repositories: Repositories,
+  appUrl: string,
+): Promise<void> {
   for (const { id, email, password } of [FARM_ACCOUNT, EMPTY_ACCOUNT]) {
     const passwordHash = await hashPassword(password);
     await repositories.accounts.insertAccount({ id, email, passwordHash });
   }
+  await seedCatalogs(repositories, appUrl);
 }

@@ -1,3 +1,4 @@
+import type { CatalogEntry, CatalogName } from '@furrowline/contracts';
 import type {
   Identity,
   ResetCode,
@@ -13,12 +14,13 @@ export interface AccountEntry {
   sessions: Map<string, StoredSession>;
 }
 
-/** The fake server's data, with maps keyed by account id. It is structured-cloneable. */
+/** The fake server's structured-cloneable data. `accounts` and `records` are keyed by account id. */
 export interface MemoryState {
   accounts: Map<string, AccountEntry>;
+  catalogs: Map<CatalogName, CatalogEntry[]>;
   records: Map<string, AccountRecords>;
 }
 
 export function createMemoryState(): MemoryState {
-  return { accounts: new Map(), records: new Map() };
+  return { accounts: new Map(), catalogs: new Map(), records: new Map() };
 }

@@ -47,8 +47,11 @@ export function createAccountRepository({
     findById: async accountId => accounts.get(accountId)?.account,
     findByEmail: async email => findByEmail(email),
     findByIdentity: async identity => findByIdentity(identity),
-    linkIdentity: async (accountId, identity) =>
-      updateEntry(accountId, { identity }),
+    async linkIdentity({ id, passwordHash }, identity) {
+      if (accounts.get(id)?.account.passwordHash === passwordHash) {
+        updateEntry(id, { identity });
+      }
+    },
     saveResetCode: async resetCode =>
       updateEntry(resetCode.accountId, { resetCode }),
 

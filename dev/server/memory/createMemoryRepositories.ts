@@ -1,6 +1,7 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Repositories } from '../../../backend/src/repositories/Repositories';
 import { createAccountRepository } from './accountRepository';
+import { createCatalogRepository } from './catalogRepository';
 import { createMemoryState } from './MemoryState';
 import { createRecordRepository } from './recordRepository';
 import { createSessionRepository } from './sessionRepository';
@@ -11,6 +12,7 @@ export function createMemoryRepositories(
 ): Repositories {
   return {
     accounts: createAccountRepository(state),
+    catalogs: createCatalogRepository(state),
     records: createRecordRepository(state.records),
     sessions: createSessionRepository(state),
     createRateLimitStore: options => new RateLimiterMemory(options),

@@ -12,8 +12,13 @@ export function createSessionRepository({
   }
 
   return {
-    async insertSession(session) {
-      getSessions(session.accountId).set(session.id, session);
+    async insertSession(session, passwordHash) {
+      const entry = accounts.get(session.accountId);
+      if (entry?.account.passwordHash !== passwordHash) {
+        return false;
+      }
+      entry.sessions.set(session.id, session);
+      return true;
     },
 
     hasSession: async ({ accountId, id }) => getSessions(accountId).has(id),

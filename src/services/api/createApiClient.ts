@@ -1,10 +1,17 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { errorResponseSchema, type ErrorResponse } from '@furrowline/contracts';
-import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import type { ApiClient, ApiRequest } from '../../platform/ports/apiClient';
 import { ApiError } from './ApiError';
+import { createLinkedController } from './createLinkedController';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 10_000;
+/** Enforced natively, so it also applies while Android suspends JavaScript timers. */
+const TOTAL_TIMEOUT_MS = 10 * 60_000;
 const BINARY_CONTENT_TYPE = 'application/octet-stream';
 
 function parseErrorBody({
@@ -47,44 +54,72 @@ function readBinaryBody({ data, headers }: AxiosResponse): Uint8Array {
   return new Uint8Array(data);
 }
 
+function createRequestConfig(request: ApiRequest): AxiosRequestConfig {
+  const { body, accessToken } = request;
+  const isBinary = body instanceof Uint8Array;
+  return {
+    method: request.method,
+    url: request.path,
+    params: request.query,
+    // axios sends the whole buffer behind a view, so the view is copied.
+    data: isBinary ? new Uint8Array(body).buffer : body,
+    headers: {
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      ...(isBinary && { 'Content-Type': BINARY_CONTENT_TYPE }),
+    },
+    responseType: request.responseType === 'binary' ? 'arraybuffer' : 'json',
+  };
+}
+
 export function createApiClient({
   baseUrl,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  idleTimeoutMs = IDLE_TIMEOUT_MS,
 }: {
   baseUrl: string;
-  timeoutMs?: number;
+  /** Time without progress after which a request fails. A large body may take longer on a slow link. */
+  idleTimeoutMs?: number;
 }): ApiClient {
   const client = axios.create({
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
-    timeout: timeoutMs,
+    timeout: TOTAL_TIMEOUT_MS,
     // A Wi-Fi login page arrives with status 200 and must not pass for an acknowledgement.
     transitional: { silentJSONParsing: false },
   });
   return {
     async sendRequest<Body>(request: ApiRequest) {
-      const { body, accessToken } = request;
-      const isBinaryRequest = body instanceof Uint8Array;
-      const isBinaryResponse = request.responseType === 'binary';
+      const { controller, unlinkSignal } = createLinkedController(
+        request.signal,
+      );
+      let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+      function restartIdleTimer(): void {
+        clearTimeout(idleTimer);
+        idleTimer = setTimeout(() => controller.abort(), idleTimeoutMs);
+      }
+
+      restartIdleTimer();
       try {
         const response = await client.request({
-          method: request.method,
-          url: request.path,
-          params: request.query,
-          // axios sends the whole buffer behind a view, so the view is copied.
-          data: isBinaryRequest ? new Uint8Array(body).buffer : body,
-          headers: {
-            ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-            ...(isBinaryRequest && { 'Content-Type': BINARY_CONTENT_TYPE }),
-          },
-          responseType: isBinaryResponse ? 'arraybuffer' : 'json',
-          signal: request.signal,
+          ...createRequestConfig(request),
+          signal: controller.signal,
+          onUploadProgress: restartIdleTimer,
+          onDownloadProgress: restartIdleTimer,
         });
         return (
-          isBinaryResponse ? readBinaryBody(response) : response.data
+          request.responseType === 'binary'
+            ? readBinaryBody(response)
+            : response.data
         ) as Body;
       } catch (error) {
+        if (controller.signal.aborted && !request.signal?.aborted) {
+          const message = `No progress within ${idleTimeoutMs} ms`;
+          throw new ApiError({ code: 'network', message });
+        }
         throw axios.isAxiosError(error) ? convertToApiError(error) : error;
+      } finally {
+        clearTimeout(idleTimer);
+        unlinkSignal();
       }
     },
   };

@@ -1,12 +1,20 @@
 import {
   sessionSchema,
+  ssoChallengeSchema,
   type Account,
   type Credentials,
+  type PasswordResetRequest,
+  type Reauthentication,
+  type ResetCodeRequest,
+  type SsoProof,
+  type SsoRequest,
 } from '@furrowline/contracts';
 import { EventEmitter } from 'eventemitter3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../platform/ports/apiClient';
 import type { KeyValueStorage } from '../../platform/ports/common';
+import type { SingleSignOn } from '../../platform/ports/singleSignOn';
+import { ApiError } from '../api/ApiError';
 import {
   createSessionClient,
   createSignedOutError,
@@ -37,6 +45,16 @@ export interface AuthService {
   getAccountClient(accountId: string): ApiClient;
   signIn(credentials: Credentials): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
+  /** Sends the user to the identity provider. The proof signs in or confirms a deletion. */
+  requestSsoProof(): Promise<SsoProof>;
+  signInWithSso(request: SsoRequest): Promise<void>;
+  requestResetCode(request: ResetCodeRequest): Promise<unknown>;
+  /** Sets the password and signs in. */
+  resetPassword(request: PasswordResetRequest): Promise<void>;
+  deleteAccount(
+    accountId: string,
+    reauthentication: Reauthentication,
+  ): Promise<void>;
   /** Cancels pending requests and removes the tokens. It does not wait for the network. */
   signOut(): Promise<void>;
   dispose(): void;
@@ -46,13 +64,14 @@ interface AuthDependencies {
   apiClient: ApiClient;
   preferences: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  singleSignOn: SingleSignOn;
 }
 
 /** Restores the stored account without reading the keychain or the network. */
 export async function createAuthService(
   dependencies: AuthDependencies,
 ): Promise<AuthService> {
-  const { apiClient } = dependencies;
+  const { apiClient, singleSignOn } = dependencies;
   const storage = createSessionStorage(dependencies);
   const events = new EventEmitter<AuthEvents>();
   const store = createStore<AuthState>(() => ({
@@ -112,6 +131,32 @@ export async function createAuthService(
     getAccountClient,
     signIn: credentials => openSession('/auth/login', credentials),
     signUp: credentials => openSession('/auth/register', credentials),
+    signInWithSso: request => openSession('/auth/sso', request),
+    requestResetCode: request => postJson('/auth/password-reset/code', request),
+    resetPassword: request => openSession('/auth/password-reset', request),
+
+    async requestSsoProof() {
+      const { ticket, ...request } = ssoChallengeSchema.parse(
+        await postJson('/auth/sso/challenge', {}),
+      );
+      try {
+        return { ticket, idToken: await singleSignOn.requestIdToken(request) };
+      } catch (error) {
+        // The native library reports a cancellation and a failure with the same code.
+        throw new ApiError({ code: 'sso_incomplete', message: String(error) });
+      }
+    },
+
+    async deleteAccount(accountId, reauthentication) {
+      await getAccountClient(accountId).sendRequest({
+        method: 'POST',
+        path: '/account/deletion',
+        body: reauthentication,
+      });
+      events.emit('accountDeleted', accountId);
+      store.setState({ isSessionExpired: false });
+      await closeSession(null);
+    },
 
     async signOut() {
       const { account } = store.getState();

@@ -1,6 +1,7 @@
 import { tokensSchema, type Tokens } from '@furrowline/contracts';
 import type { ApiClient, ApiRequest } from '../../platform/ports/apiClient';
 import { ApiError, hasErrorCode } from '../api/ApiError';
+import { createLinkedController } from '../api/createLinkedController';
 import type { SessionStorage } from './sessionStorage';
 
 /** Sends requests with the bearer token of one sign-in. */
@@ -49,19 +50,14 @@ export function createSessionClient({
 
   async function sendCancellable<Body>(request: ApiRequest): Promise<Body> {
     assertActive();
-    const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
+    const { controller, unlinkSignal } = createLinkedController(request.signal);
     pendingControllers.add(controller);
-    request.signal?.addEventListener('abort', abortRequest);
-    if (request.signal?.aborted) {
-      abortRequest();
-    }
     try {
       const { signal } = controller;
       return await apiClient.sendRequest<Body>({ ...request, signal });
     } finally {
       pendingControllers.delete(controller);
-      request.signal?.removeEventListener('abort', abortRequest);
+      unlinkSignal();
     }
   }
 

@@ -37,11 +37,12 @@ export function createAccountRepository(database: Database): AccountRepository {
         .where('identity_subject', '=', subject)
         .executeTakeFirst(),
 
-    async linkIdentity(accountId, { issuer, subject }) {
+    async linkIdentity({ id, passwordHash }, { issuer, subject }) {
       await database
         .updateTable('accounts')
         .set({ identity_issuer: issuer, identity_subject: subject })
-        .where('account_id', '=', accountId)
+        .where('account_id', '=', id)
+        .where('password_hash', '=', passwordHash)
         .execute();
     },
 

@@ -4,6 +4,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { migrateDatabase } from '../../migrations/migrateDatabase';
 import type { Repositories } from '../Repositories';
 import { createAccountRepository } from './accountRepository';
+import { createCatalogRepository } from './catalogRepository';
 import type { Database } from './Database';
 import { createRecordRepository } from './recordRepository';
 import { createSessionRepository } from './sessionRepository';
@@ -56,6 +57,7 @@ export async function openPostgres(
     database,
     repositories: {
       accounts: createAccountRepository(database),
+      catalogs: createCatalogRepository(database),
       records: createRecordRepository(database),
       sessions: createSessionRepository(database),
       createRateLimitStore: options =>

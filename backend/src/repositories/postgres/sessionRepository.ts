@@ -3,18 +3,29 @@ import type { Database } from './Database';
 
 export function createSessionRepository(database: Database): SessionRepository {
   return {
-    async insertSession(session) {
-      await database
-        .insertInto('sessions')
-        .values({
-          account_id: session.accountId,
-          id: session.id,
-          token_hash: session.tokenHash,
-          previous_token_hash: session.previousTokenHash,
-          refreshed_at: session.refreshedAt,
-        })
-        .execute();
-    },
+    insertSession: (session, passwordHash) =>
+      database.transaction().execute(async transaction => {
+        const account = await transaction
+          .selectFrom('accounts')
+          .select('password_hash')
+          .where('account_id', '=', session.accountId)
+          .forShare()
+          .executeTakeFirst();
+        if (account?.password_hash !== passwordHash) {
+          return false;
+        }
+        await transaction
+          .insertInto('sessions')
+          .values({
+            account_id: session.accountId,
+            id: session.id,
+            token_hash: session.tokenHash,
+            previous_token_hash: session.previousTokenHash,
+            refreshed_at: session.refreshedAt,
+          })
+          .execute();
+        return true;
+      }),
 
     async hasSession({ accountId, id }) {
       const row = await database

@@ -50,3 +50,53 @@ export type Tokens = z.infer<typeof tokensSchema>;
 
 export const sessionSchema = tokensSchema.extend({ account: accountSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 30;
+
+export const languageSchema = z.enum(['ja', 'en', 'ko']);
+
+export const resetCodeRequestSchema = z.object({
+  email: emailSchema,
+  /** The language of the mail. */
+  language: languageSchema,
+});
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
+
+export const passwordResetRequestSchema = registerRequestSchema.extend({
+  code: typedTextSchema
+    .overwrite(code => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`)),
+});
+export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
+
+export const ssoChallengeSchema = z.object({
+  issuer: z.string(),
+  clientId: z.string(),
+  /** Goes to the provider. */
+  nonce: z.string(),
+  /** Stays in the app, and returns to the backend with the ID token. */
+  ticket: z.string(),
+});
+export type SsoChallenge = z.infer<typeof ssoChallengeSchema>;
+
+const ssoProofSchema = z.object({
+  idToken: z.string().min(1),
+  ticket: z.string().min(1),
+});
+export type SsoProof = z.infer<typeof ssoProofSchema>;
+
+export const ssoRequestSchema = ssoProofSchema.extend({
+  /** Links a new identity to the account that has its email. */
+  password: passwordSchema.optional(),
+});
+export type SsoRequest = z.infer<typeof ssoRequestSchema>;
+
+export const reauthenticationSchema = z
+  .object({ password: passwordSchema, proof: ssoProofSchema })
+  .partial()
+  .refine(
+    ({ password, proof }) => !password !== !proof,
+    'must have exactly one of password and proof',
+  );
+export type Reauthentication = z.infer<typeof reauthenticationSchema>;

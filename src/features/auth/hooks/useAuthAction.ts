@@ -14,7 +14,16 @@ function translateError({ code, details }: ApiError, t: TFunction): string {
     case 'network':
     case 'invalid_credentials':
     case 'email_in_use':
+    case 'invalid_reset_code':
+    case 'mail_unavailable':
+    case 'wrong_password':
+    case 'wrong_identity':
+    case 'sso_not_configured':
       return t(`auth.errors.${code}`);
+    case 'sso_incomplete':
+    case 'sso_unavailable':
+    case 'invalid_id_token':
+      return t('auth.errors.sso');
     case 'rate_limited': {
       const { retryAfterS } = details as { retryAfterS: number };
       return t('auth.errors.rate_limited', {

@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { AuthErrorBanner } from '../components/AuthErrorBanner';
 import { EmailField, PasswordField } from '../components/CredentialFields';
 import { SignInLayout } from '../components/SignInLayout';
+import { SingleSignOnButton } from '../components/SingleSignOnButton';
 import { useAuthAction } from '../hooks/useAuthAction';
 
 export function SignInScreen({
@@ -53,6 +54,7 @@ export function SignInScreen({
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />
+      <SingleSignOnButton action={action} />
       <Row isWrapping justify="space-around" gap="none">
         <Button
           variant="link"

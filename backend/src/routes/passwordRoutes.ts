@@ -4,16 +4,12 @@ import {
   sessionSchema,
 } from '@furrowline/contracts';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { HttpError } from '../http/HttpError';
 import type { Services } from '../services/createServices';
 
-/** The routes that check or create credentials. They share one limit per IP address. */
-export const signInRoutes: FastifyPluginAsyncZod<Services> = async (
+export const passwordRoutes: FastifyPluginAsyncZod<Services> = async (
   server,
-  { addressLimiter, passwords, sessions },
+  { passwords, sessions },
 ) => {
-  server.addHook('onRequest', ({ ip }) => addressLimiter.countAttempt(ip));
-
   server.post(
     '/auth/register',
     {
@@ -38,16 +34,7 @@ export const signInRoutes: FastifyPluginAsyncZod<Services> = async (
         response: { 200: sessionSchema },
       },
     },
-    async ({ body }) => {
-      const account = await passwords.verifyCredentials(body);
-      if (!account) {
-        throw new HttpError(
-          401,
-          'invalid_credentials',
-          'email or password is incorrect',
-        );
-      }
-      return sessions.createSession(account);
-    },
+    async ({ body }) =>
+      sessions.createSession(await passwords.authenticateAccount(body)),
   );
 };
