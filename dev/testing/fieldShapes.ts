@@ -6,10 +6,10 @@ import { computeDistance, interpolatePoint } from '../../src/domain/geometry';
 export const testPlane = createLocalPlane({ lat: 37.83, lon: 139.02 });
 
 /** Parses space-separated `x,y` pairs. */
-export function toPositions(coordinates: string): LatLon[] {
+export function toPositions(coordinates: string, plane = testPlane): LatLon[] {
   return coordinates.split(' ').map(pair => {
     const [x, y] = pair.split(',').map(Number);
-    return testPlane.toLatLon({ x, y });
+    return plane.toLatLon({ x, y });
   });
 }
 

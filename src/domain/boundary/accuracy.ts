@@ -1,14 +1,23 @@
 import type { Field, PathDefinition } from '@furrowline/contracts';
 
-/** Returns whether `path` turns automatically near a boundary whose accuracy is unconfirmed. */
+type PathKind = Pick<PathDefinition, 'mode' | 'options'>;
+
+export function isReplayedPath({ mode, options }: PathKind): boolean {
+  return mode === 'memory' || (mode === 'imported' && options.replayAsRecorded);
+}
+
+/** Returns whether the planner adds turns, which rely on the boundary's accuracy. */
+export function hasAutomaticTurns(path: PathKind): boolean {
+  return (
+    path.mode === 'auto' ||
+    path.mode === 'rectangle' ||
+    (path.options.automaticTurns && !isReplayedPath(path))
+  );
+}
+
 export function isAccuracyNoticeRequired(
   field: Pick<Field, 'isAccuracyAcknowledged'>,
-  { mode, options }: Pick<PathDefinition, 'mode' | 'options'>,
+  path: PathKind,
 ): boolean {
-  const isReplayed = mode === 'memory' || options.replayAsRecorded;
-  const hasAutomaticTurns =
-    mode === 'auto' ||
-    mode === 'rectangle' ||
-    (options.automaticTurns && !isReplayed);
-  return hasAutomaticTurns && !field.isAccuracyAcknowledged;
+  return hasAutomaticTurns(path) && !field.isAccuracyAcknowledged;
 }

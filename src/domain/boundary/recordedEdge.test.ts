@@ -29,7 +29,7 @@ describe('closeRecordedEdge, for a 30 × 100 m field', () => {
     ['loops outside a corner', '0,0 105,0 105,-5 100,-5 100,30 0,30 0,0'],
     ['runs clockwise', '0,-2 0,30 100,30 100,0 -2,0'],
   ])('trims a lap that %s to 0.30 ha', (_name, waypoints) => {
-    const boundary = closeRecordedEdge(sampleLine(waypoints, 0.5), 0.03);
+    const boundary = closeRecordedEdge(sampleLine(waypoints, 0.5), 0.03).ring;
     expectValidArea(boundary, 3000, 1);
     expect(boundary).toHaveLength(4);
   });
@@ -52,7 +52,7 @@ describe('closeRecordedEdge, for a 30 × 100 m field', () => {
           }),
         );
         expectValidArea(
-          closeRecordedEdge(positions, toleranceM),
+          closeRecordedEdge(positions, toleranceM).ring,
           3000,
           errorM2,
         );
@@ -64,17 +64,27 @@ describe('closeRecordedEdge, for a 30 × 100 m field', () => {
 
 test('closeRecordedEdge adds no ground across the notch of an L-shaped field', () => {
   const lap = '60,0 60,20 20,20 20,60 0,60 0,0 60,0 60,20 20,20 20,60';
-  expectValidArea(closeRecordedEdge(sampleLine(lap, 0.5), 0.03), 2000, 1);
+  expectValidArea(closeRecordedEdge(sampleLine(lap, 0.5), 0.03).ring, 2000, 1);
+});
+
+test.each([
+  [0, '0,0 100,0 100,30 0,30 0,2'],
+  [0, '-15,0 100,0 100,30 0,30 0,-15'],
+  [30, '0,0 100,0 100,30 0,30'],
+])('closeRecordedEdge reports %d m left open by %s', (expectedM, waypoints) => {
+  expect(
+    closeRecordedEdge(sampleLine(waypoints, 0.5), 0.03).openLengthM,
+  ).toBeCloseTo(expectedM);
 });
 
 test('closeRecordedEdge keeps a small obstacle', () => {
-  expectValidArea(closeRecordedEdge(createCircle(2, 12), 0.03), 12, 0.1);
+  expectValidArea(closeRecordedEdge(createCircle(2, 12), 0.03).ring, 12, 0.1);
 });
 
 test.each(['0,0', '0,0 0,0 0,0', '0,0 50,0 100,0', '0,0 100,0 0,0.1'])(
   'closeRecordedEdge returns no ring for %s',
   waypoints => {
-    expect(closeRecordedEdge(toPositions(waypoints), 0.03)).toEqual([]);
+    expect(closeRecordedEdge(toPositions(waypoints), 0.03).ring).toEqual([]);
   },
 );
 

@@ -2,7 +2,11 @@ import type { LatLon, Point } from '@furrowline/contracts';
 import { FillRule, simplifyPath, union } from 'clipper2-ts';
 import { computeDestination } from '../geodesy/geodesic';
 import { createLocalPlane } from '../geodesy/localPlane';
-import { computeDistance, simplifyPolyline } from '../geometry';
+import {
+  computeDistance,
+  interpolatePoint,
+  simplifyPolyline,
+} from '../geometry';
 import {
   fromClipperRing,
   MILLIMETRES_PER_METRE,
@@ -16,6 +20,8 @@ import { projectOntoPolyline } from './nearestEdge';
 const CLOSING_DISTANCE_M = 3;
 /** Spikes and slits narrower than twice this come from reversing or noise. */
 const SLIVER_HALF_WIDTH_MM = 150;
+/** Upper bound on how far sliver removal and simplification move an edge. */
+const MAX_RING_DEVIATION_M = 0.5;
 
 export const EDGE_SIDES = ['left', 'centre', 'right'] as const;
 export type EdgeSide = (typeof EDGE_SIDES)[number];
@@ -42,17 +48,33 @@ function trimOvershoot(points: Point[]): Point[] {
     : points;
 }
 
+/** Returns the distance between the ends of `lap`, or 0 when they meet or cross. */
+function computeOpenLengthM(lap: Point[], ring: Point[]): number {
+  const [start, end] = [lap[0], lap[lap.length - 1]];
+  const lengthM = computeDistance(start, end);
+  const isClosingEdgeOnRing =
+    projectOntoPolyline(interpolatePoint(start, end, 0.5), [...ring, ring[0]])
+      .distanceM < MAX_RING_DEVIATION_M;
+  return lengthM > CLOSING_DISTANCE_M && isClosingEdgeOnRing ? lengthM : 0;
+}
+
+interface ClosedEdge {
+  /** Empty when the positions enclose no ground. */
+  ring: LatLon[];
+  /** Length of the straight edge that completes an unfinished lap; otherwise 0. */
+  openLengthM: number;
+}
+
 /**
  * Turns one walked or driven lap into a simple ring: trims the overshoot, drops
  * the loops and spikes of corner manoeuvres, and simplifies within `toleranceM`.
- * Returns an empty ring when `positions` enclose no ground.
  */
 export function closeRecordedEdge(
   positions: readonly LatLon[],
   toleranceM: number,
-): LatLon[] {
+): ClosedEdge {
   if (positions.length < 3) {
-    return [];
+    return { ring: [], openLengthM: 0 };
   }
   const plane = createLocalPlane(positions[0]);
   const lap = trimOvershoot(
@@ -67,11 +89,15 @@ export function closeRecordedEdge(
     offsetRings(enclosed, SLIVER_HALF_WIDTH_MM),
     -2 * SLIVER_HALF_WIDTH_MM,
   );
-  const ring = selectLargestRing(
+  const restored = selectLargestRing(
     offsetRings([selectLargestRing(eroded)], SLIVER_HALF_WIDTH_MM),
   );
-  return fromClipperRing(
-    simplifyPath(ring, (toleranceM * MILLIMETRES_PER_METRE) / 4),
+  const ring = fromClipperRing(
+    simplifyPath(restored, (toleranceM * MILLIMETRES_PER_METRE) / 4),
     plane,
   );
+  return {
+    ring,
+    openLengthM: computeOpenLengthM(lap, ring.map(plane.toPoint)),
+  };
 }

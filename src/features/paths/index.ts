@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { PathEditorScreen } from './screens/PathEditorScreen';
 
-export const pathScreens: ScreenDefinition[] = [];
+export const pathScreens: ScreenDefinition[] = [
+  { name: 'PathEditor', component: PathEditorScreen, titleKey: 'paths.add' },
+];

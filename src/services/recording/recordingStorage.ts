@@ -19,6 +19,7 @@ export type PositionSource =
   | {
       kind: 'terminal';
       machineId: string;
+      presetId: string | null;
       terminalId: string;
       side: EdgeSide;
       implementWidthM: number;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Picker } from '../forms/Picker';
 import { useFieldPaths } from '../hooks/useRecords';
-import { PATH_MODE_ICONS } from './pathModes';
+import { createPathOption } from './pathModes';
 
 interface PathPickerProps {
   fieldId: string | null | undefined;
@@ -23,12 +23,7 @@ export function PathPicker({
   return (
     <Picker
       label={t('paths.path')}
-      options={paths.map(path => ({
-        value: path.id,
-        label: path.name,
-        detail: t(`paths.mode.${path.mode}`),
-        icon: PATH_MODE_ICONS[path.mode],
-      }))}
+      options={paths.map(path => createPathOption(path, t))}
       value={pathId ?? undefined}
       onChange={onChange}
       isDisabled={isDisabled || paths.length === 0}

@@ -1,0 +1,108 @@
+import type { Field, LatLon, Path } from '@furrowline/contracts';
+import type { Page } from '@playwright/test';
+import { toPositions } from '../../dev/testing/fieldShapes';
+import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
+import { expect, getButton, openTab } from './fixtures';
+import { getMapCamera, tapMap, waitForMap } from './map';
+
+/** Metres east and north of where the simulated phone and tractor start. */
+export const farmPlane = createLocalPlane({ lat: 43.21, lon: 141.72 });
+
+export function getFarmPosition(x: number, y: number) {
+  return farmPlane.toLatLon({ x, y });
+}
+
+/** Parses space-separated `x,y` pairs in `farmPlane`. */
+export function getFarmPositions(coordinates: string) {
+  return toPositions(coordinates, farmPlane);
+}
+
+export function readFields(page: Page): Promise<Field[]> {
+  return page.evaluate(() =>
+    window.furrowlineDev.services.database.fields.list(),
+  );
+}
+
+export function readPaths(page: Page): Promise<Path[]> {
+  return page.evaluate(() =>
+    window.furrowlineDev.services.database.paths.list(),
+  );
+}
+
+/** Returns a figure of the route preview in front, such as `line-length` or `pass-count`. */
+export function getPreviewFigure(page: Page, testId: string) {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
+export async function tapPositions(page: Page, positions: LatLon[]) {
+  await waitForMap(page);
+  for (const position of positions) {
+    await tapMap(page, position);
+  }
+}
+
+/** Opens an empty field editor from any tab. */
+export async function openFieldEditor(page: Page) {
+  await openTab(page, 'Fields');
+  await getButton(page, 'Add field').click();
+  await waitForMap(page);
+  await expect
+    .poll(async () => (await getMapCamera(page)).zoom)
+    .toBeGreaterThan(13);
+}
+
+/** Draws and saves a field from any tab, and ends on its screen. `corners` lie within 55 m of the tractor or phone. */
+export async function addField(page: Page, name: string, corners: LatLon[]) {
+  await openFieldEditor(page);
+  await tapPositions(page, corners);
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await saveField(page);
+}
+
+export async function saveField(page: Page) {
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Add path')).toBeVisible();
+}
+
+/** Opens a field's screen from any tab. */
+export async function openField(page: Page, name: string) {
+  await openTab(page, 'Fields');
+  await page.getByTestId('field-card').filter({ hasText: name }).click();
+}
+
+/** Opens the path editor from a field's screen. `modeName` is the label in the chooser, such as `A+`. */
+export async function openPathEditor(page: Page, modeName: string) {
+  await getButton(page, 'Add path').click();
+  await page.getByRole('dialog').getByText(modeName, { exact: true }).click();
+  await expect(
+    page.getByRole('heading', { name: modeName, exact: true }),
+  ).toBeVisible();
+}
+
+/** Saves a new path, and ends on the field's screen. `hasAccuracyNotice` expects and accepts that notice. */
+export async function savePath(
+  page: Page,
+  name: string,
+  { hasAccuracyNotice = false } = {},
+) {
+  await getButton(page, 'Save').click();
+  if (hasAccuracyNotice) {
+    await getButton(page, 'I understand').click();
+  }
+  const dialog = page.getByRole('dialog');
+  await dialog.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(dialog, 'Save').click();
+  await expect(getPreviewFigure(page, 'selected-path')).toHaveText(name);
+}
+
+/** Adds a straight AB path from a field's screen. Its "Drive path" button then opens Drive. */
+export async function addStraightPath(
+  page: Page,
+  name: string,
+  pointA: LatLon,
+  pointB: LatLon,
+) {
+  await openPathEditor(page, 'Straight AB');
+  await tapPositions(page, [pointA, pointB]);
+  await savePath(page, name);
+}

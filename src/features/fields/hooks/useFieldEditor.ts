@@ -1,0 +1,102 @@
+import {
+  fieldSchema,
+  type Field,
+  type FieldGeometry,
+} from '@furrowline/contracts';
+import { useMemo, useReducer, useState, type Dispatch } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { computeFieldAreaHa } from '../../../domain/boundary/fieldRings';
+import {
+  validateFieldRings,
+  type BoundaryProblem,
+} from '../../../domain/boundary/validateFieldRings';
+import { refreshPathPreviews } from '../../../services/paths/pathPreview';
+import { useFeedback } from '../../../shared/context/feedback';
+import { usePlatform } from '../../../shared/context/platform';
+import { useServices } from '../../../shared/context/services';
+import { useEditorExit } from '../../../shared/fields/useEditorExit';
+import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useAction, type Action } from '../../../shared/hooks/useAction';
+import { deriveFieldGeometry } from '../state/fieldDraft';
+import {
+  createFieldEditorState,
+  reduceFieldEditor,
+  type FieldEditorAction,
+  type FieldEditorState,
+} from '../state/fieldEditorReducer';
+import { useEdgeRecording, type EdgeRecording } from './useEdgeRecording';
+
+const nameFormSchema = fieldSchema.pick({ name: true });
+
+export interface FieldEditor {
+  state: FieldEditorState;
+  dispatch: Dispatch<FieldEditorAction>;
+  geometry: FieldGeometry;
+  problem: BoundaryProblem | null;
+  /** Null while the geometry has a problem. */
+  areaHa: number | null;
+  nameControl: Control<{ name: string }>;
+  recording: EdgeRecording;
+  save: Action;
+}
+
+export function useFieldEditor(
+  field: Field | null,
+  initialName: string,
+): FieldEditor {
+  const { t } = useTranslation();
+  const { database } = useServices();
+  const { crashReporter } = usePlatform();
+  const { showToast } = useFeedback();
+  const [state, dispatch] = useReducer(
+    reduceFieldEditor,
+    field,
+    createFieldEditorState,
+  );
+  const { draft } = state;
+  const [initialDraft] = useState(draft);
+  const form = useZodForm(nameFormSchema, { name: initialName });
+  const recording = useEdgeRecording(field, state, dispatch);
+
+  const geometry = useMemo(() => deriveFieldGeometry(draft), [draft]);
+  const problem = useMemo(() => validateFieldRings(geometry), [geometry]);
+  const areaHa = useMemo(
+    () => (problem ? null : computeFieldAreaHa(geometry)),
+    [geometry, problem],
+  );
+
+  const isRenamed = form.formState.isDirty;
+  const isReshaped = draft !== initialDraft;
+  const closeEditor = useEditorExit(isRenamed || isReshaped, recording);
+
+  async function saveField({ name }: { name: string }): Promise<void> {
+    if (problem) {
+      showToast(t(`fields.problem.${problem.code}`), 'danger');
+      return;
+    }
+    const shape = { ...draft, ...geometry, areaHa: areaHa! };
+    const { id: fieldId } = field
+      ? await database.fields.update(field.id, {
+          ...(isRenamed && { name }),
+          ...(isReshaped && shape),
+        })
+      : await database.fields.create({ name, ...shape });
+    if (field && isReshaped) {
+      refreshPathPreviews(database, fieldId).catch(crashReporter.captureError);
+    }
+    await closeEditor(fieldId);
+  }
+
+  const save = useAction<[]>(form.handleSubmit(saveField));
+  return {
+    state,
+    dispatch,
+    geometry,
+    problem,
+    areaHa,
+    nameControl: form.control,
+    recording,
+    save,
+  };
+}

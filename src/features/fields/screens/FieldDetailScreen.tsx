@@ -1,0 +1,140 @@
+import type { Field, Path } from '@furrowline/contracts';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Chip } from '../../../shared/components/Chip';
+import { IconButton } from '../../../shared/components/IconButton';
+import { QueryView } from '../../../shared/components/QueryView';
+import { Row } from '../../../shared/components/Stack';
+import { EditorHint } from '../../../shared/fields/EditorHint';
+import { useFieldSources } from '../../../shared/fields/useFieldSources';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { useFieldPaths, useRecord } from '../../../shared/hooks/useRecords';
+import { MapScreen } from '../../../shared/map';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useOpenTab } from '../../../shared/navigation/useOpenTab';
+import { FieldActions } from '../components/FieldActions';
+import { PathList } from '../components/PathList';
+import { PathModeDialog } from '../components/PathModeDialog';
+import { SelectedPath } from '../components/SelectedPath';
+import { useRunningJobGuard } from '../hooks/useRunningJobGuard';
+import { useSelectedPath } from '../hooks/useSelectedPath';
+
+function FieldDetailView({
+  field,
+  paths,
+}: {
+  field: Field;
+  paths: Path[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const { formatQuantity } = useFormatter();
+  const { path, preview, selectPath } = useSelectedPath(field, paths);
+  const scene = useFieldSources(field, preview.plan);
+  const [isChoosingMode, setIsChoosingMode] = useState(false);
+  return (
+    <MapScreen
+      scene={scene}
+      fitPositions={field.boundary}
+      pills={
+        <>
+          <Chip
+            tone="info"
+            icon="vector-polygon"
+            label={formatQuantity('area', field.areaHa)}
+            testID="field-area"
+          />
+          <Chip label={t(`fields.detail.source.${field.boundarySource}`)} />
+        </>
+      }
+      footer={
+        <Row>
+          <Button
+            isFlexible
+            variant={path ? 'secondary' : 'primary'}
+            icon="plus"
+            label={t('paths.add')}
+            onPress={() => setIsChoosingMode(true)}
+          />
+          {path && (
+            <Button
+              isFlexible
+              icon="steering"
+              label={t('paths.drive')}
+              onPress={() => openTab('Drive', { pathId: path.id })}
+            />
+          )}
+        </Row>
+      }
+    >
+      {path ? (
+        <SelectedPath
+          key={path.id}
+          field={field}
+          path={path}
+          preview={preview}
+        />
+      ) : (
+        <EditorHint text={t('fields.detail.noPaths')} />
+      )}
+      {path && paths.length > 1 && (
+        <PathList
+          paths={paths}
+          selectedPathId={path.id}
+          onSelect={selectPath}
+        />
+      )}
+      <FieldActions field={field} />
+      {isChoosingMode && (
+        <PathModeDialog
+          fieldId={field.id}
+          onClose={() => setIsChoosingMode(false)}
+        />
+      )}
+    </MapScreen>
+  );
+}
+
+function EditFieldButton({ fieldId }: { fieldId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkNotInUse = useRunningJobGuard(fieldId);
+  return (
+    <IconButton
+      icon="pencil-outline"
+      label={t('fields.edit')}
+      onPress={() =>
+        checkNotInUse() && navigation.navigate('FieldEditor', { fieldId })
+      }
+    />
+  );
+}
+
+export function FieldDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'FieldDetail'>): ReactElement {
+  const { fieldId } = route.params;
+  const fieldQuery = useRecord('fields', fieldId);
+  const pathsQuery = useFieldPaths(fieldId);
+  const title = fieldQuery.data?.name;
+
+  useLayoutEffect(() => {
+    const editButton = !!title && <EditFieldButton fieldId={fieldId} />;
+    navigation.setOptions({ title, headerRight: () => editButton });
+  }, [navigation, fieldId, title]);
+
+  return (
+    <QueryView query={fieldQuery}>
+      {field => (
+        <QueryView query={pathsQuery}>
+          {paths => (
+            <FieldDetailView field={field} paths={[...paths].reverse()} />
+          )}
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}

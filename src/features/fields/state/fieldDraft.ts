@@ -1,0 +1,61 @@
+import type { Field, FieldGeometry, LatLon } from '@furrowline/contracts';
+import { normalizeFieldRings } from '../../../domain/boundary/fieldRings';
+import { findNearestEdge } from '../../../domain/boundary/nearestEdge';
+import { computeDestination } from '../../../domain/geodesy/geodesic';
+import { createLocalPlane } from '../../../domain/geodesy/localPlane';
+import { isPointInRing } from '../../../domain/geometry';
+
+const POLE_SIDE_M = 1;
+
+/** A field while it is edited. Its rings may be incomplete or invalid. */
+export type FieldDraft = FieldGeometry &
+  Pick<Field, 'boundarySource' | 'isAccuracyAcknowledged'>;
+
+export function createFieldDraft(field: Field | null): FieldDraft {
+  return {
+    boundary: field?.boundary ?? [],
+    obstacles: field?.obstacles ?? [],
+    entrance: field?.entrance ?? null,
+    boundarySource: field?.boundarySource ?? 'tapped',
+    isAccuracyAcknowledged: field?.isAccuracyAcknowledged ?? false,
+  };
+}
+
+function createPoleRing(centre: LatLon): LatLon[] {
+  return [45, 135, 225, 315].map(headingDeg =>
+    computeDestination(centre, headingDeg, POLE_SIDE_M * Math.SQRT1_2),
+  );
+}
+
+/** Returns the geometry to draw and save: a one-vertex obstacle is a pole, and the entrance lies on the boundary. */
+export function deriveFieldGeometry({
+  boundary,
+  obstacles,
+  entrance,
+}: FieldDraft): FieldGeometry {
+  const edge =
+    entrance && boundary.length > 0 && findNearestEdge(boundary, entrance);
+  return {
+    ...normalizeFieldRings({
+      boundary,
+      obstacles: obstacles.map(ring =>
+        ring.length === 1 ? createPoleRing(ring[0]) : ring,
+      ),
+    }),
+    entrance: edge && edge.distanceM > 0.01 ? edge.position : entrance,
+  };
+}
+
+/** Returns the index of the obstacle that contains `position` or is within `toleranceM` of it, or -1. */
+export function findObstacleIndex(
+  { obstacles }: FieldDraft,
+  position: LatLon,
+  toleranceM: number,
+): number {
+  const { toPoint } = createLocalPlane(position);
+  return obstacles.findIndex(
+    ring =>
+      isPointInRing({ x: 0, y: 0 }, ring.map(toPoint)) ||
+      findNearestEdge(ring, position).distanceM <= toleranceM,
+  );
+}

@@ -1,0 +1,138 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
+import { QueryView } from '../../../shared/components/QueryView';
+import { PlanningStatus } from '../../../shared/fields/PlanningStatus';
+import { RecordingActions } from '../../../shared/fields/recording/RecordingActions';
+import { RecordingPanel } from '../../../shared/fields/recording/RecordingPanel';
+import { useRecordingSources } from '../../../shared/fields/recording/useRecordingSources';
+import { TractorChips } from '../../../shared/fields/TractorChips';
+import { TractorMarker } from '../../../shared/fields/TractorMarker';
+import { UndoButton } from '../../../shared/fields/UndoButton';
+import { useEditorExit } from '../../../shared/fields/useEditorExit';
+import { useFieldSources } from '../../../shared/fields/useFieldSources';
+import { useFieldPaths, useRecord } from '../../../shared/hooks/useRecords';
+import { MapScreen } from '../../../shared/map';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { PathEditorPanel } from '../components/PathEditorPanel';
+import { PathHandles } from '../components/PathHandles';
+import { SavePathButton } from '../components/SavePathButton';
+import { StartRecordingButton } from '../components/StartRecordingButton';
+import { useDraftSource } from '../hooks/useDraftSource';
+import {
+  usePathEditor,
+  type PathEditor,
+  type PathEditorInput,
+} from '../hooks/usePathEditor';
+import { isRecordedMode } from '../state/pathDraft';
+import type { PathEditorAction } from '../state/pathEditorReducer';
+
+function PathEditorFooter({ editor }: { editor: PathEditor }): ReactElement {
+  const { mode, state, recording, preview, hasChanges } = editor;
+  const closeEditor = useEditorExit(hasChanges, recording);
+  if (recording.isActive) {
+    return (
+      <RecordingActions
+        recording={recording}
+        onFinish={editor.finishRecording}
+      />
+    );
+  }
+  if (isRecordedMode(mode) && state.draft.line.length === 0) {
+    return <StartRecordingButton editor={editor} />;
+  }
+  return (
+    <>
+      <PlanningStatus preview={preview} />
+      <SavePathButton editor={editor} onSaved={closeEditor} />
+    </>
+  );
+}
+
+function PathEditorView(input: PathEditorInput): ReactElement {
+  const { t } = useTranslation();
+  const editor = usePathEditor(input);
+  const { field, mode, state, dispatch, tractor, recording, preview } = editor;
+  const [dragAction, setDragAction] = useState<PathEditorAction | null>(null);
+  const scene = [
+    ...useFieldSources(field, preview.plan),
+    useDraftSource(editor, dragAction),
+    ...useRecordingSources(recording),
+  ];
+  const isReversible =
+    !!editor.definition && ['straight', 'curve', 'imported'].includes(mode);
+  return (
+    <MapScreen
+      scene={scene}
+      fitPositions={field.boundary}
+      onPress={editor.handleMapPress}
+      pills={<TractorChips tractor={tractor} />}
+      overlay={
+        <>
+          <TractorMarker tractor={tractor} />
+          <PathHandles editor={editor} onDrag={setDragAction} />
+        </>
+      }
+      buttons={
+        !recording.isActive && (
+          <>
+            <UndoButton
+              history={state}
+              onPress={() => dispatch({ type: 'undo' })}
+            />
+            {isReversible && (
+              <IconButton
+                variant="map"
+                icon="swap-horizontal"
+                label={t('paths.editor.reverse')}
+                onPress={() => dispatch({ type: 'reverseDirection' })}
+              />
+            )}
+          </>
+        )
+      }
+      footer={<PathEditorFooter editor={editor} />}
+    >
+      {recording.isActive ? (
+        <RecordingPanel
+          recording={recording}
+          tractor={tractor}
+          hint={t('paths.hint.recording')}
+        />
+      ) : (
+        <PathEditorPanel editor={editor} />
+      )}
+    </MapScreen>
+  );
+}
+
+export function PathEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'PathEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { fieldId, mode, pathId } = route.params;
+  const fieldQuery = useRecord('fields', fieldId);
+  const pathsQuery = useFieldPaths(fieldId);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: t(`paths.mode.${mode}`) });
+  }, [navigation, mode, t]);
+
+  return (
+    <QueryView query={fieldQuery}>
+      {field => (
+        <QueryView query={pathsQuery}>
+          {paths => (
+            <PathEditorView
+              field={field}
+              mode={mode}
+              path={paths.find(({ id }) => id === pathId) ?? null}
+              paths={paths}
+            />
+          )}
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,91 @@
+import type { LatLon } from '@furrowline/contracts';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import {
+  createRecorder,
+  type Recorder,
+} from '../../../services/recording/createRecorder';
+import {
+  computeGapLengthM,
+  type RecordingState,
+} from '../../../services/recording/recordingState';
+import type { RecordingTarget } from '../../../services/recording/recordingStorage';
+import { useFeedback } from '../../context/feedback';
+import { usePlatform } from '../../context/platform';
+import { useServices } from '../../context/services';
+import { useAction } from '../../hooks/useAction';
+import { useFormatter } from '../../hooks/useFormatter';
+
+export interface Recording<EditorState = unknown>
+  extends RecordingState<EditorState> {
+  recorder: Recorder<EditorState>;
+  /** Recording or paused. */
+  isActive: boolean;
+  /** Pauses and resolves to the points as one line, or to null when the user declines to join its gaps. */
+  collectPoints: () => Promise<LatLon[] | null>;
+}
+
+/** Runs the recorder of the editor `target`, which must not change while mounted. */
+export function useRecording<EditorState>(
+  target: RecordingTarget,
+  onRestore: (editorState: EditorState) => void,
+): Recording<EditorState> {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatter();
+  const { requestConfirmation } = useFeedback();
+  const { database, terminal } = useServices();
+  const { geolocation, sound, crashReporter, keepAwake } = usePlatform();
+  const [recorder] = useState(() =>
+    createRecorder<EditorState>({
+      target,
+      database,
+      terminal,
+      geolocation,
+      sound,
+      crashReporter,
+    }),
+  );
+  const state = useStore(recorder.store);
+  const isRecording = state.status === 'recording';
+  const restoreRecording = useEffectEvent(
+    useAction(async () => {
+      const editorState = await recorder.restore();
+      if (editorState) {
+        onRestore(editorState);
+      }
+    }).run,
+  );
+
+  useEffect(() => {
+    void restoreRecording();
+    return () => recorder.dispose();
+  }, [recorder]);
+
+  useEffect(
+    () => (isRecording ? keepAwake.acquire() : undefined),
+    [isRecording, keepAwake],
+  );
+
+  async function collectPoints(): Promise<LatLon[] | null> {
+    await recorder.pause();
+    const { segments } = recorder.store.getState();
+    const isAccepted =
+      segments.length < 2 ||
+      (await requestConfirmation({
+        title: t('fields.recording.join.title'),
+        message: t('fields.recording.join.message', {
+          length: formatQuantity('length', computeGapLengthM(segments)),
+        }),
+        confirmLabel: t('fields.recording.join.confirm'),
+      }));
+    return isAccepted ? segments.flat() : null;
+  }
+
+  return {
+    ...state,
+    recorder,
+    isActive: isRecording || state.status === 'paused',
+    collectPoints,
+  };
+}

@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  PlanningError,
+  planRoute,
+  type PlanningErrorCode,
+  type PlanRequest,
+  type RoutePlan,
+} from '../../domain/planner';
+import { runTask } from '../../domain/tasks';
+import { usePlatform } from '../context/platform';
+
+export interface RoutePreview {
+  status: 'idle' | 'planning' | 'cancelled' | 'failed' | 'ready';
+  /** The previous request's plan remains during the first time slice, which avoids flicker. */
+  plan: RoutePlan | null;
+  /** Within 0..1 once planning has outlasted one time slice; otherwise null. */
+  progress: number | null;
+  errorMessage: string | null;
+  cancel: () => void;
+  retry: () => void;
+}
+
+interface Outcome {
+  request: PlanRequest | null;
+  status: RoutePreview['status'];
+  plan?: RoutePlan;
+  progress?: number;
+  errorCode?: PlanningErrorCode;
+}
+
+const IDLE: Outcome = { request: null, status: 'idle' };
+
+/** Plans the memoised `request` without blocking the UI. A new request aborts the one before. */
+export function useRoutePreview(request: PlanRequest | null): RoutePreview {
+  const { t } = useTranslation();
+  const { crashReporter } = usePlatform();
+  const [outcome, setOutcome] = useState(IDLE);
+  const isCurrent = outcome.request === request;
+  const isCancelled = isCurrent && outcome.status === 'cancelled';
+
+  useEffect(() => {
+    if (!request) {
+      setOutcome(IDLE);
+    }
+    if (!request || isCancelled) {
+      return;
+    }
+    const controller = new AbortController();
+    const { signal } = controller;
+    function reportOutcome(result: Omit<Outcome, 'request'>): void {
+      if (!signal.aborted) {
+        setOutcome(previous =>
+          previous.request === request && previous.status === 'cancelled'
+            ? previous
+            : { ...result, request },
+        );
+      }
+    }
+    runTask(planRoute(request), {
+      signal,
+      onProgress: progress => reportOutcome({ status: 'planning', progress }),
+    }).then(
+      plan => reportOutcome({ status: 'ready', plan }),
+      error => {
+        const errorCode =
+          error instanceof PlanningError ? error.code : undefined;
+        if (!errorCode && !signal.aborted) {
+          crashReporter.captureError(error);
+        }
+        reportOutcome({ status: 'failed', errorCode });
+      },
+    );
+    return () => controller.abort();
+  }, [request, isCancelled, crashReporter]);
+
+  const { status, plan = null, progress = null, errorCode } = outcome;
+  const errorMessage = errorCode
+    ? t(`planner.error.${errorCode}`)
+    : t('paths.preview.failed');
+  return {
+    status: isCurrent ? status : 'planning',
+    plan,
+    progress,
+    errorMessage: status === 'failed' ? errorMessage : null,
+    cancel: () => setOutcome({ request, status: 'cancelled' }),
+    retry: () => setOutcome(IDLE),
+  };
+}

@@ -1,0 +1,114 @@
+import type { Machine, Path, VehicleProfile } from '@furrowline/contracts';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import type { EdgeSide } from '../../domain/boundary/recordedEdge';
+import {
+  createPreviewVehicle,
+  selectPreviewMachine,
+} from '../../services/paths/pathPreview';
+import type { PositionSource } from '../../services/recording/recordingStorage';
+import type { TerminalState } from '../../services/terminal/TerminalService';
+import type { TerminalStatus } from '../../services/terminal/terminalStatus';
+import { usePlatform } from '../context/platform';
+import { useServices } from '../context/services';
+import { useMachines } from '../hooks/useRecords';
+import type { MachineSelection } from '../machines/MachinePicker';
+import {
+  useTerminalConnection,
+  type TerminalConnectionControl,
+} from '../machines/useTerminalConnection';
+import type { Recording } from './recording/useRecording';
+
+/** The machine that an editor previews for and takes positions from. */
+export interface Tractor extends TerminalConnectionControl {
+  machines: readonly Machine[];
+  /** Undefined on an account without a machine. */
+  machine: Machine | undefined;
+  presetId: string | null;
+  vehicle: VehicleProfile;
+  hasPosition: boolean;
+  selectMachine: (selection: MachineSelection) => void;
+  /** Returns the latest status if it has a position. */
+  getStatus: () => TerminalStatus | null;
+  createSource: (side: EdgeSide) => PositionSource | undefined;
+}
+
+/** Looks for the terminal while the editor is open, unless that would prompt or drop another terminal. */
+function useIdleConnection(connect: () => Promise<boolean>): void {
+  const { terminal } = useServices();
+  const { permissions, crashReporter } = usePlatform();
+  useEffect(() => {
+    if (terminal.store.getState().connectionState !== 'disconnected') {
+      return;
+    }
+    let isMounted = true;
+    permissions
+      .checkPermission('bluetooth')
+      .then(isGranted => isGranted && isMounted && connect())
+      .catch(crashReporter.captureError);
+    return () => {
+      isMounted = false;
+      if (terminal.store.getState().connectionState === 'connecting') {
+        terminal.disconnect();
+      }
+    };
+  }, [connect, terminal, permissions, crashReporter]);
+}
+
+/** Selects the machine of `recording`, else the user's choice, that of `path`, the connected one or the first. */
+export function useTractor(path: Path | null, recording: Recording): Tractor {
+  const { terminal } = useServices();
+  const machines = useMachines().data ?? [];
+  const [initialTerminalId] = useState(terminal.store.getState().terminalId);
+  const [userSelection, selectMachine] = useState<MachineSelection>();
+  const source = recording.header?.source;
+  const recordedSelection = source?.kind === 'terminal' ? source : undefined;
+  const selection = userSelection ??
+    recordedSelection ?? {
+      machineId:
+        path?.previewMachineId ??
+        machines.find(other => other.terminalId === initialTerminalId)?.id,
+      presetId: path?.previewPresetId ?? null,
+    };
+  const { presetId } = selection;
+  const machine = selectPreviewMachine(machines, selection.machineId);
+  const vehicle = useMemo(
+    () => createPreviewVehicle(machine, presetId),
+    [machine, presetId],
+  );
+
+  const connection = useTerminalConnection(machine?.terminalId);
+  const { connect } = connection;
+  const isRequired = recording.status === 'recording' && !!recordedSelection;
+  useIdleConnection(connect);
+  useEffect(() => {
+    if (isRequired) {
+      void connect();
+    }
+  }, [isRequired, connect]);
+
+  const selectStatus = ({ status }: TerminalState): TerminalStatus | null =>
+    status?.terminalId === machine?.terminalId && status?.fix !== 'none'
+      ? status
+      : null;
+
+  return {
+    ...connection,
+    machines,
+    machine,
+    presetId,
+    vehicle,
+    hasPosition: useStore(terminal.store, state => !!selectStatus(state)),
+    selectMachine,
+    getStatus: () => selectStatus(terminal.store.getState()),
+    createSource: side =>
+      machine && {
+        kind: 'terminal',
+        machineId: machine.id,
+        presetId,
+        terminalId: machine.terminalId,
+        side,
+        implementWidthM: vehicle.implementWidthM,
+      },
+  };
+}
