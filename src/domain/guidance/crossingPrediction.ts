@@ -1,10 +1,10 @@
 import type { FieldGeometry } from '@furrowline/contracts';
 import { toDegrees } from '../geodesy/angles';
 import { createFootprintContainment } from '../planner';
-import type { MachineMotion, PlanPosition } from './cues';
-import type { Guidance } from './guidance';
+import type { Guidance, MachineMotion } from './guidance';
 import { getPoseAt, type Pose } from './measuredLine';
 import type { RouteModel } from './routeModel';
+import type { PlanPosition } from './steeringPlan';
 
 const PREDICTION_TIMES_S = [1, 2, 3];
 /** The outermost pass runs with the implement on the boundary, so steering error alone must not raise the alarm. */

@@ -1,19 +1,6 @@
-import type { Cue, CueKind } from './guidance';
-import type { Pose } from './measuredLine';
+import type { Cue, CueKind, MachineMotion } from './guidance';
 import { isWorkingSegment } from './routeModel';
-import type { Leg, SteeringPlan } from './steeringPlan';
-
-/** The machine in the plane of a route. `directionRad` is that of its front. */
-export interface MachineMotion extends Pose {
-  speedMps: number;
-  reverse: boolean;
-}
-
-export interface PlanPosition {
-  plan: SteeringPlan;
-  legIndex: number;
-  stationM: number;
-}
+import type { Leg, PlanPosition } from './steeringPlan';
 
 const CUE_LEAD_TIME_S = 6;
 const MIN_CUE_DISTANCE_M = 4;

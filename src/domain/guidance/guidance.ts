@@ -1,4 +1,11 @@
 import type { LatLon } from '@furrowline/contracts';
+import type { Pose } from './measuredLine';
+
+/** The machine in the plane of a route. `directionRad` is that of its front. */
+export interface MachineMotion extends Pose {
+  speedMps: number;
+  reverse: boolean;
+}
 
 export type CueKind =
   /** Steering ends ahead, and the operator turns by hand. */

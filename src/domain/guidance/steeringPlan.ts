@@ -27,8 +27,16 @@ export interface Leg {
 /** The segments that the terminal is given: the current pass and what follows it automatically. */
 export interface SteeringPlan {
   legs: Leg[];
+  /** Station of the machine on the first leg when the plan was built. */
+  startStationM: number;
   /** False when the plan is cut short, to be extended at the next pass. */
   isComplete: boolean;
+}
+
+export interface PlanPosition {
+  plan: SteeringPlan;
+  legIndex: number;
+  stationM: number;
 }
 
 /** Working length planned beyond the current pass, which leaves time to upload an extension. */
@@ -95,6 +103,7 @@ function connectPasses(
 export function buildSteeringPlan(
   context: RouteContext,
   firstPass: FittedPass,
+  startStationM: number,
 ): SteeringPlan {
   const legs: Leg[] = [];
   const isPlanned = (segmentIndex: number): boolean =>
@@ -103,12 +112,12 @@ export function buildSteeringPlan(
   for (let pass = firstPass; ; ) {
     legs.push({ segment: pass.segment, line: pass.line, pass });
     if (lookAheadM >= LOOK_AHEAD_M) {
-      return { legs, isComplete: false };
+      return { legs, startStationM, isComplete: false };
     }
     const next = findNextPass(context, pass, isPlanned);
     const connection = next && connectPasses(context.model, pass, next);
     if (!next || !connection) {
-      return { legs, isComplete: true };
+      return { legs, startStationM, isComplete: true };
     }
     for (const segment of connection) {
       legs.push({ segment, line: measureLine(segment.points), pass: next });

@@ -13,6 +13,8 @@ export type PauseCause =
   | 'wrongDirection'
   /** The terminal disengaged for any other reason, such as a restart. */
   | 'terminalDisengaged'
+  /** The route could not be kept up to date on the terminal. */
+  | 'guidanceFailed'
   | 'batteryCritical'
   | 'storageFailed'
   | 'linkLost'

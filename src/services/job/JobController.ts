@@ -2,13 +2,11 @@ import type {
   Job,
   JobSnapshot,
   JobState,
-  Route,
-  RouteSegment,
   Track,
   TrackPoint,
 } from '@furrowline/contracts';
 import type { StoreApi } from 'zustand/vanilla';
-import type { Guidance } from '../../domain/guidance/guidance';
+import type { NavigationView } from '../../domain/guidance/navigationView';
 import type { JobBlocker } from '../../domain/job/blockers';
 import type { PauseCause } from '../../domain/job/jobStatus';
 import type { Unsubscribe } from '../../platform/ports/common';
@@ -31,7 +29,7 @@ export interface JobProgress extends JobMetrics {
 }
 
 /** Each attribute keeps its identity until its value changes. */
-export interface JobControllerState {
+export interface JobControllerState extends NavigationView {
   /** Fraction in 0..1 while a job is being planned or opened; otherwise null. */
   loadProgress: number | null;
   job: ActiveJob | null;
@@ -47,20 +45,6 @@ export interface JobControllerState {
   isFixDegraded: boolean;
   /** A write has failed. Its data is held in memory and retried. */
   isStorageFailing: boolean;
-  /** The snapshot's route with the lateral offset applied. */
-  route: Route | null;
-  /** The segment being steered, or the pass that Start or Resume would take, in the plane of `route`. */
-  activeSegment: RouteSegment | null;
-  /** Number of the active pass; on a connection, of the pass that it leads to. */
-  passNumber: number;
-  passCount: number;
-  workedPassNumbers: readonly number[];
-  skippedPassNumbers: readonly number[];
-  selectedPassNumber: number | null;
-  /** Positive when the line is shifted to the machine's right. */
-  lateralOffsetM: number;
-  /** Updated with each status. Null without a position. */
-  guidance: Guidance | null;
   /** Updated with each track point. */
   progress: JobProgress | null;
 }

@@ -1,0 +1,139 @@
+import type {
+  PlanPosition,
+  SteeringPlan,
+} from '../../domain/guidance/steeringPlan';
+import type { JobBlocker } from '../../domain/job/blockers';
+import type { Clock } from '../../platform/ports/common';
+import type { AccountDatabase } from '../database/AccountDatabase';
+import { syncMachineConfiguration } from '../terminal/syncConfiguration';
+import {
+  TerminalError,
+  type TerminalErrorCode,
+} from '../terminal/TerminalError';
+import type { TerminalService } from '../terminal/TerminalService';
+import type { TerminalStatus } from '../terminal/terminalStatus';
+import type { JobSession } from './jobSession';
+
+/** A tap that has not led to an engage command by then is void: the operator no longer expects steering. */
+export const TAP_VALIDITY_MS = 3000;
+
+const REFUSAL_BLOCKERS: Partial<Record<TerminalErrorCode, JobBlocker>> = {
+  notConnected: 'terminalDisconnected',
+  noFix: 'noFix',
+  fault: 'terminalFault',
+  offRoute: 'tooFarFromRoute',
+  tooFast: 'tooFast',
+};
+
+export interface EngagementDependencies {
+  terminal: TerminalService;
+  database: AccountDatabase;
+  clock: Clock;
+}
+
+/** The steering that one tap asked for, and the plans that the terminal is given during it. */
+export class Engagement {
+  private isCancelled = false;
+  private readonly deadlineMs: number;
+  private held: { routeRevision: number; plan: SteeringPlan } | null = null;
+  private pendingPlan: SteeringPlan | null = null;
+
+  /** `tapStatus` is the status that the operator saw when tapping. */
+  constructor(
+    private readonly dependencies: EngagementDependencies,
+    private readonly session: JobSession,
+    private readonly tapStatus: TerminalStatus | null,
+  ) {
+    this.deadlineMs = dependencies.clock.getMonotonicTimeMs() + TAP_VALIDITY_MS;
+  }
+
+  /** Writes the settings if needed, uploads the plan and engages. Resolves to null once the terminal steers. */
+  async engage(): Promise<JobBlocker | null> {
+    try {
+      return await this.sendCommands();
+    } catch (error) {
+      if (error instanceof TerminalError) {
+        return REFUSAL_BLOCKERS[error.code] ?? 'engageFailed';
+      }
+      throw error;
+    }
+  }
+
+  cancel(): void {
+    this.isCancelled = true;
+  }
+
+  /** Uploads a replacement plan when one is due and no upload is in flight. */
+  refreshPlan(onError: (error: unknown) => void): void {
+    const plan =
+      !this.pendingPlan && this.session.navigator.createReplacementPlan();
+    if (plan) {
+      this.uploadPlan(plan).catch(error => this.isCancelled || onError(error));
+    }
+  }
+
+  /** Maps the progress in `status` onto the plan that it refers to. */
+  locateStatus(status: TerminalStatus): PlanPosition | null {
+    const { held, pendingPlan } = this;
+    const { routeRevision, routeProgress } = status;
+    if (!held || !routeProgress || routeRevision < held.routeRevision) {
+      return null;
+    }
+    // The terminal switches revision before its acknowledgement arrives.
+    const plan = routeRevision === held.routeRevision ? held.plan : pendingPlan;
+    return (
+      plan && {
+        plan,
+        legIndex: routeProgress.segmentIndex,
+        stationM: routeProgress.distanceM,
+      }
+    );
+  }
+
+  private async sendCommands(): Promise<JobBlocker | null> {
+    const { terminal, database } = this.dependencies;
+    const { machine, configurationHash } = this.session.current;
+    if (!machine || !this.tapStatus) {
+      return 'terminalDisconnected';
+    }
+    if (
+      this.tapStatus.configurationHash !== configurationHash &&
+      !(await syncMachineConfiguration(terminal, database, machine))
+    ) {
+      return 'settingsRejected';
+    }
+    this.assertTapIsValid();
+    const plan = this.session.navigator.createInitialPlan();
+    if (!plan) {
+      return 'tooFarFromRoute';
+    }
+    const routeRevision = await this.uploadPlan(plan);
+    this.assertTapIsValid();
+    const { engageToken } = this.tapStatus;
+    await terminal.engage({ engageToken, routeRevision, configurationHash });
+    return null;
+  }
+
+  private assertTapIsValid(): void {
+    if (
+      this.isCancelled ||
+      this.dependencies.clock.getMonotonicTimeMs() > this.deadlineMs
+    ) {
+      throw new TerminalError('engage', 'cancelled');
+    }
+  }
+
+  private async uploadPlan(plan: SteeringPlan): Promise<number> {
+    this.pendingPlan = plan;
+    const routeRevision = await this.dependencies.terminal.uploadRoute(
+      {
+        origin: this.session.job.snapshot.route.origin,
+        segments: plan.legs.map(leg => leg.segment),
+      },
+      { segmentIndex: 0, distanceM: plan.startStationM },
+    );
+    this.held = { routeRevision, plan };
+    this.pendingPlan = null;
+    return routeRevision;
+  }
+}
