@@ -9,6 +9,8 @@ import {
   type SimulationClock,
 } from '../simulator/simulationClock';
 import { createBrowserFiles } from './browserFiles';
+import { BrowserPdfView, createBrowserPdfStorage } from './browserPdf';
+import { browserSingleSignOn } from './browserSingleSignOn';
 import { createBrowserStorage } from './browserStorage';
 import { createWebDatabaseOpener } from './database';
 import { createMapLibreView } from './map/createMapLibreView';
@@ -38,6 +40,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
     appVersion: version,
     languageTags: navigator.languages,
     MapView: createMapLibreView(import.meta.env.MAPBOX_ACCESS_TOKEN),
+    PdfView: BrowserPdfView,
     apiClient: createApiClient({ baseUrl: '/api' }),
     appLifecycle,
     clock,
@@ -49,8 +52,10 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
     openDatabase: createWebDatabaseOpener(
       () => device.getState().isStorageFull,
     ),
+    pdfStorage: createBrowserPdfStorage(),
     preferences: createBrowserStorage('preferences'),
     secureStorage: createBrowserStorage('keychain'),
+    singleSignOn: browserSingleSignOn,
     terminalLink: simulator.link,
   });
   return {

@@ -4,6 +4,7 @@ import type { Platform } from '../platform/Platform';
 import type { AuthService } from '../services/auth/createAuthService';
 import { createBatteryMonitor } from '../services/battery/createBatteryMonitor';
 import { openAccountDatabase } from '../services/database/openAccountDatabase';
+import { createSupportService } from '../services/support/createSupportService';
 import { createSyncService } from '../services/sync/createSyncService';
 import { createTerminalService } from '../services/terminal/createTerminalService';
 import type { AccountServices } from '../shared/context/services';
@@ -52,11 +53,14 @@ export async function openAccount(
     const sync = register(
       createSyncService({ ...platform, apiClient, database }),
     );
+    const support = register(
+      createSupportService({ ...platform, apiClient, database }),
+    );
     const terminal = register(
       createTerminalService({ link: platform.terminalLink, clock }),
     );
     const batteryMonitor = register(createBatteryMonitor({ ...platform, t }));
-    return { deviceId, database, sync, terminal, batteryMonitor };
+    return { deviceId, database, support, sync, terminal, batteryMonitor };
   }
 
   try {

@@ -16,6 +16,8 @@ import type {
 import type { Files } from './ports/files';
 import type { MapView } from './ports/map';
 import type { OfflineMaps } from './ports/offlineMaps';
+import type { PdfStorage, PdfView } from './ports/pdf';
+import type { SingleSignOn } from './ports/singleSignOn';
 import type { TerminalLink } from './ports/terminalLink';
 
 /** Everything outside the app's own code. An entry point builds it and hands it to `AppRoot`. */
@@ -24,6 +26,7 @@ export interface Platform {
   /** The device's BCP 47 language tags, most preferred first. */
   languageTags: readonly string[];
   MapView: MapView;
+  PdfView: PdfView;
   apiClient: ApiClient;
   appLifecycle: AppLifecycle;
   battery: Battery;
@@ -36,10 +39,12 @@ export interface Platform {
   notifications: Notifications;
   offlineMaps: OfflineMaps;
   openDatabase: OpenDatabase;
+  pdfStorage: PdfStorage;
   permissions: Permissions;
   /** Unencrypted storage: never holds a token. */
   preferences: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  singleSignOn: SingleSignOn;
   sound: Sound;
   terminalLink: TerminalLink;
   urlOpener: UrlOpener;

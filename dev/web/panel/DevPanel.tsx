@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { DeviceSection } from './DeviceSection';
+import { ServerSection } from './ServerSection';
 import { TerminalSection } from './TerminalSection';
 
 /** Up to a tablet's width, the app fills the page. */
@@ -21,6 +22,7 @@ export function DevPanel({
         <h1>Dev panel</h1>
         <button onClick={() => setIsOpen(false)}>Hide</button>
       </header>
+      <ServerSection />
       <TerminalSection {...environment} getNextPassPose={() => null} />
       <DeviceSection store={environment.device} />
     </aside>

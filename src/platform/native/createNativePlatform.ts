@@ -15,11 +15,13 @@ import {
   Platform as OperatingSystem,
   Vibration,
 } from 'react-native';
+import { authorize } from 'react-native-app-auth';
 import { BleManager } from 'react-native-ble-plx';
 import Config from 'react-native-config';
 import DeviceInfo from 'react-native-device-info';
 import * as Keychain from 'react-native-keychain';
 import { getLocales } from 'react-native-localize';
+import Pdf from 'react-native-pdf';
 import * as permissions from 'react-native-permissions';
 import share from 'react-native-share';
 import SoundPlayer from 'react-native-sound';
@@ -39,17 +41,20 @@ import { createGeolocation } from './geolocation';
 import { createMapboxView } from './mapView';
 import { createNotifications } from './notifications';
 import { createOfflineMaps } from './offlineMaps';
+import { createPdfStorage } from './pdfStorage';
+import { createPdfView } from './pdfView';
 import { createPermissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
+import { createSingleSignOn } from './singleSignOn';
 import { createSound } from './sound';
 import { createTerminalLink } from './terminalLink';
 
-/** Binds each port to its library. The settings come from `.env` at build time. */
+/** Binds each port to its library. The settings come from `.env.app` at build time. */
 export function createNativePlatform(): Platform {
   const crashReporter = createCrashReporter(Sentry, Config.SENTRY_DSN);
   const { API_URL: baseUrl, MAPBOX_ACCESS_TOKEN: mapboxToken } = Config;
   if (!baseUrl) {
-    throw new Error('API_URL must be set in .env when the app is built');
+    throw new Error('API_URL must be set in .env.app when the app is built');
   }
   const androidApiLevel =
     OperatingSystem.OS === 'android' ? OperatingSystem.Version : null;
@@ -60,6 +65,7 @@ export function createNativePlatform(): Platform {
     languageTags: getLocales().map(locale => locale.languageTag),
     // The Mapbox SDK draws nothing without a token.
     MapView: mapboxToken ? createMapboxView(Mapbox, mapboxToken) : SvgMapView,
+    PdfView: createPdfView(Pdf),
     apiClient: createApiClient({ baseUrl }),
     appLifecycle,
     battery: createBattery(
@@ -75,9 +81,11 @@ export function createNativePlatform(): Platform {
     notifications: createNotifications(notifee, isAndroid),
     offlineMaps: createOfflineMaps(Mapbox.offlineManager, !!mapboxToken),
     openDatabase: createDatabaseOpener({ openAsync }),
+    pdfStorage: createPdfStorage(fileSystem),
     permissions: createPermissions(permissions, androidApiLevel),
     preferences,
     secureStorage: createSecureStorage(Keychain, preferences),
+    singleSignOn: createSingleSignOn({ authorize }),
     sound: createSound(SoundPlayer, Vibration, isAndroid),
     terminalLink: createTerminalLink(BleManager),
     urlOpener: createUrlOpener(Linking),

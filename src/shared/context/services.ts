@@ -1,5 +1,6 @@
 import type { BatteryMonitor } from '../../services/battery/BatteryMonitor';
 import type { AccountDatabase } from '../../services/database/AccountDatabase';
+import type { SupportService } from '../../services/support/createSupportService';
 import type { SyncService } from '../../services/sync/SyncService';
 import type { TerminalService } from '../../services/terminal/TerminalService';
 import { createRequiredContext } from './createRequiredContext';
@@ -9,6 +10,7 @@ export interface AccountServices {
   /** Identifies this installation as the writer of its jobs. */
   deviceId: string;
   database: AccountDatabase;
+  support: SupportService;
   sync: SyncService;
   terminal: TerminalService;
   batteryMonitor: BatteryMonitor;
