@@ -82,7 +82,7 @@ const VehicleDrawing = memo(function Drawing({
           fill={MAP_COLORS.pass}
         />
       </G>
-      <Path d="M0 -7.5l3.8 9l-3.8 -2.2l-3.8 2.2z" fill={MAP_COLORS.marker} />
+      <Path d="M0 -7l4 7.5h-8z" fill={MAP_COLORS.marker} />
     </Svg>
   );
 });

@@ -15,6 +15,8 @@ import {
 import { buildSwathRings } from './swath';
 
 const SIMPLIFY_TOLERANCE_M = 0.04;
+/** The direction of a shorter edge is position noise, which would swing the swath. */
+const MIN_EDGE_M = 0.3;
 /** Points that are simplified together, and the most that an update rebuilds. */
 const CHUNK_POINT_COUNT = 128;
 /** Points after which a source is sealed and never sent again. */
@@ -55,9 +57,19 @@ function appendRun(
   const unproject = ({ x, y }: Point): Position =>
     toPosition({ lat: y / scaleY, lon: x / scaleX });
 
-  const points: Point[] = [];
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    points.push({ x: lon[index] * scaleX, y: lat[index] * scaleY });
+  let last = { x: origin.lon * scaleX, y: origin.lat * scaleY };
+  const points = [last];
+  for (let index = firstIndex + 1; index <= lastIndex; index++) {
+    const point = { x: lon[index] * scaleX, y: lat[index] * scaleY };
+    if ((point.x - last.x) ** 2 + (point.y - last.y) ** 2 >= MIN_EDGE_M ** 2) {
+      points.push((last = point));
+    } else if (index === lastIndex && points.length > 1) {
+      // The next run starts at this point.
+      points[points.length - 1] = point;
+    }
+  }
+  if (points.length < 2) {
+    return;
   }
   const line = simplify(points, SIMPLIFY_TOLERANCE_M, true);
   shapes.lines.push(line.map(unproject));
