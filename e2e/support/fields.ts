@@ -1,9 +1,11 @@
-import type { Field, LatLon, Path } from '@furrowline/contracts';
+import type { Field, LatLon, Machine, Path } from '@furrowline/contracts';
 import type { Page } from '@playwright/test';
 import { toPositions } from '../../dev/testing/fieldShapes';
+import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import { expect, getButton, openTab } from './fixtures';
 import { getMapCamera, tapMap, waitForMap } from './map';
+import { seedRecords } from './seed';
 
 /** Metres east and north of where the simulated phone and tractor start. */
 export const farmPlane = createLocalPlane({ lat: 43.21, lon: 141.72 });
@@ -105,4 +107,22 @@ export async function addStraightPath(
   await openPathEditor(page, 'Straight AB');
   await tapPositions(page, [pointA, pointB]);
   await savePath(page, name);
+}
+
+/** Stores a calibrated tractor for the simulated terminal, with a 2.4 m implement by default. */
+export function seedTractor(page: Page, overrides: Partial<Machine> = {}) {
+  const machine = createCalibratedMachine();
+  return seedRecords(page, {
+    machines: [{ ...machine, implementWidthM: 2.4, ...overrides }],
+  });
+}
+
+/** Drives the simulated tractor by hand through `positions`, in accelerated time. */
+export function driveThrough(page: Page, positions: LatLon[]) {
+  return page.evaluate(async points => {
+    const { clock, simulator } = window.furrowlineDev;
+    clock.setSpeed(30);
+    await simulator.terminal.driveAlong(points, 8);
+    clock.setSpeed(1);
+  }, positions);
 }
