@@ -1,6 +1,9 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { JobBanners } from '../features/drive';
 import { ServicesProvider } from '../shared/context/services';
+import { createOpenTabAction } from '../shared/navigation/useOpenTab';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { OpenedAccount } from './openAccount';
 
@@ -9,10 +12,22 @@ export function AccountView({
 }: {
   account: OpenedAccount;
 }): ReactElement {
+  const navigationRef = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState<string>();
   return (
     <ServicesProvider value={account.services}>
       <QueryClientProvider client={account.queryClient}>
-        <RootNavigator isSignedIn />
+        <JobBanners
+          isDriveVisible={routeName === 'Drive'}
+          onOpenDrive={() =>
+            navigationRef.dispatch(createOpenTabAction('Drive'))
+          }
+        />
+        <RootNavigator
+          isSignedIn
+          navigationRef={navigationRef}
+          onRouteChange={setRouteName}
+        />
       </QueryClientProvider>
     </ServicesProvider>
   );

@@ -38,6 +38,7 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
   const { crashReporter } = usePlatform();
 
   function handleError(error: Error): void {
+    session.store.getState().account?.services.jobController.pause();
     crashReporter.captureError(error);
   }
 

@@ -4,12 +4,16 @@ import type { Platform } from '../platform/Platform';
 import type { AuthService } from '../services/auth/createAuthService';
 import { createBatteryMonitor } from '../services/battery/createBatteryMonitor';
 import { openAccountDatabase } from '../services/database/openAccountDatabase';
+import { createJobController } from '../services/job/createJobController';
 import { createSupportService } from '../services/support/createSupportService';
 import { createSyncService } from '../services/sync/createSyncService';
 import { createTerminalService } from '../services/terminal/createTerminalService';
 import type { AccountServices } from '../shared/context/services';
+import { createDriveStore } from '../store/driveStore';
 import { createQueryClient } from './createQueryClient';
 import { loadDeviceId } from './loadDeviceId';
+import { requestNotificationsOnConnect } from './requestNotificationsOnConnect';
+import { signOutWhenExpired } from './signOutWhenExpired';
 
 export interface OpenedAccount {
   services: AccountServices;
@@ -60,7 +64,31 @@ export async function openAccount(
       createTerminalService({ link: platform.terminalLink, clock }),
     );
     const batteryMonitor = register(createBatteryMonitor({ ...platform, t }));
-    return { deviceId, database, support, sync, terminal, batteryMonitor };
+    const services = {
+      deviceId,
+      database,
+      support,
+      sync,
+      terminal,
+      batteryMonitor,
+    };
+    const jobController = register(
+      createJobController({
+        ...platform,
+        ...services,
+        downloadJob: sync.downloadJob,
+        t,
+      }),
+    );
+    const driveStore = register(
+      createDriveStore({ ...services, jobController }),
+    );
+    disposers.unshift(
+      signOutWhenExpired(auth, jobController),
+      requestNotificationsOnConnect(terminal, platform),
+    );
+    jobController.restoreJob().catch(crashReporter.captureError);
+    return { ...services, jobController, driveStore };
   }
 
   try {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { getNextPassPose } from '../../nextPassPose';
 import type { DevEnvironment } from '../createDevEnvironment';
 import { DeviceSection } from './DeviceSection';
 import { ServerSection } from './ServerSection';
@@ -23,7 +24,10 @@ export function DevPanel({
         <button onClick={() => setIsOpen(false)}>Hide</button>
       </header>
       <ServerSection />
-      <TerminalSection {...environment} getNextPassPose={() => null} />
+      <TerminalSection
+        {...environment}
+        getNextPassPose={() => getNextPassPose(environment.app)}
+      />
       <DeviceSection store={environment.device} />
     </aside>
   );

@@ -2,6 +2,7 @@ import {
   DarkTheme,
   findFocusedRoute,
   NavigationContainer,
+  type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -19,6 +20,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 interface RootNavigatorProps {
   isSignedIn: boolean;
+  navigationRef?: NavigationContainerRefWithCurrent<StackParamList>;
   onRouteChange?: (routeName: string | undefined) => void;
 }
 
@@ -36,6 +38,7 @@ function renderHeader({
 
 export const RootNavigator = memo(function StackNavigator({
   isSignedIn,
+  navigationRef,
   onRouteChange,
 }: RootNavigatorProps): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export const RootNavigator = memo(function StackNavigator({
   const screens = isSignedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS;
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onStateChange={state =>

@@ -1,8 +1,10 @@
 import type { BatteryMonitor } from '../../services/battery/BatteryMonitor';
 import type { AccountDatabase } from '../../services/database/AccountDatabase';
+import type { JobController } from '../../services/job/JobController';
 import type { SupportService } from '../../services/support/createSupportService';
 import type { SyncService } from '../../services/sync/SyncService';
 import type { TerminalService } from '../../services/terminal/TerminalService';
+import type { DriveStore } from '../../store/driveStore';
 import { createRequiredContext } from './createRequiredContext';
 
 /** The services of the signed-in account. */
@@ -14,6 +16,8 @@ export interface AccountServices {
   sync: SyncService;
   terminal: TerminalService;
   batteryMonitor: BatteryMonitor;
+  jobController: JobController;
+  driveStore: DriveStore;
 }
 
 export const [ServicesProvider, useServices] =

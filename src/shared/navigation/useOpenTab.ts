@@ -1,14 +1,21 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StackActionType,
+} from '@react-navigation/native';
 import type { TabParamList } from './routes';
 
-type OpenTab = <Name extends keyof TabParamList>(
+type OpenTab<Result> = <Name extends keyof TabParamList>(
   name: Name,
   params?: TabParamList[Name],
-) => void;
+) => Result;
 
-/** Returns a function that closes the stacked screens and shows a tab. */
-export function useOpenTab(): OpenTab {
+/** Returns the action that closes the stacked screens and shows a tab. */
+export const createOpenTabAction: OpenTab<StackActionType> = (screen, params) =>
+  StackActions.popTo('Tabs', { screen, params });
+
+export function useOpenTab(): OpenTab<void> {
   const navigation = useNavigation();
-  return (screen, params) =>
-    navigation.dispatch(StackActions.popTo('Tabs', { screen, params }));
+  return (name, params) =>
+    navigation.dispatch(createOpenTabAction(name, params));
 }
