@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { JobBanners } from '../features/drive';
 import { ServicesProvider } from '../shared/context/services';
+import type { StackParamList } from '../shared/navigation/routes';
 import { createOpenTabAction } from '../shared/navigation/useOpenTab';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { OpenedAccount } from './openAccount';
@@ -12,7 +13,7 @@ export function AccountView({
 }: {
   account: OpenedAccount;
 }): ReactElement {
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
   const [routeName, setRouteName] = useState<string>();
   return (
     <ServicesProvider value={account.services}>

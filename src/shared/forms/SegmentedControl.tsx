@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md - spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.pill,
