@@ -139,7 +139,7 @@ export class PathTracker {
     return lengthM > 0 ? turnRad / lengthM : 0;
   }
 
-  /** Calls `visit` for each waypoint within `rangeM` ahead. A cusp or the end has infinite curvature. */
+  /** Calls `visit` for each bend within `rangeM` ahead. A cusp or the end has infinite curvature. */
   visitCorners(
     location: PathLocation,
     rangeM: number,
@@ -153,7 +153,10 @@ export class PathTracker {
         visit(distanceM, Infinity);
         return;
       }
-      visit(distanceM, Math.abs(endCorner.turnRad) / (2 * endCorner.blendM));
+      visit(
+        distanceM - 2 * endCorner.blendM,
+        Math.abs(endCorner.turnRad) / (2 * endCorner.blendM),
+      );
     }
   }
 }

@@ -61,7 +61,7 @@ export function computePursuitControls(
   );
   const lookAheadM = Math.max(
     MIN_LOOK_AHEAD_M,
-    (settings.lookAheadM * speedLimitMps) / maxSpeedMps,
+    settings.lookAheadM * (speedLimitMps / maxSpeedMps) ** 2,
   );
   const approachAngleRad = clamp(
     Math.atan2(location.crossTrackM, lookAheadM),

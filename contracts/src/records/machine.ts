@@ -6,6 +6,8 @@ import {
   timestampSchema,
 } from './common';
 
+export const MAX_PRESET_COUNT = 50;
+
 export const machineTypeSchema = z.enum(['tractor', 'cultivator', 'other']);
 export type MachineType = z.infer<typeof machineTypeSchema>;
 
@@ -69,7 +71,7 @@ export const machineSchema = baseRecordSchema.extend({
   calibrated: z.boolean(),
   settings: controlSettingsSchema,
   calibration: calibrationSchema.nullable(),
-  presets: z.array(workPresetSchema).max(50),
+  presets: z.array(workPresetSchema).max(MAX_PRESET_COUNT),
 });
 export type Machine = z.infer<typeof machineSchema>;
 

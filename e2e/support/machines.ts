@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
+import { expect, getButton } from './fixtures';
+import { seedRecords } from './seed';
+
+/** Calls a `SimulatedTerminal` method on the terminal in use, and waits for a manoeuvre to end. */
+export function callTerminal(page, method, ...args) {
+  return page.evaluate(
+    ([name, values]) =>
+      window.furrowlineDev.simulator.terminal[name](...values),
+    [method, args],
+  );
+}
+
+export function setSimulationSpeed(page, speed) {
+  return page.evaluate(
+    value => window.furrowlineDev.clock.setSpeed(value),
+    speed,
+  );
+}
+
+export function listMachines(page) {
+  return page.evaluate(() =>
+    window.furrowlineDev.services.database.machines.list(),
+  );
+}
+
+export function getTextbox(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Stores a machine that is calibrated for the first simulated terminal. */
+export async function seedMachine(page, overrides = {}) {
+  const machine = {
+    ...createCalibratedMachine(),
+    id: randomUUID(),
+    ...overrides,
+  };
+  await seedRecords(page, { machines: [machine] });
+  return machine;
+}
+
+/** Presses the card or row whose text contains `text`. */
+export function pressRow(page, text) {
+  return page.getByRole('button', { name: text }).click();
+}
+
+/** From the Machines tab, pairs a terminal and opens the machine form. */
+export async function pairTerminal(page, terminalId = 'FL-1001') {
+  await getButton(page, 'Add machine').click();
+  await pressRow(page, terminalId);
+  await getButton(page, 'Use this terminal').click();
+}
+
+export async function addMachine(page, { name, width, terminalId }) {
+  await pairTerminal(page, terminalId);
+  await getTextbox(page, 'Name').fill(name);
+  await getTextbox(page, 'Implement width').fill(width);
+  await getButton(page, 'Save').click();
+}
+
+/** Drives the open calibration wizard to Save. The tractor ends 25 m ahead, facing the other way. */
+export async function completeCalibration(page) {
+  const waitForInstruction = name =>
+    expect(page.getByRole('heading', { name })).toBeVisible();
+  await expect(page.getByTestId('live-wheel-angle')).toContainText('°');
+  await setSimulationSpeed(page, 30);
+  await callTerminal(page, 'driveStraight', 25);
+  await getButton(page, 'Next').click();
+  await waitForInstruction('Drive 50 m straight');
+  await callTerminal(page, 'driveStraight', 50);
+  await waitForInstruction('Turn around');
+  await callTerminal(page, 'turnAround');
+  await waitForInstruction('Drive 50 m back');
+  await callTerminal(page, 'driveStraight', 50);
+  await getButton(page, 'Next').click();
+  await callTerminal(page, 'driveByHand', 0, -1);
+  await waitForInstruction('Turn the wheel fully right');
+  await callTerminal(page, 'driveByHand', 0, 1);
+  await waitForInstruction('All measured');
+  await callTerminal(page, 'driveByHand', 0, 0);
+  await setSimulationSpeed(page, 1);
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('live-wheel-angle')).toBeHidden();
+}

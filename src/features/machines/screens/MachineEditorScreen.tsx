@@ -1,0 +1,81 @@
+import type { Machine } from '@furrowline/contracts';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ListRow } from '../../../shared/components/ListRow';
+import { QueryView } from '../../../shared/components/QueryView';
+import { ScrollScreen } from '../../../shared/components/Screen';
+import { useRecord } from '../../../shared/hooks/useRecords';
+import { MachineLockedBanner } from '../../../shared/machines/MachineBanners';
+import { useIsMachineLocked } from '../../../shared/machines/useIsMachineLocked';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { MachineFields } from '../components/MachineFields';
+import { TerminalPairing } from '../components/TerminalPairing';
+import { useMachineForm } from '../hooks/useMachineForm';
+import { useReleaseTerminal } from '../hooks/useReleaseTerminal';
+
+export function MachineEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'MachineEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const machineId = route.params?.machineId;
+  const query = useRecord('machines', machineId);
+  const releaseTerminal = useReleaseTerminal();
+  useEffect(() => releaseTerminal, [releaseTerminal]);
+  useLayoutEffect(() => {
+    if (machineId) {
+      navigation.setOptions({ title: t('machines.edit') });
+    }
+  }, [machineId, navigation, t]);
+
+  return machineId ? (
+    <QueryView query={query}>
+      {machine => <MachineEditor machine={machine} />}
+    </QueryView>
+  ) : (
+    <MachineEditor machine={null} />
+  );
+}
+
+function MachineEditor({ machine }: { machine: Machine | null }): ReactElement {
+  const { t } = useTranslation();
+  const { form, saveMachine } = useMachineForm(machine);
+  const terminalId = useWatch({ control: form.control, name: 'terminalId' });
+  const [isPairing, setIsPairing] = useState(!machine);
+  const isLocked = useIsMachineLocked(machine);
+
+  if (isPairing) {
+    return (
+      <TerminalPairing
+        onCancel={terminalId ? () => setIsPairing(false) : undefined}
+        onConfirm={pairedId => {
+          form.setValue('terminalId', pairedId, { shouldDirty: true });
+          setIsPairing(false);
+        }}
+      />
+    );
+  }
+  return (
+    <ScrollScreen
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={isLocked}
+          isLoading={saveMachine.isPending}
+          onPress={saveMachine.run}
+        />
+      }
+    >
+      {isLocked && <MachineLockedBanner />}
+      <ListRow
+        icon="bluetooth"
+        title={terminalId}
+        detail={t('machines.changeTerminal')}
+        onPress={() => setIsPairing(true)}
+      />
+      <MachineFields control={form.control} />
+    </ScrollScreen>
+  );
+}
