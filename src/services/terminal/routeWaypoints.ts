@@ -80,6 +80,7 @@ export function* generateWaypoints(
     ) {
       lastWaypoint = previousPoint;
       yield createWaypoint(previousPoint);
+      startDistanceM = endDistanceM;
     }
     for (let index = entry.nextIndex; index < points.length; index += 1) {
       const point = points[index];
