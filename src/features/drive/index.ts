@@ -1,5 +1,8 @@
 import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { DriveScreen } from './screens/DriveScreen';
 
 export { JobBanners } from './components/JobBanners';
 
-export const driveScreens: ScreenDefinition[] = [];
+export const driveScreens: ScreenDefinition[] = [
+  { name: 'Drive', component: DriveScreen },
+];

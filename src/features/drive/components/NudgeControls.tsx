@@ -28,8 +28,14 @@ export function NudgeControls(): ReactElement {
     Math.round(state.lateralOffsetM * 100),
   );
   const hasPosition = useDriveState(state => state.guidance !== null);
+  const isClamped = useDriveState(state => state.isNudgeClamped);
   return (
     <Column>
+      {isClamped && (
+        <Text variant="caption" color="warningText">
+          {t('drive.nudge.clamped')}
+        </Text>
+      )}
       <Text variant="captionStrong" color="secondaryText">
         {offsetCm === 0 ? t('drive.nudge.title') : formatNudge(offsetCm)}
       </Text>

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { createVehicleProfile, PlanningError } from '../../../domain/planner';
+import { useEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
+import { PlanningError } from '../../../domain/planner';
+import type { JobSelection } from '../../../services/job/JobController';
 import { usePlatform } from '../../../shared/context/platform';
 import { useServices } from '../../../shared/context/services';
 import { useDriveState } from './useDriveState';
@@ -15,70 +17,68 @@ export interface JobPreparation {
 export function useJobPreparation(records: SelectedRecords): JobPreparation {
   const { jobController } = useServices();
   const { crashReporter } = usePlatform();
-  const { machine, preset, field, path } = records;
-  const [error, setError] = useState<Error | null>(null);
-  const [attemptCount, setAttemptCount] = useState(0);
-  const request = useRef({ key: '', isPending: false });
+  const [failure, setFailure] = useState<{
+    records: SelectedRecords;
+    error: Error;
+  } | null>(null);
+  const pendingSelection = useRef<JobSelection | null>(null);
   const isLoadingJob = useDriveState(state => state.loadProgress !== null);
   const isEngaging = useDriveState(state => state.isEngaging);
-  const isEnabled = useIsFocused() && !records.isLoading && !isEngaging;
-
-  // Compares by value: planning again for an unrelated edit would discard a nudge.
-  const key = useMemo(
-    () =>
-      JSON.stringify([
-        attemptCount,
-        machine && [
-          machine.id,
-          machine.name,
-          createVehicleProfile(machine, preset),
-        ],
-        preset,
-        field && [field.name, field.boundary, field.obstacles, field.entrance],
-        path,
-      ]),
-    [attemptCount, machine, preset, field, path],
+  const heldSelection = useDriveState(
+    ({ job }) =>
+      job && {
+        machineId: job.machineId,
+        presetId: job.presetId,
+        pathId: job.pathId,
+      },
   );
+  // An edit of any record may have removed the cause.
+  const error =
+    failure && shallow(failure.records, records) ? failure.error : null;
+  const isEnabled =
+    useIsFocused() && !records.isLoading && !isEngaging && !error;
 
   useEffect(() => {
-    // A load that this hook did not begin is a job being restored or continued.
-    const isOtherJobLoading = isLoadingJob && !request.current.isPending;
-    if (!isEnabled || isOtherJobLoading || key === request.current.key) {
+    // A load that this hook did not begin is a job being continued.
+    if (!isEnabled || (isLoadingJob && !pendingSelection.current)) {
       return;
     }
-    const current = { key, isPending: !!machine && !!path };
-    request.current = current;
-    setError(null);
-    if (!machine || !path) {
+    const { machine, preset, path } = records;
+    const selection = machine &&
+      path && {
+        machineId: machine.id,
+        presetId: preset?.id ?? null,
+        pathId: path.id,
+      };
+    if (shallow(selection, pendingSelection.current ?? heldSelection)) {
+      return;
+    }
+    pendingSelection.current = selection;
+    if (!selection) {
       jobController.closeJob();
       return;
     }
     jobController
-      .prepareJob({
-        machineId: machine.id,
-        presetId: preset?.id ?? null,
-        pathId: path.id,
-      })
+      .prepareJob(selection)
       .catch((cause: Error) => {
+        setFailure({ records, error: cause });
         if (!(cause instanceof PlanningError)) {
           crashReporter.captureError(cause);
         }
-        if (request.current === current) {
-          jobController.closeJob();
-          setError(cause);
-        }
       })
-      .finally(() => (current.isPending = false));
+      .finally(() => {
+        if (pendingSelection.current === selection) {
+          pendingSelection.current = null;
+        }
+      });
   }, [
     isEnabled,
     isLoadingJob,
-    key,
-    machine,
-    preset,
-    path,
+    records,
+    heldSelection,
     jobController,
     crashReporter,
   ]);
 
-  return { error, retry: () => setAttemptCount(count => count + 1) };
+  return { error, retry: () => setFailure(null) };
 }

@@ -31,6 +31,14 @@ export interface SelectedRecords {
   path: Path | null;
 }
 
+const NO_RECORDS: SelectedRecords = {
+  isLoading: false,
+  machine: null,
+  preset: null,
+  field: null,
+  path: null,
+};
+
 /** Returns the id of the field that the machine is in, or was in last. */
 function useMachineFieldId(
   fields: Field[] | undefined,
@@ -72,6 +80,9 @@ export function useJobSelection(
     ...recentJobs.map(job => job.fieldId),
   ]);
   const paths = useFieldPaths(field?.id);
+  if (!isEnabled) {
+    return NO_RECORDS;
+  }
   return {
     isLoading: [machines, fields, jobs, paths].some(query => query.isPending),
     machine,

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { isUnfinished } from '../../../domain/job/jobStatus';
+import { LoadingState } from '../../../shared/components/LoadingState';
 import { useServices } from '../../../shared/context/services';
 import { useTheme } from '../../../shared/context/theme';
 import { MapScreen, useMapController } from '../../../shared/map';
@@ -14,27 +14,13 @@ import { JobStatistics } from '../components/JobStatistics';
 import { JobSummary, JobSummaryActions } from '../components/JobSummary';
 import { LiveOverlay } from '../components/LiveOverlay';
 import { SelectionPanel } from '../components/SelectionPanel';
+import { useDrivePhase } from '../hooks/useDrivePhase';
 import { useDriveState } from '../hooks/useDriveState';
 import { useJobChoice } from '../hooks/useJobChoice';
 import { useJobScene } from '../hooks/useJobScene';
 import { useJobSelection } from '../hooks/useJobSelection';
 import { useMachineTerminal } from '../hooks/useMachineTerminal';
 import type { MapOrientation } from '../utils/followCamera';
-
-type DrivePhase = 'selection' | 'active' | 'summary';
-
-function useDrivePhase(): DrivePhase {
-  const { jobController } = useServices();
-  return useDriveState(({ state }) => {
-    if (state === 'stopped' || state === 'completed') {
-      return 'summary';
-    }
-    // A continued job is `ready` too, but its machine and path are settled.
-    const isContinued =
-      state === 'ready' && jobController.getTracks().length > 1;
-    return isUnfinished(state) || isContinued ? 'active' : 'selection';
-  });
-}
 
 export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
   const { jobController } = useServices();
@@ -108,6 +94,7 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
           onChange={changes => setChoice({ ...choice, ...changes })}
         />
       )}
+      {phase === 'loading' && <LoadingState />}
       {phase === 'active' && <ActiveJobPanel onClose={closeJob} />}
       {job && phase === 'summary' && <JobSummary job={job} />}
     </MapScreen>
