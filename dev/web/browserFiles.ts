@@ -1,17 +1,7 @@
-import type { Files, PickedFile } from '../../src/platform/ports/files';
+import type { Files } from '../../src/platform/ports/files';
+import { createPickedFile } from '../testing/pickedFile';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
-
-function toPickedFile(file: File): PickedFile {
-  return {
-    name: file.name,
-    sizeBytes: file.size,
-    readBytes: async (offset, byteCount) =>
-      new Uint8Array(
-        await file.slice(offset, offset + byteCount).arrayBuffer(),
-      ),
-  };
-}
 
 /** Picks through a file input, and shares as a download. */
 export function createBrowserFiles(): Files {
@@ -24,7 +14,11 @@ export function createBrowserFiles(): Files {
         input.hidden = true;
         const resolveSelection = (): void => {
           input.remove();
-          resolve(Array.from(input.files ?? [], toPickedFile));
+          resolve(
+            Array.from(input.files ?? [], file =>
+              createPickedFile(file.name, file),
+            ),
+          );
         };
         input.addEventListener('change', resolveSelection);
         input.addEventListener('cancel', resolveSelection);

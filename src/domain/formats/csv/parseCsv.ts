@@ -1,0 +1,154 @@
+import { MAX_POINT_COUNT, type LatLon } from '@furrowline/contracts';
+import { computeDistanceM } from '../../geodesy/geodesic';
+import type { Task } from '../../tasks';
+import { parsePosition } from '../coordinates';
+import { ImportError, locateError } from '../ImportError';
+import type { ItemCollector } from '../ItemCollector';
+import { checkPointCount } from '../limits';
+import { findCsvLayout, isCommentRow, type CsvLayout } from './csvLayout';
+import { readCsvChunks, type CsvRow } from './csvRows';
+
+const SPLIT_NUMBER = /^\s*[+-]?\d+,\d+\s*$/;
+const SPLIT_PAIR = /^\s*[+-]?\d+,\s*\d+\s*,\s*[+-]?\d+,\s*\d+\s*$/;
+/** A whole-degree position this close to a fractional one is real, not split at decimal commas. */
+const MAX_NEIGHBOUR_DISTANCE_M = 10_000;
+/** Allowance for title rows and multi-line cells when lines are counted in place of rows. */
+const MAX_NON_DATA_LINE_COUNT = 1000;
+
+function joinCells(cells: string[], startIndex: number, count: number): string {
+  return cells
+    .slice(startIndex, startIndex + count)
+    .join(',')
+    .normalize('NFKC');
+}
+
+function createRowError(
+  code: 'splitDecimal' | 'extraCells',
+  row: CsvRow,
+): ImportError {
+  return new ImportError(
+    code,
+    { value: row.cells.join(',') },
+    { rowNumber: row.rowNumber },
+  );
+}
+
+function readRow(row: CsvRow, layout: CsvLayout): LatLon {
+  const { cells, rowNumber } = row;
+  if (
+    cells.length > layout.columnCount &&
+    [layout.lat, layout.lon].some(index =>
+      SPLIT_NUMBER.test(joinCells(cells, index, 2)),
+    ) &&
+    /^[\s\d.+-]+$/.test(
+      joinCells(cells, Math.max(layout.lat, layout.lon) + 1, 1),
+    )
+  ) {
+    throw createRowError('splitDecimal', row);
+  }
+  try {
+    const position = parsePosition(cells[layout.lat], cells[layout.lon]);
+    // GNSS loggers write the hemisphere in the next column.
+    if (
+      cells[layout.lat + 1]?.trim() === 'S' &&
+      layout.lon === layout.lat + 2
+    ) {
+      position.lat = -Math.abs(position.lat);
+    }
+    if (
+      cells[layout.lon + 1]?.trim() === 'W' &&
+      layout.lon === layout.lat + 2
+    ) {
+      position.lon = -Math.abs(position.lon);
+    }
+    return position;
+  } catch (error) {
+    throw locateError(error, { rowNumber });
+  }
+}
+
+/** Returns the fault that would explain `row` if its `position` turns out to be far from the others. */
+function findSuspectedFault(
+  { cells }: CsvRow,
+  position: LatLon,
+  layout: CsvLayout,
+): 'splitDecimal' | 'extraCells' | null {
+  const firstIndex = Math.min(layout.lat, layout.lon);
+  if (
+    Number.isInteger(position.lat) &&
+    [0, firstIndex].some(
+      index =>
+        index + 4 > firstIndex && SPLIT_PAIR.test(joinCells(cells, index, 4)),
+    )
+  ) {
+    return 'splitDecimal';
+  }
+  return cells.length > layout.columnCount &&
+    Math.max(layout.lat, layout.lon) > 1
+    ? 'extraCells'
+    : null;
+}
+
+/** Refuses an oversized file before its rows are parsed. */
+function checkLineCount(text: string): void {
+  const linePattern = /\d.*\n/g;
+  let lineCount = 0;
+  if (text.length > 4 * MAX_POINT_COUNT) {
+    while (linePattern.test(text)) {
+      checkPointCount(++lineCount - MAX_NON_DATA_LINE_COUNT);
+    }
+  }
+}
+
+/** Reads one path, a point to a row. Any bad row rejects the file. */
+export function* parseCsv(
+  rawText: string,
+  collector: ItemCollector,
+): Task<void> {
+  // eslint-disable-next-line no-control-regex
+  const text = rawText.replace(/\r\r\n|\r\n?|\x1a$/g, '\n');
+  checkLineCount(text);
+  const points: LatLon[] = [];
+  const suspects: {
+    code: 'splitDecimal' | 'extraCells';
+    row: CsvRow;
+    position: LatLon;
+  }[] = [];
+  let trustedPosition: LatLon | undefined;
+  let layout: CsvLayout | undefined;
+  for (const { rows, progress } of readCsvChunks(text)) {
+    for (const row of rows) {
+      layout ??= findCsvLayout(rows);
+      if (row.rowNumber < layout.firstDataRowNumber || isCommentRow(row)) {
+        continue;
+      }
+      const position = readRow(row, layout);
+      const code = findSuspectedFault(row, position, layout);
+      if (code) {
+        suspects.push({ code, row, position });
+      } else {
+        trustedPosition ??= position;
+      }
+      points.push(position);
+    }
+    for (const { code, row, position } of suspects.splice(0)) {
+      if (
+        !trustedPosition ||
+        computeDistanceM(trustedPosition, position) > MAX_NEIGHBOUR_DISTANCE_M
+      ) {
+        throw createRowError(code, row);
+      }
+    }
+    yield progress;
+  }
+  if (
+    points.every(
+      ({ lat, lon }) => lat === points[0].lat && lon === points[0].lon,
+    )
+  ) {
+    throw new ImportError('tooFewPoints', {
+      value: Math.min(points.length, 1),
+    });
+  }
+  collector.addPath({ points, notices: layout?.notices });
+}

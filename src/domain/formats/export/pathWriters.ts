@@ -1,0 +1,40 @@
+import { PATH_FORMAT_NAME, PATH_FORMAT_VERSION } from '../json/pathJson';
+import type { PathLine } from './pathLine';
+
+/** About 0.1 mm. */
+const DEGREE_FRACTION_DIGITS = 9;
+
+export function roundDegrees(valueDeg: number): number {
+  return (
+    Math.round(valueDeg * 10 ** DEGREE_FRACTION_DIGITS) /
+    10 ** DEGREE_FRACTION_DIGITS
+  );
+}
+
+export function formatPathJson({
+  name,
+  replayAsRecorded,
+  points,
+}: PathLine): string {
+  const document = {
+    format: PATH_FORMAT_NAME,
+    version: PATH_FORMAT_VERSION,
+    name,
+    replayAsRecorded,
+    points: points.map(({ lat, lon }) => ({
+      lat: roundDegrees(lat),
+      lon: roundDegrees(lon),
+    })),
+  };
+  return `${JSON.stringify(document, null, 2)}\n`;
+}
+
+export function formatPathCsv({ points }: PathLine): string {
+  const rows = points.map(
+    ({ lat, lon }) =>
+      `${lat.toFixed(DEGREE_FRACTION_DIGITS)},${lon.toFixed(
+        DEGREE_FRACTION_DIGITS,
+      )}\r\n`,
+  );
+  return `lat,lon\r\n${rows.join('')}`;
+}

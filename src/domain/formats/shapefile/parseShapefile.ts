@@ -1,0 +1,125 @@
+import type { LatLon } from '@furrowline/contracts';
+import type { Geometry, Position } from 'geojson';
+import type { FieldRings } from '../../boundary/fieldRings';
+import type { Task } from '../../tasks';
+import { readPositions } from '../coordinates';
+import {
+  resolveWktSystem,
+  WGS84,
+  type CoordinateSystem,
+} from '../coordinateSystem';
+import { ImportError } from '../ImportError';
+import type { ItemCollector } from '../ItemCollector';
+import { findFeatureName, findLandType } from '../json/featureProperties';
+import { checkPointCount } from '../limits';
+import {
+  assignHoles,
+  computeWindingArea,
+  hasVertexInRing,
+} from '../lineGeometry';
+import {
+  decodeText,
+  findSibling,
+  getBaseName,
+  selectEncoding,
+} from '../sourceFile';
+import type { ImportOptions, SourceFile } from '../types';
+import {
+  readAttributeRecords,
+  readCodePage,
+  readShapeRecords,
+} from './shapefileRecords';
+
+/** Holes wind against the largest ring, which holds also for writers that reverse every ring. */
+function groupRings(rings: LatLon[][]): FieldRings[] {
+  if (rings.length === 1) {
+    return assignHoles(rings, []);
+  }
+  const areas = rings.map(computeWindingArea);
+  const largestArea = areas.reduce(
+    (largest, area) => (Math.abs(area) > Math.abs(largest) ? area : largest),
+    0,
+  );
+  const exteriors = rings.filter((_, index) => areas[index] * largestArea >= 0);
+  const holes = rings.filter(
+    (ring, index) =>
+      areas[index] * largestArea < 0 &&
+      exteriors.some(exterior => hasVertexInRing(ring, exterior)),
+  );
+  return assignHoles(
+    rings.filter(ring => !holes.includes(ring)),
+    holes,
+  );
+}
+
+function getParts(geometry: Geometry | null): Position[][] {
+  if (geometry?.type === 'LineString') {
+    return [geometry.coordinates];
+  }
+  return geometry?.type === 'MultiLineString' ? geometry.coordinates : [];
+}
+
+function resolveSystem(
+  prj: SourceFile | undefined,
+  baseName: string,
+  assumeWgs84: boolean,
+): CoordinateSystem {
+  const wkt = prj ? decodeText(prj.bytes).trim() : '';
+  if (wkt === '' && !assumeWgs84) {
+    throw new ImportError('missingProjection', { name: `${baseName}.prj` });
+  }
+  return wkt === '' ? WGS84 : resolveWktSystem(wkt);
+}
+
+/** Reads `shp` with the `.prj`, `.dbf` and `.cpg` of the same name among `members`. */
+export function* parseShapefile(
+  shp: SourceFile,
+  members: readonly SourceFile[],
+  options: ImportOptions,
+  collector: ItemCollector,
+): Task<void> {
+  const baseName = getBaseName(shp.path);
+  const [prj, dbf, cpg] = ['prj', 'dbf', 'cpg'].map(extension =>
+    findSibling(members, shp, `${baseName}.${extension}`),
+  );
+  const { toLatLon, notices } = resolveSystem(
+    prj,
+    baseName,
+    options.assumeWgs84,
+  );
+  const { isPolygon, geometries } = readShapeRecords(shp);
+  checkPointCount(
+    geometries
+      .flatMap(getParts)
+      .reduce((count, part) => count + part.length, 0),
+  );
+  yield 0.1;
+  const encoding = selectEncoding(
+    options.encoding,
+    cpg ? readCodePage(cpg) : null,
+  );
+  const attributeRecords = dbf
+    ? readAttributeRecords(dbf, geometries.length, encoding)
+    : [];
+  for (const [index, geometry] of geometries.entries()) {
+    yield 0.3 + (0.7 * index) / geometries.length;
+    const attributes = attributeRecords[index] ?? {};
+    const name = findFeatureName(attributes);
+    const lines = getParts(geometry).map(part =>
+      readPositions(part, name, tuple => toLatLon(tuple[0], tuple[1])),
+    );
+    if (lines.length === 0) {
+      collector.skipItem(
+        name,
+        geometry?.type.endsWith('Point') ? 'marker' : 'empty',
+      );
+    } else if (isPolygon) {
+      const landType = findLandType(attributes);
+      groupRings(lines).forEach(rings =>
+        collector.addField({ name, ...rings, landType, notices }),
+      );
+    } else {
+      lines.forEach(points => collector.addPath({ name, points, notices }));
+    }
+  }
+}

@@ -1,0 +1,87 @@
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
+import type { Geometry } from 'geojson';
+import './shpjsGlobals';
+import { parseDbf, parseShp } from 'shpjs';
+import { ImportError } from '../ImportError';
+import type { JsonObject } from '../json/jsonValue';
+import { createDataView, decodeText, getFileName } from '../sourceFile';
+import type { SourceFile } from '../types';
+
+const SHP_FILE_CODE = 9994;
+const ShpOffset = { fileLength: 24, shapeType: 32 };
+const DbfOffset = { recordCount: 4 };
+const POLYGON_TYPES = [5, 15, 25];
+const POLYLINE_TYPE = 3;
+const CODE_PAGE_LABELS = new Map([
+  ['932', 'shift_jis'],
+  ['949', 'euc-kr'],
+  ['65001', 'utf-8'],
+]);
+
+export interface ShapeRecords {
+  /** The lines of each geometry are rings. */
+  isPolygon: boolean;
+  geometries: (Geometry | null)[];
+}
+
+/** Runs `read`, which returns null or throws a `RangeError` on a damaged `file`. */
+function readBinaryFile<T>(
+  file: SourceFile,
+  read: (view: DataView) => T | null,
+): T {
+  let result: T | null;
+  try {
+    result = read(createDataView(file.bytes));
+  } catch {
+    result = null;
+  }
+  if (result === null) {
+    throw new ImportError(
+      'damagedFile',
+      {},
+      { fileName: getFileName(file.path) },
+    );
+  }
+  return result;
+}
+
+export function readShapeRecords(shp: SourceFile): ShapeRecords {
+  return readBinaryFile(shp, view => {
+    const sizeBytes = view.getUint32(ShpOffset.fileLength) * 2;
+    if (view.getInt32(0) !== SHP_FILE_CODE || sizeBytes > view.byteLength) {
+      return null;
+    }
+    const isPolygon = POLYGON_TYPES.includes(
+      view.getInt32(ShpOffset.shapeType, true),
+    );
+    const bytes = new Uint8Array(shp.bytes);
+    // shpjs drops a hole that crosses its boundary. Polygon and polyline records
+    // share one layout, so reading the former as the latter keeps every ring.
+    if (isPolygon) {
+      bytes[ShpOffset.shapeType] = POLYLINE_TYPE;
+    }
+    return { isPolygon, geometries: parseShp(bytes) };
+  });
+}
+
+/** Reads the attributes of `recordCount` shapes. */
+export function readAttributeRecords(
+  dbf: SourceFile,
+  recordCount: number,
+  encoding: string,
+): JsonObject[] {
+  return readBinaryFile(dbf, view =>
+    view.getUint32(DbfOffset.recordCount, true) === recordCount
+      ? parseDbf(dbf.bytes, encoding)
+      : null,
+  );
+}
+
+/** Returns the encoding that a `.cpg` file names by label or by Windows code page. */
+export function readCodePage(cpg: SourceFile): string | null {
+  const label = decodeText(cpg.bytes).trim();
+  const codePage = /^(?:ANSI |CP|MS)?(\d+)$/i.exec(label)?.[1];
+  return normalizeEncoding(
+    codePage ? CODE_PAGE_LABELS.get(codePage) ?? `windows-${codePage}` : label,
+  );
+}

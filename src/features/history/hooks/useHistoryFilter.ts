@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import { startOfDay } from 'date-fns/startOfDay';
+import {
+  resolvePreset,
+  toStartTimeBounds,
+  type DateRange,
+  type PeriodPreset,
+} from '../../../domain/history/period';
+import type { JobFilter } from '../../../services/database/AccountDatabase';
+import { usePlatform } from '../../../shared/context/platform';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+
+export type Period = PeriodPreset | DateRange | null;
+
+export interface HistoryFilter {
+  jobFilter: JobFilter;
+  period: Period;
+  isActive: boolean;
+  setMachineId: (machineId: string | undefined) => void;
+  setFieldId: (fieldId: string | undefined) => void;
+  setPeriod: (period: Period) => void;
+  clearFilter: () => void;
+}
+
+/** The machine and field are route parameters, so that their cards can open History filtered. */
+export function useHistoryFilter({
+  route,
+  navigation,
+}: ScreenProps<'History'>): HistoryFilter {
+  const { clock } = usePlatform();
+  const { machineId, fieldId } = route.params ?? {};
+  const [period, setPeriod] = useState<Period>(null);
+  const todayMs = startOfDay(clock.getWallTimeMs()).getTime();
+  const jobFilter = useMemo(() => {
+    const range =
+      typeof period === 'string'
+        ? resolvePreset(period, new Date(todayMs))
+        : period;
+    return { machineId, fieldId, ...(range && toStartTimeBounds(range)) };
+  }, [machineId, fieldId, period, todayMs]);
+  return {
+    jobFilter,
+    period,
+    isActive: !!(machineId || fieldId || period),
+    setMachineId: id => navigation.setParams({ machineId: id }),
+    setFieldId: id => navigation.setParams({ fieldId: id }),
+    setPeriod,
+    clearFilter() {
+      navigation.setParams({ machineId: undefined, fieldId: undefined });
+      setPeriod(null);
+    },
+  };
+}

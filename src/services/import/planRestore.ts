@@ -1,0 +1,98 @@
+// A deleted record's id is never reused, so the record comes back under an id
+// that differs only in its first byte. The rest of the id, its lineage, then
+// identifies it in every backup and account, and no restore duplicates it.
+import type { BaseRecord } from '@furrowline/contracts';
+import type { AccountDatabase, TableName } from '../database/AccountDatabase';
+import type { Backup } from './readBackup';
+
+const PREFIX_LENGTH = 2;
+const PREFIX_COUNT = 16 ** PREFIX_LENGTH;
+
+export interface TablePlan {
+  /** The id in this account, by id in the backup. */
+  accountIds: Map<string, string>;
+  /** Ids, in the backup, of the records to insert; tombstones included. */
+  insertedIds: Set<string>;
+  /** Live records that the restore adds. */
+  addedCount: number;
+  /** Live records that the account already has, and keeps as they are. */
+  presentCount: number;
+  /** Live records that the account has deleted. */
+  deletedCount: number;
+}
+
+export type RestorePlan = Record<TableName, TablePlan>;
+
+function getLineage(id: string): string {
+  return id.slice(PREFIX_LENGTH);
+}
+
+async function findUnusedId(
+  repository: AccountDatabase[TableName],
+  id: string,
+): Promise<string> {
+  for (let step = 0; step < PREFIX_COUNT; step++) {
+    const prefix =
+      (parseInt(id.slice(0, PREFIX_LENGTH), 16) + step) % PREFIX_COUNT;
+    const candidateId =
+      prefix.toString(16).padStart(PREFIX_LENGTH, '0') + getLineage(id);
+    if ((await repository.get(candidateId)) === null) {
+      return candidateId;
+    }
+  }
+  throw new RangeError(
+    `All ${PREFIX_COUNT} ids of lineage ${getLineage(id)} are used`,
+  );
+}
+
+async function planTable(
+  repository: AccountDatabase[TableName],
+  records: readonly BaseRecord[],
+  includeDeleted: boolean,
+): Promise<TablePlan> {
+  const liveIds = new Map(
+    (await repository.list()).map(({ id }) => [getLineage(id), id]),
+  );
+  const plan: TablePlan = {
+    accountIds: new Map(),
+    insertedIds: new Set(),
+    addedCount: 0,
+    presentCount: 0,
+    deletedCount: 0,
+  };
+  for (const { id, deletedAt } of records) {
+    const liveId = liveIds.get(getLineage(id));
+    if (liveId) {
+      plan.accountIds.set(id, liveId);
+      plan.presentCount += deletedAt ? 0 : 1;
+      continue;
+    }
+    const unusedId = await findUnusedId(repository, id);
+    const isDeleted = unusedId !== id && !deletedAt;
+    plan.deletedCount += isDeleted ? 1 : 0;
+    if (unusedId === id || (isDeleted && includeDeleted)) {
+      plan.accountIds.set(id, unusedId);
+      plan.insertedIds.add(id);
+      plan.addedCount += deletedAt ? 0 : 1;
+    }
+  }
+  return plan;
+}
+
+/** Decides which records of `backup` the account lacks. `includeDeleted` counts those that it has deleted. */
+export async function planRestore(
+  database: AccountDatabase,
+  backup: Backup,
+  includeDeleted: boolean,
+): Promise<RestorePlan> {
+  return {
+    machines: await planTable(
+      database.machines,
+      backup.machines,
+      includeDeleted,
+    ),
+    fields: await planTable(database.fields, backup.fields, includeDeleted),
+    paths: await planTable(database.paths, backup.paths, includeDeleted),
+    jobs: await planTable(database.jobs, backup.jobs, includeDeleted),
+  };
+}
