@@ -9,6 +9,10 @@ import { Section } from '../../../shared/components/Section';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { usePlatform } from '../../../shared/context/platform';
+import {
+  ExportBackupRow,
+  RestoreBackupRow,
+} from '../../../shared/export/BackupRows';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useSyncSummary } from '../../../shared/sync/useSyncSummary';
 import { PreferenceSections } from '../components/PreferenceSections';
@@ -38,6 +42,8 @@ export function SettingsScreen({
           detail={t('settings.offlineMaps.detail')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
+        <ExportBackupRow />
+        <RestoreBackupRow />
       </Section>
       <Section title={t('settings.account')}>
         <Text>{account?.email ?? t('settings.singleSignOnAccount')}</Text>
