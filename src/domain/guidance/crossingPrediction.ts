@@ -52,9 +52,11 @@ export function createCrossingPredictor(
   return (position, motion) => {
     const current = predictPose(position, 0);
     const { reverse } = position.plan.legs[position.legIndex].segment;
-    const velocityMps = motion.speedMps * (motion.reverse === reverse ? 1 : -1);
+    const sign = motion.reverse === reverse ? 1 : -1;
     for (const timeS of PREDICTION_TIMES_S) {
-      const { x, y, directionRad } = predictPose(position, velocityMps * timeS);
+      // The tolerance must not delay the alarm for an edge straight ahead.
+      const distanceM = motion.speedMps * timeS + CROSSING_TOLERANCE_M;
+      const { x, y, directionRad } = predictPose(position, sign * distanceM);
       const point = {
         x: x + motion.x - current.x,
         y: y + motion.y - current.y,

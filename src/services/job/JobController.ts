@@ -21,6 +21,10 @@ export interface ActiveJob
   snapshot: JobSnapshot;
 }
 
+export interface JobTrack extends Track {
+  implementWidthM: number;
+}
+
 export interface JobProgress extends JobMetrics {
   /** `areaHa` plus the coverage inherited from continued jobs. */
   coveredAreaHa: number;
@@ -90,7 +94,7 @@ export interface JobController {
   /** Restricts Start and Resume to one pass, worked or not. Null restores the nearest pass. */
   selectPass(passNumber: number | null): void;
   /** Returns the tracks of the continued jobs, then the job's own up to the latest point. */
-  getTracks(): Track[];
+  getTracks(): JobTrack[];
   /** Reports each point appended to the job's own track. */
   subscribeToTrack(listener: (point: TrackPoint) => void): Unsubscribe;
   /** Pauses a running job and flushes its writes. */

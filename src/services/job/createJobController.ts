@@ -260,9 +260,10 @@ export function createJobController(
     selectPass: passNumber =>
       editRoute(navigator => navigator.selectPass(passNumber)),
     getTracks: () =>
-      runner?.session.inheritedTracks.concat(
-        runner.session.recorder.getTrack(),
-      ) ?? [],
+      runner?.session.inheritedTracks.concat({
+        ...runner.session.recorder.getTrack(),
+        implementWidthM: runner.session.record.implementWidthM,
+      }) ?? [],
     subscribeToTrack(listener) {
       events.on('point', listener);
       return () => events.off('point', listener);

@@ -20,7 +20,7 @@ import type { CrashReporter } from '../../platform/ports/device';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { RecordNotFoundError } from '../database/errors';
 import { getGeometry, isLive, readJobInputs } from './currentRecords';
-import type { JobSelection } from './JobController';
+import type { JobSelection, JobTrack } from './JobController';
 import type { JobData, JobRecord, JobSession } from './jobSession';
 import {
   getKeyPrefix,
@@ -91,18 +91,18 @@ async function readJobContent(
 }
 
 /** Reads the tracks that this device holds of the chain of jobs that ends at `jobId`. */
-async function readInherited(
+async function readInheritedTracks(
   { database }: LoadContext,
   jobId: string | null,
-): Promise<JobData['inherited']> {
-  const inherited: JobData['inherited'] = [];
+): Promise<JobTrack[]> {
+  const inherited: JobTrack[] = [];
   const visitedIds = new Set<string>();
   for (let id = jobId; id !== null && !visitedIds.has(id); ) {
     visitedIds.add(id);
     const job: Job | null = await database.jobs.get(id);
     if (isLive(job)) {
       const track = await database.tracks.readTrack(id);
-      inherited.unshift({ track, implementWidthM: job.implementWidthM });
+      inherited.unshift({ ...track, implementWidthM: job.implementWidthM });
     }
     id = job?.continuedJobId ?? null;
   }
@@ -143,7 +143,7 @@ async function createReadyJob(
     status: { state: 'ready', pauseCause: null },
     snapshot,
     track: createTrack(0),
-    inherited: await readInherited(context, origin.continuedJobId),
+    inheritedTracks: await readInheritedTracks(context, origin.continuedJobId),
     progress: null,
     checkpoint: null,
   };
@@ -212,7 +212,7 @@ export async function loadStoredJob(
     status: { state, pauseCause: RESTORED_CAUSES[state] ?? null },
     snapshot,
     track,
-    inherited: await readInherited(context, job.continuedJobId),
+    inheritedTracks: await readInheritedTracks(context, job.continuedJobId),
     progress: await readProgress(localValues, jobId),
     checkpoint: await readCheckpoint(localValues, jobId),
   };

@@ -24,7 +24,7 @@ import {
 import { scaleProgress, type Task } from '../../domain/tasks';
 import type { JobMetrics, NewRecord } from '../database/AccountDatabase';
 import { TerminalLimits } from '../terminal/terminalLimits';
-import type { ActiveJob, JobProgress } from './JobController';
+import type { ActiveJob, JobProgress, JobTrack } from './JobController';
 import type { CoverageCheckpoint } from './jobStorage';
 
 /** Distance after which the job's own mean speed predicts the time left. */
@@ -39,7 +39,7 @@ export interface JobData {
   snapshot: JobSnapshot;
   track: Track;
   /** The continued jobs, oldest first. */
-  inherited: { track: Track; implementWidthM: number }[];
+  inheritedTracks: JobTrack[];
   progress: WorkProgress | null;
   checkpoint: CoverageCheckpoint | null;
 }
@@ -63,7 +63,7 @@ export interface JobSession {
   navigator: RouteNavigator;
   recorder: TrackRecorder;
   coverage: Coverage;
-  inheritedTracks: Track[];
+  inheritedTracks: JobTrack[];
   inheritedAreaM2: number;
   fieldAreaHa: number;
   /** Points that reopening the job would replay into its coverage. */
@@ -72,12 +72,12 @@ export interface JobSession {
 
 /** Fills `coverage` from the checkpoint and the tracks, and returns the inherited area. */
 function* restoreCoverage(coverage: Coverage, data: JobData): Task<number> {
-  const { checkpoint, inherited, track, record } = data;
+  const { checkpoint, inheritedTracks, track, record } = data;
   if (checkpoint) {
     coverage.deserialize(checkpoint.bytes);
   } else {
-    for (const job of inherited) {
-      yield* addTrackToCoverage(coverage, job.track, job.implementWidthM);
+    for (const inherited of inheritedTracks) {
+      yield* addTrackToCoverage(coverage, inherited, inherited.implementWidthM);
     }
   }
   const inheritedAreaM2 = checkpoint?.inheritedAreaM2 ?? coverage.getAreaM2();
@@ -94,7 +94,7 @@ export function* createJobSession(
   data: JobData,
   onPoint: (point: TrackPoint, metrics: JobMetrics) => void,
 ): Task<JobSession> {
-  const { record, snapshot, track, checkpoint } = data;
+  const { record, snapshot, track, inheritedTracks, checkpoint } = data;
   const { implementWidthM } = record;
   const coverage = createCoverage(snapshot.field, implementWidthM);
   const inheritedAreaM2 = yield* scaleProgress(
@@ -107,7 +107,6 @@ export function* createJobSession(
     data.progress ??
       (yield* scaleProgress(inferProgress(navigator.model, coverage), 0.8, 1)),
   );
-  const inheritedTracks = data.inherited.map(job => job.track);
   return {
     job: { ...record, snapshot },
     record,
