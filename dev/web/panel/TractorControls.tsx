@@ -81,9 +81,9 @@ export function TractorControls({
       {renderNextPassButton('Move to the next pass', terminal.setPose)}
       {renderNextPassButton('Drive there', terminal.driveTo)}
       <div>For calibration:</div>
+      {renderButton('Drive 20 m straight', () => terminal.driveStraight(20))}
       {renderButton('Drive 50 m straight', () => terminal.driveStraight(50))}
       {renderButton('Turn around', terminal.turnAround)}
-      <br />
       {renderButton('Full left', () => driveByHand(0, -1))}
       {renderButton('Full right', () => driveByHand(0, 1))}
       <div>By hand (or click here and use the arrow keys):</div>

@@ -27,8 +27,8 @@ const ERRORS_BY_BLE_CODE: Partial<Record<number, LinkErrorCode>> = {
   102: 'bluetoothOff',
   601: 'locationOff',
 };
-/** ATT insufficient authentication, authorisation and encryption, and Android's GATT_AUTH_FAIL. */
-const BONDING_STATUS_CODES = [0x05, 0x08, 0x0f, 0x89];
+/** ATT insufficient authentication and encryption, and Android's GATT_AUTH_FAIL. */
+const BONDING_STATUS_CODES = [0x05, 0x0f, 0x89];
 
 function toLinkErrorCode(error: BleError): LinkErrorCode {
   const statusCode = error.attErrorCode ?? error.androidErrorCode ?? 0;

@@ -165,6 +165,9 @@ const statusCodec: PayloadCodec<Payloads['status']> = {
     }
     const { flags, faultCode, reasonCode } = STATUS_CODES.read(bytes, 0);
     const values = STATUS_VALUES.read(bytes, STATUS_CODES.byteCount);
+    if (!isValidPosition(values) || values.headingDeg > 360) {
+      return null;
+    }
     const engaged = (flags & ENGAGED_FLAG) > 0;
     const fault = TERMINAL_FAULTS[faultCode - 1] ?? 'unknown';
     const disengageReason = DISENGAGE_REASONS[reasonCode] ?? 'fault';
@@ -176,7 +179,7 @@ const statusCodec: PayloadCodec<Payloads['status']> = {
       fault: faultCode === 0 ? null : fault,
       disengageReason: engaged ? null : disengageReason,
     });
-    return isValidPosition(payload) ? { payload } : null;
+    return { payload };
   },
 };
 
