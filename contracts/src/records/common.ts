@@ -15,7 +15,55 @@ export const latLonSchema = z.object({
 });
 export type LatLon = z.infer<typeof latLonSchema>;
 
-export const polylineSchema = z.array(latLonSchema).max(MAX_POINT_COUNT);
+/**
+ * Returns the equivalent of `z.array(pointSchema)` that stops at the first
+ * invalid point. Without a JIT, zod is too slow per element for long lists, so
+ * `copyValidPoint` takes the points that it can vouch for, and zod the rest.
+ */
+export function createPointListSchema<T>(
+  pointSchema: z.ZodType<T, T>,
+  copyValidPoint: (point: Record<string, unknown>) => T | null,
+): z.ZodArray<z.ZodType<T, T>> {
+  const { type, properties, required } = z.toJSONSchema(pointSchema);
+  const uncheckedPoint: z.ZodType<T, T> = z
+    .any()
+    .meta({ type, properties, required });
+  return z
+    .array(uncheckedPoint)
+    .max(MAX_POINT_COUNT, { abort: true })
+    .check(({ value: points, issues }) => {
+      for (let index = 0; index < points.length; index++) {
+        const point = copyValidPoint(points[index] ?? {});
+        if (point) {
+          points[index] = point;
+          continue;
+        }
+        const result = pointSchema.safeParse(points[index]);
+        if (!result.success) {
+          const [{ message, path }] = result.error.issues;
+          issues.push({
+            code: 'custom',
+            message,
+            path: [index, ...path],
+            input: points[index],
+          });
+          return;
+        }
+        points[index] = result.data;
+      }
+    });
+}
+
+export const polylineSchema = createPointListSchema(
+  latLonSchema,
+  ({ lat, lon }) =>
+    typeof lat === 'number' &&
+    typeof lon === 'number' &&
+    Math.abs(lat) <= 90 &&
+    Math.abs(lon) <= 180
+      ? { lat, lon }
+      : null,
+);
 
 /** An open ring in either winding: the last vertex does not repeat the first. */
 export const ringSchema = polylineSchema.min(3);

@@ -1,4 +1,4 @@
-import { SyncErrorCode } from '@furrowline/contracts';
+import { ZodError } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../../platform/ports/apiClient';
 import type { Clock } from '../../platform/ports/common';
@@ -7,7 +7,7 @@ import type {
   Connectivity,
   CrashReporter,
 } from '../../platform/ports/device';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { ApiError } from '../api/ApiError';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { createTaskQueue, type TaskQueue } from '../database/taskQueue';
 import { downloadJobContent } from './downloadJobContent';
@@ -41,7 +41,7 @@ function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof ApiError) {
     return error.status === 401 ? 'session' : 'backend';
   }
-  return 'device';
+  return error instanceof ZodError ? 'backend' : 'device';
 }
 
 /** Starts to synchronise as soon as `connectivity` reports a connection. */
@@ -94,9 +94,10 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     try {
       await downloadJobContent(context, jobId);
     } catch (error) {
-      if (!hasErrorCode(error, SyncErrorCode.unknownCursor)) {
+      if (!(error instanceof ApiError) || error.isTransient) {
         throw error;
       }
+      // The job has been deleted, or the backend restored, since the last pull.
       await scheduler.runNow();
       await downloadJobContent(context, jobId);
     }

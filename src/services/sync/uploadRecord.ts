@@ -58,7 +58,7 @@ async function buildRequest(
   }
 }
 
-/** Sends one request for `local`. Returns the record's version, or null when there is nothing to send. */
+/** Sends one request for `local`. Returns the record's new version, or null when nothing remains to be sent. */
 async function sendNextStep(
   { replica, sendRequest }: SyncContext,
   key: RecordKey,
@@ -66,13 +66,14 @@ async function sendNextStep(
 ): Promise<number | null> {
   const step = local && getUploadStep(key.resource, local);
   if (!step) {
+    await replica.settleEntry(key);
     return null;
   }
   const response = recordResponseSchema.parse(
     await sendRequest(await buildRequest(replica, key, local, step)),
   );
-  await replica.applyResponse(key.resource, response);
-  return response.version;
+  const isSettled = await replica.applyResponse(key.resource, response);
+  return isSettled ? null : response.version;
 }
 
 /** Returns false when the rest of the upload must wait for other outbox entries. */
@@ -87,7 +88,9 @@ async function resolveConflict(
     error.code === SyncErrorCode.duplicateName
       ? await context.replica.resolveNameConflict(key.id)
       : null;
-  await sendNextStep(context, key, interim);
+  if (interim) {
+    await sendNextStep(context, key, interim);
+  }
   return interim === null;
 }
 
@@ -125,7 +128,7 @@ export async function uploadRecord(
     try {
       const version = await sendNextStep(context, key, local);
       if (version === null) {
-        return await replica.settleEntry(key);
+        return;
       }
       if (version === previousVersion) {
         throw new Error(

@@ -54,7 +54,8 @@ export interface Replica {
   getPulledVersion(resource: Resource): Promise<number>;
   readRecord(key: RecordKey): Promise<ReplicaRecord | null>;
   applyPage(resource: Resource, page: ChangesPage): Promise<void>;
-  applyResponse(resource: Resource, response: RecordResponse): Promise<void>;
+  /** Resolves to whether the backend now holds all that this device does of the record. */
+  applyResponse(resource: Resource, response: RecordResponse): Promise<boolean>;
   /** Forgets what the backend holds, and queues every record for upload. */
   resetRemoteState(): Promise<void>;
 

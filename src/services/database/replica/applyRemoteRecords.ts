@@ -2,6 +2,7 @@ import {
   GEOMETRY_GROUP,
   hasGeometryConflict,
   mergeRecord,
+  SyncErrorCode,
   areValuesEqual,
   type AccountRecord,
   type Attributes,
@@ -83,12 +84,15 @@ export function removeFromOutbox(
   );
 }
 
-/** Merges records from the backend, and removes the outbox entries that they fulfil. */
+/** Merges records from the backend. Removes the outbox entries that they fulfil, and returns their ids. */
 export async function applyRemoteRecords(
   transaction: Transaction,
   resource: Resource,
   remoteRecords: RemoteRecord[],
-): Promise<void> {
+): Promise<string[]> {
+  if (remoteRecords.length === 0) {
+    return [];
+  }
   const ids = remoteRecords.map(({ record }) => record.id);
   const localRecords = await readReplicaRecords(transaction, resource, ids);
   const localById = new Map(
@@ -123,8 +127,18 @@ export async function applyRemoteRecords(
     }
   }
   upsertRows(transaction, resource, rows);
-  removeFromOutbox(transaction, resource, settledIds);
+  if (settledIds.length > 0) {
+    removeFromOutbox(transaction, resource, settledIds);
+  }
   if (resource === 'jobs' && deletedIds.length > 0) {
     deleteJobContent(transaction, deletedIds);
   }
+  if (resource !== 'jobs' && ids.some(id => !localById.get(id)?.remote)) {
+    // The backend has gained a record that a rejected entry may refer to.
+    transaction.addStatement(
+      'UPDATE outbox SET rejection_code = NULL WHERE rejection_code = ?',
+      [SyncErrorCode.unknownReference],
+    );
+  }
+  return settledIds;
 }

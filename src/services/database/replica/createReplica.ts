@@ -39,14 +39,17 @@ async function applyResponse(
   transaction: Transaction,
   resource: Resource,
   response: RecordResponse,
-): Promise<void> {
-  await applyRemoteRecords(transaction, resource, [response]);
+): Promise<boolean> {
+  const settledIds = await applyRemoteRecords(transaction, resource, [
+    response,
+  ]);
   saveCursor(transaction, response.cursor);
   // When no other write came in between, the next pull need not return this one.
   transaction.addStatement(
     'UPDATE pulled_versions SET version = ? WHERE version = ?',
     [response.version, response.version - 1],
   );
+  return settledIds.length > 0;
 }
 
 function resetRemoteState(transaction: Transaction): void {

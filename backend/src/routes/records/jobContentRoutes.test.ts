@@ -1,0 +1,159 @@
+import {
+  encodeTrackChunks,
+  packTrackChunks,
+  sliceTrack,
+  unpackTrackChunks,
+} from '@furrowline/contracts';
+import { describeBackends } from '../../../../dev/testing/describeBackends';
+import {
+  expectError,
+  postFarmRecords,
+} from '../../../../dev/testing/recordRequests';
+import { buildJobSnapshot, buildTrack } from '../../../../dev/testing/records';
+
+const track = buildTrack(30);
+const snapshot = buildJobSnapshot();
+
+function packPoints(start, end, firstSequenceNumber = start) {
+  return packTrackChunks(
+    encodeTrackChunks(sliceTrack(track, start, end), firstSequenceNumber),
+  );
+}
+
+describeBackends('job content routes', backend => {
+  let send;
+  let path;
+
+  beforeAll(async () => {
+    send = (await backend.registerAccount()).sendRequest;
+  });
+  beforeEach(async () => {
+    path = `/jobs/${(await postFarmRecords(send)).jobs.id}`;
+    await send('PUT', `${path}/snapshot`, { revision: 2, snapshot });
+    await send('POST', `${path}/track`, packPoints(0, 10));
+  });
+
+  async function listChunkRanges(from = 0) {
+    const { rawPayload } = await send('GET', `${path}/track?from=${from}`);
+    return unpackTrackChunks(rawPayload).map(chunk => [
+      chunk.firstSequenceNumber,
+      chunk.pointCount,
+    ]);
+  }
+
+  test('repeated and overlapping uploads store each point once', async () => {
+    await send('POST', `${path}/track`, packPoints(0, 10));
+    const responses = await Promise.all(
+      [1, 2].map(() => send('POST', `${path}/track`, packPoints(5, 30))),
+    );
+    expect(responses.map(response => response.json().pointCount)).toEqual([
+      30, 30,
+    ]);
+    expect(await listChunkRanges()).toEqual([
+      [0, 10],
+      [10, 20],
+    ]);
+    expect((await send('GET', `${path}/track?from=12`)).rawPayload).toEqual(
+      Buffer.from(packPoints(10, 30)),
+    );
+    expect(await listChunkRanges(30)).toEqual([]);
+  });
+
+  test('an upload that leaves a gap or changes a stored point gets 409', async () => {
+    expectError(
+      await send('POST', `${path}/track`, packPoints(11, 20)),
+      409,
+      'track_gap',
+    );
+    expectError(
+      await send('POST', `${path}/track`, packPoints(1, 20, 0)),
+      409,
+      'track_conflict',
+    );
+    expect(await listChunkRanges()).toEqual([[0, 10]]);
+  });
+
+  test('only a later revision replaces a snapshot', async () => {
+    const replanned = {
+      ...snapshot,
+      route: { ...snapshot.route, segments: [] },
+    };
+    await send('PUT', `${path}/snapshot`, { revision: 1, snapshot: replanned });
+    expect((await send('GET', `${path}/snapshot`)).json()).toEqual({
+      revision: 2,
+      snapshot,
+    });
+    await send('PUT', `${path}/snapshot`, { revision: 3, snapshot: replanned });
+    expect((await send('GET', `${path}/snapshot`)).json().snapshot).toEqual(
+      replanned,
+    );
+  });
+
+  test('a deleted job has no content, and takes none', async () => {
+    await send('DELETE', path);
+    await send('POST', `${path}/track`, packPoints(0, 10));
+    expect(await listChunkRanges()).toEqual([]);
+    expectError(
+      await send('GET', `${path}/snapshot`),
+      404,
+      'snapshot_not_found',
+    );
+  });
+
+  test("another account's token can neither read nor change the content", async () => {
+    const { sendRequest: sendAsOther } = await backend.registerAccount();
+    for (const request of [
+      ['GET', `${path}/snapshot`],
+      ['PUT', `${path}/snapshot`, { revision: 3, snapshot }],
+      ['GET', `${path}/track`],
+      ['POST', `${path}/track`, packPoints(10, 20)],
+    ]) {
+      expectError(await sendAsOther(...request), 404, 'record_not_found');
+      expectError(await backend.sendRequest(...request), 401, 'invalid_token');
+    }
+    expect((await send('GET', path)).json()).toMatchObject({
+      snapshotRevision: 2,
+      pointCount: 10,
+    });
+  });
+
+  test('malformed input gets a 400 that names the cause', async () => {
+    const [chunk] = encodeTrackChunks(track);
+    const outOfRange = encodeTrackChunks({ ...track, lat: track.lon });
+    for (const [cause, body] of [
+      ['content-type', { points: [] }],
+      ['chunk count', packTrackChunks(Array(33).fill(chunk))],
+      ['truncated', packPoints(0, 10).slice(0, -1)],
+      ['format', packTrackChunks([{ ...chunk, bytes: Uint8Array.of(4, 2) }])],
+      ['pointCount', packTrackChunks([{ ...chunk, pointCount: 31 }])],
+      ['firstSequenceNumber', packTrackChunks([chunk, chunk])],
+      ['lat must be', packTrackChunks(outOfRange)],
+    ]) {
+      expectError(
+        await send('POST', `${path}/track`, body),
+        400,
+        'invalid_request',
+        cause,
+      );
+    }
+    expectError(
+      await send('GET', `${path}/track?from=x`),
+      400,
+      'invalid_request',
+      'from',
+    );
+    expectError(
+      await send('GET', '/jobs/1/snapshot'),
+      400,
+      'invalid_request',
+      'params/id',
+    );
+    const body = { revision: 3, snapshot: { ...snapshot, route: null } };
+    expectError(
+      await send('PUT', `${path}/snapshot`, body),
+      400,
+      'invalid_request',
+      'route',
+    );
+  });
+});
