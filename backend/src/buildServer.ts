@@ -50,6 +50,7 @@ export function buildServer({
     genReqId: () => randomUUID(),
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
     trustProxy: config.trustedProxies,
   });
   server.setValidatorCompiler(validatorCompiler);

@@ -30,7 +30,7 @@ export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): ErrorResponse {
+): void {
   const { statusCode, code, message, details } = convertToHttpError(
     error,
     request,
@@ -44,8 +44,13 @@ export function handleError(
   if (error instanceof RateLimitError) {
     reply.header('retry-after', error.retryAfterS);
   }
-  reply.code(statusCode);
-  return { code, message: message.slice(0, MAX_MESSAGE_LENGTH), details };
+  reply
+    .code(statusCode)
+    .send({
+      code,
+      message: message.slice(0, MAX_MESSAGE_LENGTH),
+      details,
+    } satisfies ErrorResponse);
 }
 
 export function handleUnknownRoute({ method, url }: FastifyRequest): never {

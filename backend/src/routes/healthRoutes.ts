@@ -9,7 +9,8 @@ export const healthRoutes: FastifyPluginAsyncZod<{
   server.get(
     '/health',
     {
-      logLevel: 'warn',
+      // Keeps a load balancer's polling out of the request log.
+      logLevel: server.log.level === 'info' ? 'warn' : undefined,
       schema: {
         summary: 'Check this instance and its database connection',
         response: { 200: z.object({ status: z.string() }) },

@@ -1,9 +1,15 @@
 import path from 'node:path';
-import { CATALOG_NAMES, MAX_CATALOG_ENTRY_COUNT } from '@furrowline/contracts';
+import {
+  CATALOG_NAMES,
+  MAX_CATALOG_ENTRY_COUNT,
+  RESOURCES,
+} from '@furrowline/contracts';
 import { readCatalogFile } from '../../../backend/src/catalogs/readCatalogFile';
 import type { Repositories } from '../../../backend/src/repositories/Repositories';
 import { hashPassword } from '../../../backend/src/services/passwordService';
+import { createRecord } from '../../../backend/src/services/records/recordService';
 import { EMPTY_ACCOUNT, FARM_ACCOUNT } from './demoAccounts';
+import { createDemoFarm } from './demoFarm';
 import { createDemoSupportItems } from './demoSupportItems';
 
 const DEALERS_FILE = path.join(__dirname, 'dealers.csv');
@@ -28,14 +34,36 @@ async function seedCatalogs(
   }
 }
 
+/** Resolves to whether the account was absent. */
+async function seedAccount(
+  { accounts }: Repositories,
+  { id, email, password }: typeof FARM_ACCOUNT,
+): Promise<boolean> {
+  const passwordHash = await hashPassword(password);
+  return accounts.insertAccount({ id, email, passwordHash });
+}
+
+async function seedFarm({ records: repository }: Repositories): Promise<void> {
+  const farm = await createDemoFarm();
+  const scope = { repository, accountId: FARM_ACCOUNT.id, cursor: undefined };
+  for (const resource of RESOURCES) {
+    for (const record of farm[resource]) {
+      await createRecord(
+        { ...scope, resource, id: record.id },
+        { record, vectors: {} },
+      );
+    }
+  }
+}
+
 /** Adds whichever demo data is absent, and never overwrites a user's changes. */
 export async function seedDemoData(
   repositories: Repositories,
   appUrl: string,
 ): Promise<void> {
-  for (const { id, email, password } of [FARM_ACCOUNT, EMPTY_ACCOUNT]) {
-    const passwordHash = await hashPassword(password);
-    await repositories.accounts.insertAccount({ id, email, passwordHash });
+  await seedAccount(repositories, EMPTY_ACCOUNT);
+  if (await seedAccount(repositories, FARM_ACCOUNT)) {
+    await seedFarm(repositories);
   }
   await seedCatalogs(repositories, appUrl);
 }

@@ -90,7 +90,8 @@ export function DealerMap({ dealers }: { dealers: Dealer[] }): ReactElement {
     >
       {origin !== undefined && (
         <CardList
-          key={pinnedId}
+          // A new order starts at the top.
+          key={`${origin?.source} ${pinnedId}`}
           items={listedDealers}
           numColumns={1}
           {...refreshProps}

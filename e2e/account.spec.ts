@@ -1,0 +1,198 @@
+import { buildField } from '../dev/testing/records';
+import { registerAccount, setFaultMode, submitSignIn } from './support/account';
+import { expect, getButton, openApp, test } from './support/fixtures';
+import { seedRecords } from './support/seed';
+
+const getInput = (page, name) =>
+  page.getByRole('textbox', { name, exact: true });
+
+/** Waits for the Machines tab, and returns the id of the signed-in account. */
+async function waitForAccountId(page) {
+  await expect(
+    page.getByRole('tab', { name: 'Machines', selected: true }),
+  ).toBeVisible();
+  return page.evaluate(
+    () => window.furrowlineDev.app.auth.store.getState().account.id,
+  );
+}
+
+function signOut(page) {
+  return page.evaluate(() => window.furrowlineDev.app.auth.signOut());
+}
+
+async function openProvider(page, buttonName = 'Use single sign-on') {
+  const [popup] = await Promise.all([
+    page.waitForEvent('popup'),
+    getButton(page, buttonName).click(),
+  ]);
+  return popup;
+}
+
+async function logInAtProvider(page, email, buttonName?) {
+  const popup = await openProvider(page, buttonName);
+  await popup.getByLabel('Email').fill(email);
+  await getButton(popup, 'Continue').click({ noWaitAfter: true });
+}
+
+async function openAccountDeletion(page) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Delete account').click();
+  await expect(page.getByText('This cannot be undone')).toBeVisible();
+}
+
+/** Whether any file in the browser's private file system contains `text`. */
+function isStoredOnDevice(page, text) {
+  return page.evaluate(async expectedText => {
+    const directory = await navigator.storage.getDirectory();
+    for await (const handle of directory.values()) {
+      const content = await (await handle.getFile()).text();
+      if (content.includes(expectedText)) {
+        return true;
+      }
+    }
+    return false;
+  }, text);
+}
+
+test.describe('signed out', () => {
+  test.use({ isSignedIn: false });
+
+  test('sign-up names each mistake, and its session survives an offline launch', async ({
+    page,
+    request,
+    credentials,
+  }) => {
+    const { account } = await registerAccount(request);
+    await getButton(page, 'Create account').click();
+    await expect(page.getByText('8 characters or more')).toBeVisible();
+    await getInput(page, 'Email').fill('taro@');
+    await getInput(page, 'Password').fill('short');
+    await getButton(page, 'Create account').click();
+    await expect(page.getByText('Enter an address such as')).toBeVisible();
+    await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+
+    await getInput(page, 'Email').fill(` ${account.email.toUpperCase()}`);
+    await getInput(page, 'Password').fill(credentials.password);
+    await getButton(page, 'Create account').click();
+    await expect(page.getByText('already has an account')).toBeVisible();
+
+    await getInput(page, 'Email').fill(credentials.email);
+    await getInput(page, 'Password').press('Enter');
+    const accountId = await waitForAccountId(page);
+    await setFaultMode(page, 'offline');
+    await openApp(page);
+    expect(await waitForAccountId(page)).toBe(accountId);
+  });
+
+  test('a forgotten password is reset with the emailed code', async ({
+    page,
+    request,
+  }) => {
+    const { account } = await registerAccount(request);
+    const newCredentials = { email: account.email, password: 'new password' };
+    await setFaultMode(page, 'offline');
+    await submitSignIn(page, newCredentials);
+    await expect(page.getByText('Cannot reach the server')).toBeVisible();
+    await setFaultMode(page, 'none');
+    await getButton(page, 'Sign in').click();
+    await expect(page.getByText('email or password is wrong')).toBeVisible();
+
+    await getButton(page, 'Forgot password?').click();
+    await getButton(page, 'Send code').click();
+    await getInput(page, 'Code').fill('00000000');
+    await getInput(page, 'New password').fill(newCredentials.password);
+    await getButton(page, 'Save and sign in').click();
+    await expect(page.getByText('That code is wrong')).toBeVisible();
+
+    const inbox = await request.get('/dev-api/mails', {
+      params: { to: account.email },
+    });
+    const [{ text }] = await inbox.json();
+    await getInput(page, 'Code').fill(text.match(/\d{8}/)[0]);
+    await getButton(page, 'Save and sign in').click();
+    expect(await waitForAccountId(page)).toBe(account.id);
+    await signOut(page);
+    await submitSignIn(page, newCredentials);
+    expect(await waitForAccountId(page)).toBe(account.id);
+  });
+
+  test('acceptance sso: an identity signs in, returns to its account and deletes it', async ({
+    page,
+    credentials: { email },
+  }) => {
+    await (await openProvider(page)).close();
+    await expect(page.getByText('was not completed')).toBeVisible();
+
+    await logInAtProvider(page, email);
+    const accountId = await waitForAccountId(page);
+    await signOut(page);
+    await logInAtProvider(page, email);
+    expect(await waitForAccountId(page)).toBe(accountId);
+
+    await openAccountDeletion(page);
+    await logInAtProvider(
+      page,
+      `other.${email}`,
+      'Confirm with single sign-on',
+    );
+    await getButton(page, 'Delete for good').click();
+    await expect(page.getByText('That was a different user')).toBeVisible();
+    await logInAtProvider(page, email, 'Confirm with single sign-on');
+    await getButton(page, 'Delete for good').click();
+    await logInAtProvider(page, email);
+    expect(await waitForAccountId(page)).not.toBe(accountId);
+  });
+
+  test('single sign-on opens an account with the same email only after its password', async ({
+    page,
+    request,
+  }) => {
+    const { account, credentials } = await registerAccount(request);
+    await logInAtProvider(page, account.email);
+    await getInput(page.getByRole('dialog'), 'Password').fill(
+      credentials.password,
+    );
+    await getButton(page, 'Link and sign in').click();
+    expect(await waitForAccountId(page)).toBe(account.id);
+  });
+});
+
+test('a 401 after one refresh returns to sign-in with the reason', async ({
+  page,
+  credentials,
+}) => {
+  const accountId = await waitForAccountId(page);
+  await setFaultMode(page, 'unauthorized');
+  await openApp(page);
+  await expect(page.getByText('Please sign in again')).toBeVisible();
+  await expect(getInput(page, 'Email')).toHaveValue(credentials.email);
+  await setFaultMode(page, 'none');
+  await submitSignIn(page, credentials);
+  expect(await waitForAccountId(page)).toBe(accountId);
+});
+
+test('deletion needs the password, and erases the account from the server and the device', async ({
+  page,
+  credentials,
+}) => {
+  const field = buildField();
+  await seedRecords(page, { fields: [field] });
+  await expect(async () =>
+    expect(await isStoredOnDevice(page, field.name)).toBe(true),
+  ).toPass({ timeout: 20_000 });
+  await openAccountDeletion(page);
+  for (const [password, expectedText] of [
+    ['wrong', 'The password is wrong.'],
+    [credentials.password, 'Account deleted'],
+  ]) {
+    await getInput(page, 'Password').fill(password);
+    await getButton(page, 'Delete account').click();
+    await getButton(page, 'Delete for good').click();
+    await expect(page.getByText(expectedText)).toBeVisible();
+  }
+  await submitSignIn(page, credentials);
+  await expect(page.getByText('email or password is wrong')).toBeVisible();
+  await expect(async () =>
+    expect(await isStoredOnDevice(page, field.name)).toBe(false),
+  ).toPass({ timeout: 20_000 });
+});

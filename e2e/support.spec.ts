@@ -1,0 +1,102 @@
+import { buildField } from '../dev/testing/records';
+import { setFaultMode } from './support/account';
+import {
+  expect,
+  getButton,
+  getDeviceEvents,
+  openApp,
+  openTab,
+  setDeviceState,
+  test,
+} from './support/fixtures';
+import { tapMap } from './support/map';
+import { seedRecords } from './support/seed';
+
+const getFirstCard = page => page.getByTestId('dealer-card').first();
+
+function expectOpenedUrls(page, expectedUrls) {
+  return expect.poll(() => getDeviceEvents(page, 'url')).toEqual(expectedUrls);
+}
+
+async function reopenSupport(page) {
+  await openTab(page, 'Machines');
+  await openTab(page, 'Support');
+}
+
+test("acceptance 11: the phone icon opens the dialer with the dealer's number", async ({
+  page,
+}) => {
+  await setDeviceState(page, {
+    position: { lat: 35.9, lon: 126.9, accuracyM: 5 },
+  });
+  await openTab(page, 'Support');
+  await expect(page.getByText('Nearest to you', { exact: true })).toBeVisible();
+  await expect(getFirstCard(page)).toContainText(/김제점.*10\.8\d? km/);
+  await getButton(page, 'Call 너른들 농기계 김제점').click();
+  await getButton(page, 'Email 너른들 농기계 김제점').click();
+  await expectOpenedUrls(page, ['tel:0630000108', 'mailto:gimje@example.com']);
+
+  await tapMap(page, { lat: 36.8898, lon: 126.6459 });
+  await expect(getFirstCard(page)).toContainText('당진점');
+});
+
+test('without the device location, dealers are sorted from the terminal, a field or by region', async ({
+  page,
+}) => {
+  await setDeviceState(page, {
+    permissions: { bluetooth: true, location: false, notifications: true },
+  });
+  await openTab(page, 'Support');
+  await expect(page.getByText('By region')).toBeVisible();
+  await getButton(page, 'Use my location').click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await getButton(page, 'Cancel').click();
+
+  await seedRecords(page, { fields: [buildField()] });
+  await reopenSupport(page);
+  await expect(page.getByText('Nearest to your field')).toBeVisible();
+  await expect(getFirstCard(page)).toContainText('新潟営業所');
+
+  await page.evaluate(() =>
+    window.furrowlineDev.services.terminal.connect('FL-1001'),
+  );
+  await reopenSupport(page);
+  await expect(page.getByText('Nearest to your machine')).toBeVisible();
+  await expect(getFirstCard(page)).toContainText('空知スマート農機');
+});
+
+test('the lists and a manual that was opened once work offline', async ({
+  page,
+}) => {
+  const selectSection = name => page.getByRole('radio', { name }).click();
+  const viewer = page.getByTitle('Quick start guide');
+  await openTab(page, 'Support');
+  await selectSection('Videos');
+  await expect(page.getByText('Calibrating a tractor')).toBeVisible();
+  await selectSection('Manuals');
+  await page.getByText('Quick start guide').click();
+  await expect(viewer).toBeVisible();
+  await getButton(page, 'Open in another app').click();
+  await expectOpenedUrls(page, [expect.stringMatching(/quick-start-en\.pdf$/)]);
+
+  await setFaultMode(page, 'offline');
+  await openApp(page);
+  await openTab(page, 'Support');
+  await expect(page.getByText('Showing the list from')).toBeVisible();
+  await expect(getFirstCard(page)).toBeVisible();
+  await selectSection('Manuals');
+  await page.getByText('Saved for offline use').click();
+  const content = await viewer.evaluate(async ({ src }) =>
+    (await fetch(src)).text(),
+  );
+  expect(content).toMatch(/^%PDF-/);
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Language: English').click();
+  await page.getByText('한국어').click();
+  await page.getByText('빠른 시작 안내서').click();
+  await expect(page.getByText('It has to be downloaded once')).toBeVisible();
+  await setFaultMode(page, 'none');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByTitle('빠른 시작 안내서')).toBeVisible();
+});

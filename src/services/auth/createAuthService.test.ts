@@ -1,0 +1,196 @@
+import { createTestBackend } from '../../../dev/testing/testBackend';
+import { ApiError } from '../api/ApiError';
+import { createApiClient } from '../api/createApiClient';
+import { createAuthService } from './createAuthService';
+
+const NETWORK_ERROR = new ApiError({ code: 'network', message: 'offline' });
+const backend = createTestBackend();
+let httpClient;
+
+beforeAll(async () => {
+  const baseUrl = await backend.server.listen({ host: '127.0.0.1', port: 0 });
+  httpClient = createApiClient({ baseUrl });
+});
+afterAll(() => backend.close());
+
+const expireAccessTokens = () => backend.advanceTime(3600_000);
+
+function createStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: jest.fn(async key => items.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => items.set(key, value)),
+    removeItem: async key => items.delete(key),
+  };
+}
+
+async function createSignedInDevice() {
+  const { account, credentials } = await backend.registerAccount();
+  const sendRefresh = jest.fn(httpClient.sendRequest);
+  const sendRequest = jest.fn(request =>
+    (request.path === '/auth/refresh' ? sendRefresh : httpClient.sendRequest)(
+      request,
+    ),
+  );
+  const device = {
+    account,
+    credentials,
+    sendRefresh,
+    apiClient: { sendRequest },
+    preferences: createStorage(),
+    secureStorage: createStorage(),
+    async launchApp() {
+      device.auth?.dispose();
+      device.auth = await createAuthService(device);
+    },
+    getState: () => device.auth.store.getState(),
+    /** Resolves to `ok` or to the error code. */
+    sendProbe: () =>
+      device.auth
+        .getAccountClient(account.id)
+        .sendRequest({ method: 'GET', path: '/dealers' })
+        .then(
+          () => 'ok',
+          error => error.code ?? error.message,
+        ),
+  };
+  await device.launchApp();
+  await device.auth.signIn(credentials);
+  return device;
+}
+
+test('a launch restores the account without the network or the keychain', async () => {
+  const device = await createSignedInDevice();
+  device.apiClient.sendRequest.mockClear();
+  await device.launchApp();
+  expect(device.getState().account).toEqual(device.account);
+  expect(device.apiClient.sendRequest).not.toHaveBeenCalled();
+  expect(device.secureStorage.getItem).not.toHaveBeenCalled();
+  expect([...device.preferences.items.values()].join()).not.toMatch(/token/i);
+  expect(await device.sendProbe()).toBe('ok');
+});
+
+test('concurrent 401s share one refresh', async () => {
+  const device = await createSignedInDevice();
+  await device.launchApp();
+  expireAccessTokens();
+  const results = await Promise.all(
+    Array.from({ length: 8 }, device.sendProbe),
+  );
+  expect(results).toEqual(Array(8).fill('ok'));
+  expect(device.sendRefresh).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [
+    'a lost refresh response',
+    'network',
+    device =>
+      device.sendRefresh.mockImplementationOnce(async request => {
+        await httpClient.sendRequest(request);
+        throw NETWORK_ERROR;
+      }),
+  ],
+  [
+    'a failed keychain write',
+    'full',
+    device =>
+      device.secureStorage.setItem.mockRejectedValueOnce(new Error('full')),
+  ],
+  [
+    'a locked keychain',
+    'locked',
+    device =>
+      device.secureStorage.getItem.mockRejectedValueOnce(new Error('locked')),
+  ],
+])(
+  'the session survives %s, three launches in a row',
+  async (_title, expectedResult, injectFault) => {
+    const device = await createSignedInDevice();
+    for (let launchCount = 0; launchCount < 3; launchCount++) {
+      await device.launchApp();
+      expireAccessTokens();
+      injectFault(device);
+      expect(await device.sendProbe()).toBe(expectedResult);
+    }
+    expect(await device.sendProbe()).toBe('ok');
+    expect(device.getState().isSessionExpired).toBe(false);
+  },
+);
+
+test('a refused refresh flags the session, and keeps the account until sign-out', async () => {
+  const device = await createSignedInDevice();
+  const { account } = device;
+  backend.advanceTime(401 * 24 * 3600_000);
+  expect(await device.sendProbe()).toBe('session_expired');
+  expect(await device.sendProbe()).toBe('session_expired');
+  expect(device.sendRefresh).toHaveBeenCalledTimes(1);
+  expect(device.getState()).toMatchObject({ account, isSessionExpired: true });
+
+  await device.auth.signOut();
+  expect(device.getState()).toEqual({
+    account: null,
+    isSessionExpired: true,
+    lastEmail: account.email,
+  });
+  await device.auth.signIn(device.credentials);
+  expect(device.getState().isSessionExpired).toBe(false);
+  expect(await device.sendProbe()).toBe('ok');
+});
+
+test('sign-out during a refresh leaves no token, and revokes the session', async () => {
+  const device = await createSignedInDevice();
+  let refreshToken;
+  expireAccessTokens();
+  device.sendRefresh.mockImplementationOnce(async request => {
+    const tokens = await httpClient.sendRequest(request);
+    refreshToken = tokens.refreshToken;
+    await device.auth.signOut();
+    return tokens;
+  });
+  expect(await device.sendProbe()).toBe('cancelled');
+  expect(device.secureStorage.items.size).toBe(0);
+  await device.apiClient.sendRequest.mock.results.at(-1).value;
+  const response = await backend.sendRequest('POST', '/auth/refresh', {
+    refreshToken,
+  });
+  expect(response.statusCode).toBe(401);
+});
+
+test('sign-out works offline', async () => {
+  const device = await createSignedInDevice();
+  device.apiClient.sendRequest.mockRejectedValue(NETWORK_ERROR);
+  await device.auth.signOut();
+  await device.launchApp();
+  expect(device.getState().account).toBeNull();
+});
+
+test("an account's client never sends the next account's token", async () => {
+  const device = await createSignedInDevice();
+  await device.auth.signOut();
+  await device.auth.signIn((await backend.registerAccount()).credentials);
+  expect(await device.sendProbe()).toBe('cancelled');
+});
+
+test('only a confirmed deletion emits accountDeleted', async () => {
+  const { auth, account, credentials, secureStorage } =
+    await createSignedInDevice();
+  const onDeleted = jest.fn();
+  auth.events.on('accountDeleted', onDeleted);
+  await expect(
+    auth.deleteAccount(account.id, { password: 'wrong' }),
+  ).rejects.toMatchObject({ code: 'wrong_password' });
+  expect(auth.store.getState()).toMatchObject({
+    account,
+    isSessionExpired: false,
+  });
+
+  await auth.deleteAccount(account.id, { password: credentials.password });
+  expect(onDeleted.mock.calls).toEqual([[account.id]]);
+  expect(auth.store.getState()).toMatchObject({
+    account: null,
+    lastEmail: null,
+  });
+  expect(secureStorage.items.size).toBe(0);
+});
