@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../shared/navigation/routes';
+import { ImportScreen } from './screens/ImportScreen';
 
-export const importScreens: ScreenDefinition[] = [];
+export const importScreens: ScreenDefinition[] = [
+  { name: 'Import', component: ImportScreen, titleKey: 'import.title' },
+];

@@ -39,6 +39,11 @@ export function isAlreadySaved(
   );
 }
 
+/** Returns whether `fields` are 筆ポリゴン parcels, which have no names and are chosen on the map. */
+export function isParcelRegister(fields: readonly ImportedField[]): boolean {
+  return fields.length > 1 && fields[0].landType !== null;
+}
+
 function isNearField(path: ImportedPath, field: TargetField): boolean {
   return computeFieldDistanceM(path.points, field) <= MAX_FIELD_DISTANCE_M;
 }
@@ -55,8 +60,7 @@ export function selectInitialItems(
     items = nearPaths.length > 0 ? nearPaths : paths;
   } else {
     const isRegister =
-      fields.length > MAX_PRESELECTED_FIELD_COUNT ||
-      (fields.length > 1 && fields[0].landType !== null);
+      fields.length > MAX_PRESELECTED_FIELD_COUNT || isParcelRegister(fields);
     items = [
       ...(isRegister
         ? []

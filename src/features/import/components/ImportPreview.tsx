@@ -1,0 +1,102 @@
+import type { Field, LatLon } from '@furrowline/contracts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasVertexInRing } from '../../../domain/formats/lineGeometry';
+import { isParcelRegister } from '../../../domain/formats/placement/importSelection';
+import type { ImportContent } from '../../../domain/formats/types';
+import { Button } from '../../../shared/components/Button';
+import { Chip } from '../../../shared/components/Chip';
+import { Row } from '../../../shared/components/Stack';
+import { MapScreen } from '../../../shared/map';
+import { useImportDraft } from '../hooks/useImportDraft';
+import { useImportScene } from '../hooks/useImportScene';
+import type { ImportSource } from '../hooks/useImportSource';
+import { useSaveImport } from '../hooks/useSaveImport';
+import { ItemList } from './ItemList';
+import { LocateButton } from './LocateButton';
+import { PreviewHeader } from './PreviewHeader';
+
+interface ImportPreviewProps {
+  source: ImportSource;
+  content: ImportContent;
+  sourceName: string;
+  savedFields: readonly Field[];
+  openFieldId: string | undefined;
+}
+
+export function ImportPreview({
+  source,
+  content,
+  sourceName,
+  savedFields,
+  openFieldId,
+}: ImportPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const draft = useImportDraft(content, savedFields, openFieldId);
+  const saveImport = useSaveImport(draft, sourceName);
+  const sceneProps = useImportScene(draft, savedFields, saveImport.oldSpacingM);
+  const { skipped } = content;
+  const hasParcels = isParcelRegister(content.fields);
+  const canSave =
+    draft.selectedIds.size > 0 &&
+    (draft.selectedPaths.length === 0 || draft.targets.length > 0);
+
+  function toggleFieldAt(position: LatLon): void {
+    const field = draft.fields.find(({ boundary }) =>
+      hasVertexInRing([position], boundary),
+    );
+    if (field) {
+      draft.toggleItem(field.id);
+    }
+  }
+
+  return (
+    <MapScreen
+      {...sceneProps}
+      hasOwnScroll
+      onPress={toggleFieldAt}
+      pills={
+        skipped.length > 0 && (
+          <Chip
+            tone="warning"
+            icon="alert"
+            label={t('import.skipped', { itemCount: skipped.length })}
+          />
+        )
+      }
+      buttons={draft.fields.length > 1 && <LocateButton />}
+      footer={
+        <Row>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            isDisabled={saveImport.isPending}
+            onPress={source.clearResult}
+          />
+          <Button
+            isFlexible
+            label={t('import.save')}
+            isDisabled={!canSave}
+            isLoading={saveImport.isPending}
+            onPress={saveImport.run}
+          />
+        </Row>
+      }
+    >
+      <ItemList
+        draft={draft}
+        savedFields={savedFields}
+        skipped={skipped}
+        isParcelRegister={hasParcels}
+        header={
+          <PreviewHeader
+            draft={draft}
+            source={source}
+            spacingControl={saveImport.spacingControl}
+            isParcelRegister={hasParcels}
+          />
+        }
+      />
+    </MapScreen>
+  );
+}
