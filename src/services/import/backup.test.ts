@@ -1,0 +1,173 @@
+import { openTestDatabase } from '../../../dev/testing/database';
+import { createPickedFile } from '../../../dev/testing/pickedFile';
+import {
+  buildField,
+  buildJob,
+  buildJobSnapshot,
+  buildMachine,
+  buildPath,
+  buildPosition,
+  buildTrack,
+} from '../../../dev/testing/records';
+import { ApiError } from '../api/ApiError';
+import { writeBackup } from '../export/writeBackup';
+import { readBackup } from './readBackup';
+import { restoreBackup } from './restoreBackup';
+
+async function createAccount({ jobCount = 2, pointCount = 1500 } = {}) {
+  const database = await openTestDatabase();
+  const [machine, field] = [buildMachine(), buildField({ name: '北の田' })];
+  const path = buildPath({ fieldId: field.id, previewMachineId: machine.id });
+  const track = buildTrack(pointCount);
+  const jobs = Array.from({ length: jobCount }, () => ({
+    job: buildJob({
+      machineId: machine.id,
+      fieldId: field.id,
+      pathId: path.id,
+      note: '一行目\n二行目',
+    }),
+    snapshot: buildJobSnapshot(),
+    track,
+  }));
+  await database.insertBatch({
+    machines: [machine],
+    fields: [field],
+    paths: [path],
+    jobs,
+  });
+  return { database, machine, field, path, job: jobs[0].job };
+}
+
+async function exportText(database, downloadJob = async _jobId => {}) {
+  const parts = [];
+  const { omittedJobCount } = await writeBackup(
+    { database, sync: { downloadJob } },
+    {
+      createdAt: '2026-05-01T00:00:00.000Z',
+      appendText: async text => parts.push(text),
+    },
+  );
+  return { text: parts.join(''), omittedJobCount };
+}
+
+async function restoreText(database, text, options = {}) {
+  await restoreBackup(
+    database,
+    await readBackup(createPickedFile('a.jsonl', text)),
+    { includeDeleted: false, ...options },
+  );
+}
+
+test('another account gets the same records, tombstones and tracks, beyond the import limits', async () => {
+  const { database, machine, path } = await createAccount({
+    jobCount: 26,
+    pointCount: 20_000,
+  });
+  const polyline = Array.from({ length: 15_000 }, (_, index) =>
+    buildPosition(1, index / 200),
+  );
+  await database.paths.update(path.id, { polyline });
+  await database.machines.delete(machine.id);
+  const { text } = await exportText(database);
+  const otherDatabase = await openTestDatabase();
+  await restoreText(otherDatabase, text);
+  expect((await exportText(otherDatabase)).text).toBe(text);
+  expect(await otherDatabase.jobs.list()).toHaveLength(26);
+});
+
+test('a restore duplicates nothing and keeps later edits and deletions', async () => {
+  const { database, field, job } = await createAccount();
+  const { text } = await exportText(database);
+  await database.fields.update(field.id, { name: 'Renamed' });
+  await database.jobs.delete(job.id);
+  const expectedBackup = await exportText(database);
+  await restoreText(database, text);
+  expect(await exportText(database)).toEqual(expectedBackup);
+});
+
+test('deleted records come back on request, once, and linked to each other', async () => {
+  const { database, field, job } = await createAccount({ jobCount: 1 });
+  const { text } = await exportText(database);
+  await database.fields.delete(field.id);
+  await database.jobs.delete(job.id);
+  await restoreText(database, text, { includeDeleted: true });
+  await restoreText(database, text, { includeDeleted: true });
+
+  const otherDatabase = await openTestDatabase();
+  await restoreText(otherDatabase, (await exportText(database)).text);
+  await restoreText(otherDatabase, text);
+  for (const { fields, paths, jobs } of [database, otherDatabase]) {
+    const restoredFields = await fields.list();
+    const restoredPaths = await paths.list();
+    expect(restoredFields).toMatchObject([{ name: '北の田' }]);
+    expect(restoredPaths).toMatchObject([{ fieldId: restoredFields[0].id }]);
+    expect(await jobs.list()).toMatchObject([
+      { fieldId: restoredFields[0].id, pathId: restoredPaths[0].id },
+    ]);
+  }
+});
+
+test('renames a machine whose name is taken, and interrupts a running job', async () => {
+  const { database, job } = await createAccount({ jobCount: 1 });
+  await database.jobs.update(job.id, { state: 'running' });
+  const otherDatabase = await openTestDatabase();
+  await otherDatabase.machines.create(buildMachine({ name: 'TRACTOR' }));
+  await restoreText(otherDatabase, (await exportText(database)).text);
+  expect(await otherDatabase.machines.list()).toMatchObject([
+    { name: 'TRACTOR' },
+    { name: 'Tractor (2)' },
+  ]);
+  expect(await otherDatabase.jobs.list()).toMatchObject([
+    { state: 'interrupted' },
+  ]);
+});
+
+test('a second restore completes one that failed between batches', async () => {
+  const { text } = await exportText((await createAccount()).database);
+  const database = await openTestDatabase();
+  const insertBatch = jest
+    .fn()
+    .mockImplementationOnce(database.insertBatch)
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await expect(
+    restoreText({ ...database, insertBatch }, text, { maxBatchLength: 1 }),
+  ).rejects.toThrow('SQLITE_FULL');
+  await restoreText(database, `\ufeff${text.replace(/\n/g, '\r\n')}`);
+  expect((await exportText(database)).text).toBe(text);
+});
+
+test.each([
+  ['cut inside a line', text => text.slice(0, -200), 'damagedFile'],
+  ['cut after a line', text => text.replace(/.*\n$/, ''), 'damagedFile'],
+  [
+    'missing a line',
+    text => text.replace(/.*"type":"field".*\n/, ''),
+    'damagedFile',
+  ],
+  [
+    'invalid',
+    text => text.replace('"implementWidthM":3', '"implementWidthM":-3'),
+    'damagedFile',
+  ],
+  ['newer', text => text.replace('"version":1', '"version":2'), 'newerVersion'],
+])('a backup that is %s restores nothing', async (_name, changeText, code) => {
+  const { text } = await exportText((await createAccount()).database);
+  const database = await openTestDatabase();
+  await expect(restoreText(database, changeText(text))).rejects.toMatchObject({
+    code,
+  });
+  expect(await database.machines.list()).toEqual([]);
+});
+
+test('counts the jobs that cannot be fetched', async () => {
+  const { database, job } = await createAccount();
+  const { text, omittedJobCount } = await exportText(database, async jobId => {
+    if (jobId === job.id) {
+      throw new ApiError({ code: 'network', message: 'No response' });
+    }
+  });
+  expect(omittedJobCount).toBe(1);
+  expect(
+    (await readBackup(createPickedFile('a.jsonl', text))).jobs,
+  ).toHaveLength(1);
+});
