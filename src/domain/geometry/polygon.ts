@@ -52,3 +52,17 @@ export function isPointInRing({ x, y }: Point, ring: Ring): boolean {
 export function isPointInRegion(point: Point, region: Region): boolean {
   return region.filter(ring => isPointInRing(point, ring)).length % 2 === 1;
 }
+
+/** Splits `region` into its connected parts, smallest first, each an outer ring followed by its holes. */
+export function splitRegion(region: Region): Region[] {
+  const parts = region
+    .filter(ring => computeSignedArea(ring) > 0)
+    .sort(
+      (first, second) => computeSignedArea(first) - computeSignedArea(second),
+    )
+    .map(ring => [ring]);
+  for (const hole of region.filter(ring => computeSignedArea(ring) < 0)) {
+    parts.find(([outer]) => isPointInRing(hole[0], outer))?.push(hole);
+  }
+  return parts;
+}

@@ -9,6 +9,7 @@ export type PlanningErrorCode =
   | 'overlapTooLarge'
   | 'rectangleExceedsField'
   | 'rectangleTooSmall'
+  | 'routeTooLong'
   | 'bendTooTight';
 
 export class PlanningError extends Error {

@@ -1,4 +1,9 @@
 export {
+  type ConnectionPlanner,
+  createConnectionPlanner,
+  type MachinePose,
+} from './connections/connectionPlanner';
+export {
   createFootprintContainment,
   type Footprint,
   type FootprintContainment,
@@ -9,3 +14,4 @@ export { findLargestRectangle } from './rectangle/largestRectangle';
 export { createRectangle, isRectangleInsideField } from './rectangle/rectangle';
 export type { PlanRequest, RoutePlan, RouteSummary } from './types';
 export { computeSpacingM, createVehicleProfile } from './vehicleProfile';
+export { estimateDurationMs } from './summary/duration';

@@ -1,123 +1,111 @@
-import type { RouteSegment } from '@furrowline/contracts';
-import {
-  computeDestination,
-  computeDistanceM,
-  computeHeadingDeg,
-} from '../geodesy/geodesic';
-import { createLocalPlane } from '../geodesy/localPlane';
-import {
-  computeBounds,
-  computeDirectionRad,
-  computeRegionArea,
-  findInsideIntervals,
-  rotatePoints,
-  scanBands,
-} from '../geometry';
-import type { Task } from '../tasks';
+import type { Point } from '@furrowline/contracts';
+import { computePolylineLength } from '../geometry';
+import { scaleProgress, type Task } from '../tasks';
+import { toAngleRad, toHeadingDeg } from './curves/heading';
+import { planAuto } from './modes/autoMode';
+import { getReferenceLine, planLine, projectLine } from './modes/lineModes';
+import { planRectangle } from './modes/rectangleMode';
 import { PlanningError } from './PlanningError';
-import { projectField } from './projectField';
+import { isRectangleInsideField } from './rectangle/rectangle';
+import type { Itinerary } from './route/leg';
+import { buildSegments } from './route/segments';
+import { createStoredPolyline } from './route/storedPolyline';
+import { summarizeRoute } from './summary/summarize';
 import type { PlanRequest, RoutePlan } from './types';
-import { computeSpacingM } from './vehicleProfile';
+import { createWorkspace, type Workspace } from './workspace';
 
-/** Derives the route of `path` for `vehicle`. Throws `PlanningError` when there is none. */
-export function* planRoute({
-  field,
-  path,
-  vehicle,
-}: PlanRequest): Task<RoutePlan> {
-  const { pointA, headingDeg, lengthM } = path;
-  const isBounded = path.mode === 'aplus';
-  const pointB =
-    isBounded && pointA && headingDeg !== null && lengthM !== null
-      ? computeDestination(pointA, headingDeg, lengthM)
-      : path.pointB;
-  if (!pointA || !pointB) {
-    throw new PlanningError('missingPoints', 'pointA and pointB are required');
-  }
-  const plane = createLocalPlane(field.boundary[0]);
-  const line = [pointA, pointB].map(plane.toPoint);
-  const directionRad = computeDirectionRad(line[0], line[1]);
-  const [start, end] = rotatePoints(line, -directionRad);
-  const region = projectField(field, plane).map(ring =>
-    rotatePoints(ring, -directionRad),
-  );
-  const { minY, maxY } = computeBounds(region[0]);
-  const spacingM = computeSpacingM(vehicle);
-  const bands = scanBands(region, {
-    firstY: start.y + Math.ceil((minY - start.y) / spacingM) * spacingM,
-    spacingM,
-    count: Math.ceil((maxY - minY) / spacingM),
-    halfWidthM: vehicle.implementWidthM / 2 - 0.005,
-  });
-  if (maxY - start.y < start.y - minY) {
-    bands.reverse();
-  }
-  yield 0.5;
-  const marginM = Math.max(
-    vehicle.frontOverhangM,
-    vehicle.rearOverhangM,
-    vehicle.implementWidthM / 2,
-  );
-  const segments: RouteSegment[] = [];
-  let passCount = 0;
-  let passLengthM = 0;
-  for (const band of bands) {
-    for (const interval of findInsideIntervals(band)) {
-      const minX = Math.max(
-        interval.start + marginM,
-        isBounded ? start.x : -Infinity,
-      );
-      const maxX = Math.min(
-        interval.end - marginM,
-        isBounded ? end.x : Infinity,
-      );
-      if (maxX - minX < 0.99) {
-        continue;
-      }
-      const ends = passCount % 2 === 0 ? [minX, maxX] : [maxX, minX];
-      const points = rotatePoints(
-        ends.map(x => ({ x, y: band.y })),
-        directionRad,
-      );
-      if (passCount > 0) {
-        segments.push({
-          kind: 'manual',
-          reverse: false,
-          passNumber: 0,
-          points: [segments[segments.length - 1].points[1], points[0]],
-        });
-      }
-      segments.push({
-        kind: 'pass',
-        reverse: false,
-        passNumber: ++passCount,
-        points,
-      });
-      passLengthM += maxX - minX;
-    }
-  }
-  if (passCount === 0) {
+function getRectangleCorners(
+  { field, path }: PlanRequest,
+  workspace: Workspace,
+): Point[] {
+  const corners = path.sourcePoints;
+  if (corners.length !== 4) {
     throw new PlanningError(
-      isBounded ? 'lineOutsideField' : 'fieldTooNarrow',
-      'field contains no pass',
+      'missingPoints',
+      `sourcePoints must have 4 corners, received ${corners.length}`,
     );
   }
+  if (!isRectangleInsideField(corners, field)) {
+    throw new PlanningError(
+      'rectangleExceedsField',
+      'sourcePoints must enclose an area inside field.boundary',
+    );
+  }
+  return corners.map(workspace.plane.toPoint);
+}
+
+function planItinerary(
+  request: PlanRequest,
+  referencePoints: Point[],
+  workspace: Workspace,
+): Task<Itinerary> {
+  const { mode, options } = request.path;
+  switch (mode) {
+    case 'auto':
+      return planAuto(workspace, {
+        ...options,
+        directionRad:
+          options.passHeadingDeg === null
+            ? null
+            : toAngleRad(options.passHeadingDeg),
+      });
+    case 'rectangle':
+      return planRectangle(
+        getRectangleCorners(request, workspace),
+        workspace,
+        options,
+      );
+    default:
+      return planLine(referencePoints, request.path, workspace);
+  }
+}
+
+/** Derives the route of a path for a vehicle, deterministically. Throws `PlanningError` when there is none. */
+export function* planRoute(request: PlanRequest): Task<RoutePlan> {
+  const { field, path, vehicle } = request;
+  const hasReference = path.mode !== 'auto' && path.mode !== 'rectangle';
+  const referenceLine = hasReference ? getReferenceLine(path) : [];
+  const workspace = yield* createWorkspace(field, field.boundary[0], vehicle);
+  const referencePoints = hasReference
+    ? yield* projectLine(referenceLine, workspace)
+    : [];
+  const itinerary = yield* scaleProgress(
+    planItinerary(request, referencePoints, workspace),
+    0.02,
+    0.85,
+  );
+  const segments = yield* scaleProgress(
+    buildSegments(itinerary.legs),
+    0.85,
+    0.9,
+  );
+  const summary = yield* scaleProgress(
+    summarizeRoute(segments, itinerary, workspace),
+    0.9,
+    0.97,
+  );
+  const storedParts = hasReference
+    ? [referencePoints]
+    : segments.map(({ points }) => points);
   return {
-    route: { origin: plane.origin, segments },
-    referenceLine: [pointA, pointB],
-    polyline: [pointA, pointB],
-    spacingM,
-    passHeadingDeg: computeHeadingDeg(pointA, pointB),
-    headlandWidthM: 0,
+    route: { origin: workspace.plane.origin, segments },
+    referenceLine,
+    polyline: yield* scaleProgress(
+      createStoredPolyline(storedParts, workspace.plane),
+      0.97,
+      1,
+    ),
+    spacingM: workspace.spacingM,
+    passHeadingDeg:
+      itinerary.passDirectionRad === null
+        ? null
+        : toHeadingDeg(itinerary.passDirectionRad),
+    headlandWidthM: itinerary.headlandWidthM,
     summary: {
-      referenceLengthM: computeDistanceM(pointA, pointB),
-      totalLengthM: passLengthM,
-      passCount,
-      passLengthM,
-      headlandLapCount: 0,
-      manualConnectionCount: passCount - 1,
-      coverageRatio: (passLengthM * spacingM) / computeRegionArea(region),
-      estimatedDurationMs: (passLengthM / vehicle.maxSpeedKmh) * 3600,
+      referenceLengthM: hasReference
+        ? computePolylineLength(referencePoints)
+        : null,
+      ...summary,
     },
   };
 }

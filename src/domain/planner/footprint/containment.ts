@@ -2,6 +2,7 @@ import type { LatLon, Point, VehicleProfile } from '@furrowline/contracts';
 import { toRadians } from '../../geodesy/angles';
 import { createLocalPlane } from '../../geodesy/localPlane';
 import { computeDistance } from '../../geometry';
+import { MAX_CHORD_LENGTH_M } from '../curves/sampling';
 import { type FieldOutline, projectField } from '../projectField';
 import { createEdgeIndex, type EdgeIndex } from './edgeIndex';
 
@@ -18,9 +19,6 @@ export interface FootprintContainment {
   /** Tests the footprint swept along `points`, which are in travel order. */
   containsPolyline: (points: readonly Point[], reverse?: boolean) => boolean;
 }
-
-/** Routes sample curves with chords of at most this length; a longer chord is a straight line. */
-export const MAX_CHORD_LENGTH_M = 0.5;
 
 /** Covers the deviation of a planned curve from its chords. */
 const DEFAULT_TOLERANCE_M = 0.02;

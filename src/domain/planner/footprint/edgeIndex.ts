@@ -31,6 +31,9 @@ export interface EdgeIndex {
 
 /** Up to this edge count a linear scan is faster than an R-tree search. */
 const MAX_LINEAR_SCAN_EDGE_COUNT = 40;
+/** Among many edges a longer box is split, because its bounds would match most of them. */
+const MAX_BOX_LENGTH_M = 150;
+const MIN_SPLIT_EDGE_COUNT = 400;
 
 function listEdges(region: Region): Edge[] {
   return region.flatMap(ring =>
@@ -74,7 +77,10 @@ function createEdgeSearch(edges: Edge[]): EdgeIndex['findEdges'] {
 }
 
 /** Separating-axis test in the frame of `box`. */
-function intersectsEdge(box: OrientedBox, { start, end }: Edge): boolean {
+export function intersectsEdge(
+  box: OrientedBox,
+  { start, end }: Edge,
+): boolean {
   const { x, y, cos, sin, aheadM, behindM, halfWidthM } = box;
   const startAcross = (start.y - y) * cos - (start.x - x) * sin;
   const endAcross = (end.y - y) * cos - (end.x - x) * sin;
@@ -103,7 +109,8 @@ function intersectsEdge(box: OrientedBox, { start, end }: Edge): boolean {
 }
 
 export function createEdgeIndex(region: Region): EdgeIndex {
-  const findEdges = createEdgeSearch(listEdges(region));
+  const allEdges = listEdges(region);
+  const findEdges = createEdgeSearch(allEdges);
 
   function containsPoint({ x, y }: Point): boolean {
     let windingNumber = 0;
@@ -140,6 +147,15 @@ export function createEdgeIndex(region: Region): EdgeIndex {
   function intersectsBox(box: OrientedBox): boolean {
     const { cos, sin, aheadM, behindM, halfWidthM } = box;
     const halfLengthM = (aheadM + behindM) / 2;
+    if (
+      2 * halfLengthM > MAX_BOX_LENGTH_M &&
+      allEdges.length >= MIN_SPLIT_EDGE_COUNT
+    ) {
+      return (
+        intersectsBox({ ...box, aheadM: aheadM - halfLengthM }) ||
+        intersectsBox({ ...box, behindM: behindM - halfLengthM })
+      );
+    }
     const x = box.x + cos * (aheadM - halfLengthM);
     const y = box.y + sin * (aheadM - halfLengthM);
     const extentX = Math.abs(cos) * halfLengthM + Math.abs(sin) * halfWidthM;

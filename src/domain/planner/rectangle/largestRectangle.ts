@@ -15,6 +15,7 @@ import {
   listEdgeDirections,
   listUniformDirections,
 } from '../passes/edgeDirections';
+import { alignRegion } from '../passes/alignedFrame';
 import { PlanningError } from '../PlanningError';
 import { type FieldOutline, projectField } from '../projectField';
 
@@ -100,8 +101,6 @@ function expandRectangle(rectangle: Bounds, region: Region): Bounds {
 export function* findLargestRectangle(field: FieldOutline): Task<LatLon[]> {
   const plane = createLocalPlane(field.boundary[0]);
   const region = projectField(field, plane);
-  const alignRegion = (directionRad: number): Region =>
-    region.map(ring => rotatePoints(ring, -directionRad));
   yield 0;
   const directions = [
     ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
@@ -113,7 +112,7 @@ export function* findLargestRectangle(field: FieldOutline): Task<LatLon[]> {
     yield candidates.length / stepCount;
     candidates.push({
       directionRad,
-      bounds: findBandRectangle(alignRegion(directionRad)),
+      bounds: findBandRectangle(alignRegion(region, directionRad)),
     });
   }
   candidates.sort(
@@ -128,7 +127,7 @@ export function* findLargestRectangle(field: FieldOutline): Task<LatLon[]> {
     const { directionRad, bounds } = candidates[index];
     const expanded =
       computeArea(bounds) > 0
-        ? expandRectangle(bounds, alignRegion(directionRad))
+        ? expandRectangle(bounds, alignRegion(region, directionRad))
         : bounds;
     if (computeArea(expanded) > computeArea(best.bounds)) {
       best = { directionRad, bounds: expanded };

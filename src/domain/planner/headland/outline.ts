@@ -1,0 +1,52 @@
+import {
+  offsetRegion,
+  type Region,
+  type Ring,
+  simplifyPolyline,
+} from '../../geometry';
+import type { Task } from '../../tasks';
+
+/** A region with few enough vertices to offset quickly. Containment never relies on it. */
+export interface Outline {
+  region: Region;
+  /** Upper bound on the distance between `region` and the rings that it approximates. */
+  toleranceM: number;
+}
+
+const MIN_TOLERANCE_M = 0.05;
+const MAX_TOLERANCE_M = 0.8;
+const MAX_VERTEX_COUNT = 450;
+
+function countVertices(region: Region): number {
+  return region.reduce((count, ring) => count + ring.length, 0);
+}
+
+export function simplifyRing(ring: Ring, toleranceM: number): Ring {
+  const simplified = simplifyPolyline([...ring, ring[0]], toleranceM).slice(
+    0,
+    -1,
+  );
+  return simplified.length >= 3 ? simplified : ring;
+}
+
+export function* createOutline(source: Region): Task<Outline> {
+  for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
+    yield 0;
+    const region = source.map(ring => simplifyRing(ring, toleranceM));
+    const vertexCount = countVertices(region);
+    if (vertexCount <= MAX_VERTEX_COUNT || toleranceM >= MAX_TOLERANCE_M) {
+      return {
+        region,
+        toleranceM: vertexCount === countVertices(source) ? 0 : toleranceM,
+      };
+    }
+  }
+}
+
+/** Returns the points of `outline` that are at least `depthM` from its edges. */
+export function* erodeOutline(outline: Outline, depthM: number): Task<Region> {
+  yield 0;
+  const region = offsetRegion(outline.region, -depthM);
+  yield 0;
+  return region;
+}

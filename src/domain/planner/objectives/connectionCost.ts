@@ -1,0 +1,42 @@
+// Connection costs are in metres of non-working travel.
+import type { Curve } from '../curves/curve';
+
+const GEAR_CHANGE_COST_M = 0.25;
+const STEERING_COST_FACTOR = 3;
+/** Added for each metre driven across the passes, which compacts worked ground. */
+const CROSSING_COST_FACTOR = 3;
+/** Exceeds any detour that a farmer would accept instead of turning by hand. */
+const MANUAL_CONNECTION_COST_M = 5000;
+/** Among equally long turns, prefers the nearest pass. */
+const SEPARATION_COST_FACTOR = 0.02;
+
+export function computeManoeuvreCostM(
+  lengthM: number,
+  gearChangeCount: number,
+): number {
+  return lengthM + gearChangeCount * GEAR_CHANGE_COST_M;
+}
+
+export function computeCrossingCostM(crossingLengthM: number): number {
+  return crossingLengthM * CROSSING_COST_FACTOR;
+}
+
+/** Makes the machine merge into a lap instead of looping onto it. */
+export function computeSteeringCostM(
+  curve: Curve,
+  turnRadiusM: number,
+): number {
+  const sweepRad = curve.reduce(
+    (sumRad, arc) => sumRad + Math.abs(arc.curvature * arc.lengthM),
+    0,
+  );
+  return STEERING_COST_FACTOR * turnRadiusM * sweepRad;
+}
+
+export function computeManualCostM(separationM: number): number {
+  return MANUAL_CONNECTION_COST_M + separationM;
+}
+
+export function computeSeparationCostM(separationM: number): number {
+  return separationM * SEPARATION_COST_FACTOR;
+}

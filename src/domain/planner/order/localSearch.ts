@@ -1,0 +1,135 @@
+import { computeDistance } from '../../geometry';
+import type { Task } from '../../tasks';
+import { getOppositeEnd, type LinkGraph } from './linkGraph';
+import {
+  applyExchange,
+  createTour,
+  isExchangeValid,
+  listEntries,
+} from './tour';
+
+/** The cost of beginning and of finishing the route at each pass end. */
+export interface TerminalCosts {
+  startCostsM: number[];
+  finishCostsM: number[];
+}
+
+/** Links tried at each depth of an exchange; it replaces at most one more link than there are depths. */
+const BREADTH_BY_DEPTH = [10, 6, 3, 2];
+const MIN_GAIN_M = 0.05;
+
+/**
+ * Improves a tour by sequential exchanges of up to five links, as in Lin-Kernighan.
+ * Moves are found with lower bounds, and only their links are resolved.
+ */
+export function* improveTour(
+  graph: LinkGraph,
+  initialEntries: readonly number[],
+  { startCostsM, finishCostsM }: TerminalCosts,
+): Task<{ entries: number[]; costM: number }> {
+  const { exits, neighbourLinks, getLink } = graph;
+  const endCount = exits.length;
+  const tour = createTour(initialEntries);
+  const { mates } = tour;
+
+  function getCostM(first: number, second: number): number {
+    if (first < endCount && second < endCount) {
+      return getLink(first, second).costM;
+    }
+    const costsM =
+      Math.max(first, second) === endCount ? finishCostsM : startCostsM;
+    return costsM[Math.min(first, second)] ?? Infinity;
+  }
+
+  const mateCostsM = Array.from(mates, (mate, end) => getCostM(end, mate));
+
+  function canClose(ends: number[], gainM: number): boolean {
+    const first = ends[0];
+    const last = ends[ends.length - 1];
+    return (
+      (first >= endCount ||
+        last >= endCount ||
+        computeDistance(exits[first], exits[last]) < gainM) &&
+      gainM - getCostM(first, last) > MIN_GAIN_M &&
+      isExchangeValid(tour, ends)
+    );
+  }
+
+  /** Links the last of `ends` to `next`, which frees the mate of `next`. */
+  function tryLink(ends: number[], next: number, gainM: number): boolean {
+    ends.push(next, mates[next]);
+    if (
+      canClose(ends, gainM + mateCostsM[next]) ||
+      extendExchange(ends, gainM + mateCostsM[next])
+    ) {
+      return true;
+    }
+    ends.pop();
+    ends.pop();
+    return false;
+  }
+
+  function extendExchange(ends: number[], gainM: number): boolean {
+    const last = ends[ends.length - 1];
+    const depth = ends.length / 2 - 1;
+    if (last >= endCount || depth === BREADTH_BY_DEPTH.length) {
+      return false;
+    }
+    const links = neighbourLinks[last];
+    let breadth = BREADTH_BY_DEPTH[depth];
+    for (let index = 0; index < links.length && breadth > 0; index++) {
+      const remainingGainM = gainM - links[index].costM;
+      if (remainingGainM > MIN_GAIN_M) {
+        const next = getOppositeEnd(links[index], last);
+        if (!ends.includes(next)) {
+          breadth--;
+          if (tryLink(ends, next, remainingGainM)) {
+            return true;
+          }
+        }
+      }
+    }
+    for (let next = endCount; next < mates.length && depth < 2; next++) {
+      const remainingGainM = gainM - getCostM(last, next);
+      if (
+        remainingGainM > MIN_GAIN_M &&
+        !ends.includes(next) &&
+        tryLink(ends, next, remainingGainM)
+      ) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  // A Set iterates over the ends that are added during the iteration, so it serves as the queue.
+  const pendingEnds = new Set(mates.keys());
+  for (const end of pendingEnds) {
+    yield 1 - pendingEnds.size / mates.length;
+    pendingEnds.delete(end);
+    const ends = [mates[end], end];
+    if (!extendExchange(ends, mateCostsM[end])) {
+      continue;
+    }
+    let gainM = 0;
+    for (let index = 1; index < ends.length; index += 2) {
+      const next = ends[(index + 1) % ends.length];
+      if (ends[index] < endCount && next < endCount) {
+        yield* graph.resolveLink(getLink(ends[index], next));
+      }
+      gainM += mateCostsM[ends[index]] - getCostM(ends[index], next);
+    }
+    pendingEnds.add(end);
+    if (gainM > MIN_GAIN_M / 2) {
+      applyExchange(tour, ends);
+      for (const changedEnd of ends) {
+        mateCostsM[changedEnd] = getCostM(changedEnd, mates[changedEnd]);
+        pendingEnds.add(changedEnd);
+      }
+    }
+  }
+  return {
+    entries: listEntries(tour),
+    costM: mateCostsM.reduce((sum, costM) => sum + costM) / 2,
+  };
+}

@@ -1,0 +1,101 @@
+import type { Point } from '@furrowline/contracts';
+import type { Task } from '../../tasks';
+import type { Connector } from '../connections/connector';
+import {
+  type Departure,
+  joinLap,
+  type LapEntry,
+  listDepartures,
+} from '../connections/lapEntry';
+import type { Pose } from '../curves/curve';
+import {
+  createLoopPair,
+  findNearestStation,
+  type LoopPair,
+  sliceLoop,
+} from '../curves/loop';
+import type { Lap } from '../headland/laps';
+import { createConnectionLeg, type Leg } from '../route/leg';
+import { findMinimum } from '../selection';
+import type { Workspace } from '../workspace';
+
+interface PendingLap extends Lap {
+  loops: LoopPair;
+  /** The adjacent lap toward the edge, which is worked after this one. */
+  parent?: PendingLap;
+}
+
+const STATION_STEP_RADII = 0.6;
+
+function measureDistance(lap: PendingLap, point: Point): number {
+  return findNearestStation(lap.loops[0], point).distanceM;
+}
+
+/**
+ * Orders `laps` from the inside out, so that each erases the wheel marks of the
+ * last, and connects them from `start`. The last lap ends at the field's entrance.
+ */
+export function* orderLaps(
+  laps: readonly Lap[],
+  start: Pose | null,
+  workspace: Workspace,
+  connector: Connector,
+): Task<Leg[]> {
+  const { entrance, turnRadiusM } = workspace;
+  let pending: PendingLap[] = [];
+  for (const lap of laps) {
+    yield 0;
+    pending.push({
+      ...lap,
+      loops: createLoopPair(lap.curve, STATION_STEP_RADII * turnRadiusM),
+    });
+  }
+  for (const lap of pending) {
+    yield 0;
+    lap.parent = findMinimum(pending, other =>
+      other.level === lap.level - 1
+        ? measureDistance(other, lap.curve[0])
+        : Infinity,
+    );
+  }
+  const finalLap = findMinimum(
+    pending.filter(lap => !lap.parent && !lap.isAroundObstacle),
+    lap =>
+      entrance ? measureDistance(lap, entrance) : -lap.loops[0].stations.length,
+  );
+  const legs: Leg[] = [];
+  let departures: Departure[] = start ? [{ pose: start, approach: [] }] : [];
+  while (pending.length > 0) {
+    yield 1 - pending.length / laps.length;
+    const position = departures[0]?.pose ?? pending[0].curve[0];
+    const blockedLaps = new Set([finalLap, ...pending.map(lap => lap.parent)]);
+    const available = pending.filter(lap => !blockedLaps.has(lap));
+    const aroundObstacles = available.filter(lap => lap.isAroundObstacle);
+    const next =
+      findMinimum(
+        aroundObstacles.length > 0 ? aroundObstacles : available,
+        lap => measureDistance(lap, position),
+      ) ?? pending[0];
+    const finish =
+      entrance && !next.isAroundObstacle
+        ? { point: entrance, remainingLapCount: next.level }
+        : null;
+    const { loop, stationIndex, curve }: LapEntry = yield* joinLap(
+      departures,
+      next.loops,
+      finish,
+      workspace,
+      connector,
+    );
+    if (departures.length > 0) {
+      legs.push(createConnectionLeg(curve, workspace));
+    }
+    legs.push({
+      kind: 'headland',
+      curve: sliceLoop(loop, stationIndex, loop.stations.length),
+    });
+    departures = listDepartures(loop, stationIndex);
+    pending = pending.filter(lap => lap !== next);
+  }
+  return legs;
+}

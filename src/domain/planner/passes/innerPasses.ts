@@ -1,0 +1,135 @@
+import {
+  computeBounds,
+  computeRegionArea,
+  findCentreIntervals,
+  findTouchingIntervals,
+  mergeIntervals,
+  type Region,
+  scanBands,
+  sumIntervalLengths,
+} from '../../geometry';
+import type { Task } from '../../tasks';
+import type { Arc } from '../curves/curve';
+import { simplifyRing } from '../headland/outline';
+import {
+  estimateDirectionCostM,
+  estimateLayoutCostM,
+} from '../objectives/directionCost';
+import { selectLowest } from '../selection';
+import { assertPassLineCount } from '../limits';
+import type { Workspace } from '../workspace';
+import { listEdgeDirections, listUniformDirections } from './edgeDirections';
+import { alignRegion, createAlignedLine } from './alignedFrame';
+
+/** Parallel lines whose swaths cover a region. */
+export interface PassLayout {
+  directionRad: number;
+  lines: Arc[];
+}
+
+const EDGE_DIRECTION_COUNT = 10;
+const UNIFORM_DIRECTION_COUNT = 90;
+const SHORTLIST_DIRECTION_COUNT = 6;
+/** A sliver at either side gets no pass of its own up to this share of the region's area... */
+const MAX_SLIVER_AREA_RATIO = 0.001;
+/** ...and this share of the implement width. */
+const MAX_SLIVER_WIDTH_RATIO = 0.25;
+const SLIVER_STEP_COUNT = 10;
+
+/** Returns how far the passes may stay from the region's extreme at `edgeY`; `sign` points into the region. */
+function measureSliverWidth(
+  region: Region,
+  edgeY: number,
+  sign: number,
+  widthM: number,
+): number {
+  const stepM = (MAX_SLIVER_WIDTH_RATIO * widthM) / SLIVER_STEP_COUNT;
+  const bands = scanBands(region, {
+    firstY:
+      sign > 0 ? edgeY + stepM / 2 : edgeY - stepM * (SLIVER_STEP_COUNT - 0.5),
+    spacingM: stepM,
+    count: SLIVER_STEP_COUNT,
+    halfWidthM: 0,
+  });
+  let remainingAreaM2 = MAX_SLIVER_AREA_RATIO * computeRegionArea(region);
+  const stepCount = (sign > 0 ? bands : bands.reverse()).filter(band => {
+    remainingAreaM2 -= stepM * sumIntervalLengths(findCentreIntervals(band));
+    return remainingAreaM2 >= 0;
+  }).length;
+  return Math.max(0.002, stepCount * stepM);
+}
+
+/** Returns the layouts with the fewest lines along `directionRad`: one flush with each side of the region. */
+function listLayouts(
+  source: Region,
+  directionRad: number,
+  workspace: Workspace,
+): PassLayout[] {
+  const { halfWidthM, spacingM, turnRadiusM } = workspace;
+  const region = alignRegion(source, directionRad);
+  const { minY, maxY } = computeBounds(region[0]);
+  const lowSliverM = measureSliverWidth(region, minY, 1, 2 * halfWidthM);
+  const highSliverM = measureSliverWidth(region, maxY, -1, 2 * halfWidthM);
+  const spanM = maxY - minY - 2 * halfWidthM;
+  const count =
+    1 + Math.max(0, Math.ceil((spanM - lowSliverM - highSliverM) / spacingM));
+  assertPassLineCount(count);
+  const surplusM = (count - 1) * spacingM - spanM;
+  const shifts =
+    surplusM > 0
+      ? [0, surplusM]
+      : [(surplusM * lowSliverM) / (lowSliverM + highSliverM)];
+  const extensionM = workspace.outline.toleranceM / 2;
+  return shifts.map(shiftM => ({
+    directionRad,
+    lines: scanBands(region, {
+      firstY: minY + halfWidthM - shiftM,
+      spacingM,
+      count,
+      halfWidthM: halfWidthM - 0.002,
+    }).flatMap(band =>
+      // Driving on through a short gap is cheaper than turning on both sides of it.
+      mergeIntervals(findTouchingIntervals(band), 2 * turnRadiusM).map(
+        ({ start, end }) =>
+          createAlignedLine(
+            { start: start - extensionM, end: end + extensionM },
+            band.y,
+            directionRad,
+          ),
+      ),
+    ),
+  }));
+}
+
+/** Returns up to `maxCount` layouts for a connected `region`, the most promising first. */
+export function* proposeLayouts(
+  region: Region,
+  workspace: Workspace,
+  fixedDirectionRad: number | null,
+  maxCount: number,
+): Task<PassLayout[]> {
+  const coarseRegion = region.map(ring =>
+    simplifyRing(ring, workspace.spacingM / 4),
+  );
+  yield 0;
+  const directions =
+    fixedDirectionRad === null
+      ? selectLowest(
+          [
+            ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
+            ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
+          ],
+          SHORTLIST_DIRECTION_COUNT,
+          directionRad =>
+            estimateDirectionCostM(coarseRegion, directionRad, workspace),
+        )
+      : [fixedDirectionRad];
+  const layouts: PassLayout[] = [];
+  for (const directionRad of directions) {
+    yield 0;
+    layouts.push(...listLayouts(region, directionRad, workspace));
+  }
+  return selectLowest(layouts, maxCount, layout =>
+    estimateLayoutCostM(layout.lines, workspace),
+  );
+}
