@@ -1,44 +1,6 @@
-import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
-import {
-  computeDistance,
-  computeSegmentDistance,
-} from '../../src/domain/geometry';
-import {
-  createTerminalFixture,
-  engageOnRoute,
-} from '../testing/terminalFixture';
+import { driveRoute } from '../testing/routeDriving';
+import { createTerminalFixture } from '../testing/terminalFixture';
 import { buildTestRoute } from '../testing/testRoutes';
-
-/** Drives `route` to its end, and measures the true distance from it at each step. */
-async function driveRoute(fixture, route) {
-  const { clock, terminal, service } = fixture;
-  const plane = createLocalPlane(route.origin);
-  const points = route.segments.flatMap(segment => segment.points);
-  const errorsCm = [];
-  const statuses = [];
-  await engageOnRoute(fixture, route);
-  service.events.on('status', status => {
-    const point = plane.toPoint(terminal.getPose());
-    const distancesM = points
-      .slice(1)
-      .map((end, index) => computeSegmentDistance(point, points[index], end));
-    errorsCm.push(100 * Math.min(...distancesM));
-    statuses.push(status);
-  });
-  await clock.advanceUntil(() => !terminal.isEngaged(), 900_000);
-  const result = {
-    statuses,
-    errorsCm,
-    reason: statuses.at(-1).disengageReason,
-    maxErrorCm: Math.max(...errorsCm),
-    meanErrorCm: errorsCm.reduce((sum, value) => sum + value) / errorsCm.length,
-    endErrorM: computeDistance(
-      plane.toPoint(terminal.getPose()),
-      points.at(-1),
-    ),
-  };
-  return result;
-}
 
 function createTurns(radiusM) {
   const arc = (turnCount, side) => ({

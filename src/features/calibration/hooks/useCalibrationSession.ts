@@ -24,11 +24,12 @@ function countResults({
 /** Feeds the terminal's statuses to a session. Each result sounds a cue, as the driver's eyes are on the field. */
 export function useCalibrationSession(machine: Machine): CalibrationStore {
   const { terminal } = useServices();
-  const { sound } = usePlatform();
+  const { sound, keepAwake } = usePlatform();
   const [store] = useState(() =>
     createStore(() => startStep('steeringCentre')),
   );
 
+  useEffect(() => keepAwake.acquire(), [keepAwake]);
   useEffect(() => {
     function handleStatus(status: TerminalStatus): void {
       const sample = toCalibrationSample(status, machine);

@@ -1,0 +1,16 @@
+import { createSimulationClock } from './simulationClock';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('runs at the chosen speed, and a stall slows simulated time', async () => {
+  const clock = createSimulationClock();
+  clock.setSpeed(10);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(clock.getMonotonicTimeMs()).toBe(10_000);
+  jest.setSystemTime(Date.now() + 60_000);
+  await jest.advanceTimersByTimeAsync(10);
+  expect(clock.getMonotonicTimeMs()).toBe(10_500);
+  expect(clock.getWallTimeMs()).toBe(Date.now());
+  clock.dispose();
+});
