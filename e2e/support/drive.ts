@@ -3,6 +3,7 @@ import { TERMINAL_DEFINITIONS } from '../../dev/simulator/terminalDefinitions';
 import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import { expect, getButton, openTab } from './fixtures';
+import { setSimulationSpeed } from './machines';
 import { seedRecords } from './seed';
 
 const FAST_SIMULATION_SPEED = 20;
@@ -46,22 +47,6 @@ export function buildFarm({
     fields: [fieldRecord],
     paths: [pathRecord],
   };
-}
-
-/** Calls a method of the simulated terminal, such as `setFix` or `dropLink`. */
-export function controlTerminal(page, method, ...args) {
-  return page.evaluate(
-    ([name, values]) =>
-      window.furrowlineDev.simulator.terminal[name](...values),
-    [method, args],
-  );
-}
-
-export function setSimulationSpeed(page, speed) {
-  return page.evaluate(
-    value => window.furrowlineDev.clock.setSpeed(value),
-    speed,
-  );
 }
 
 /** Returns one attribute of the job controller's state. */

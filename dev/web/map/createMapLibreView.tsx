@@ -1,4 +1,4 @@
-import { Map as MapLibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
+import { type Map as MapLibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {
@@ -20,6 +20,7 @@ import {
   type MapViewProps,
 } from '../../../src/platform/ports/map';
 import { applyScene } from './applyScene';
+import { PacedMap } from './PacedMap';
 
 const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 const ATTRIBUTION_STYLE: CSSProperties = {
@@ -58,7 +59,7 @@ function createMap(
   container: HTMLElement,
   getProps: () => MapViewProps,
 ): MapLibreMap {
-  const map = new MapLibreMap({
+  const map = new PacedMap({
     container,
     style: createBaseStyle(getProps().backgroundColor),
     ...toCameraOptions(getProps().initialCamera),
@@ -93,6 +94,7 @@ function createMap(
     getProps().onPress({ lat: lngLat.lat, lon: lngLat.wrap().lng }),
   );
   map.on('dataloading', () => (container.dataset.idle = 'false'));
+  map.on('movestart', () => (container.dataset.idle = 'false'));
   map.on('idle', () => (container.dataset.idle = 'true'));
   return map;
 }
@@ -102,7 +104,7 @@ export function createMapLibreView(accessToken?: string): MapView {
   setWorkerUrl(workerUrl);
 
   return function MapLibreView(props: MapViewProps): ReactElement {
-    const { ref, scene, insets } = props;
+    const { ref, scene, insets, backgroundColor } = props;
     const containerRef = useRef<HTMLDivElement>(null);
     const mapRef = useRef<MapLibreMap>(null);
     const propsRef = useRef(props);
@@ -119,6 +121,8 @@ export function createMapLibreView(accessToken?: string): MapView {
       const map = createMap(containerRef.current!, () => propsRef.current);
       mapRef.current = map;
       map.once('style.load', () => {
+        // The container's background costs less than a layer that fills every tile.
+        map.removeLayer('background');
         if (accessToken) {
           addImagery(map, accessToken);
         }
@@ -150,7 +154,11 @@ export function createMapLibreView(accessToken?: string): MapView {
 
     return (
       <>
-        <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />
+        <div
+          ref={containerRef}
+          data-testid="map"
+          style={{ ...CONTAINER_STYLE, backgroundColor }}
+        />
         {!!accessToken && (
           <a
             href="https://www.mapbox.com/about/maps/"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Row } from '../../../shared/components/Stack';
 import { Statistic } from '../../../shared/components/Statistic';
+import { createStyles } from '../../../shared/context/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useDriveState } from '../hooks/useDriveState';
 
@@ -12,6 +13,7 @@ const BEARING_STEP_DEG = 5;
 /** The distance and direction to the next pass, as seen from the seat. */
 export function ApproachGuide(): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatQuantity } = useFormatter();
   const guide = useDriveState(({ guidance }) => {
     const approach = guidance?.approach;
@@ -29,7 +31,7 @@ export function ApproachGuide(): ReactElement | null {
     return null;
   }
   return (
-    <Row gap="md">
+    <Row gap="md" style={styles.guide}>
       <View style={{ transform: [{ rotate: `${guide.bearingDeg}deg` }] }}>
         <Icon name="arrow-up-bold" size={56} color="mapAccent" />
       </View>
@@ -42,3 +44,7 @@ export function ApproachGuide(): ReactElement | null {
     </Row>
   );
 }
+
+const useStyles = createStyles(({ scale }) => ({
+  guide: { width: '100%', maxWidth: 240 * scale, alignSelf: 'center' },
+}));

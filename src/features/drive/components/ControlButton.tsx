@@ -29,7 +29,7 @@ export function ControlButton({
   const styles = useStyles();
   const { colors } = useTheme();
   const enabledColor = tone === 'fault' ? 'onFault' : 'onStatus';
-  const color = isEnabled ? enabledColor : 'inputBorder';
+  const color = isEnabled ? enabledColor : 'secondaryText';
   return (
     <Pressable
       role="button"
@@ -46,7 +46,7 @@ export function ControlButton({
           backgroundColor: colors[tone],
           borderColor: colors[tone],
         },
-        pressed && styles.pressed,
+        (pressed || !isEnabled) && styles.dimmed,
       ]}
     >
       {isLoading ? (
@@ -77,5 +77,5 @@ const useStyles = createStyles(({ colors, radii, sizes, scale }) => ({
     borderRadius: radii.card,
   },
   spinner: { height: ICON_SIZE * scale },
-  pressed: { opacity: 0.65 },
+  dimmed: { opacity: 0.65 },
 }));

@@ -1,20 +1,11 @@
-import type { JobState } from '@furrowline/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, type ChipProps } from '../../../shared/components/Chip';
+import { Chip } from '../../../shared/components/Chip';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { JOB_STATE_CHIPS } from '../../../shared/jobs/jobStateChips';
 import { ConnectionChip, FixChip } from '../../../shared/machines/MachineChips';
 import { useDriveState } from '../hooks/useDriveState';
 import { useNudgeLabel } from '../hooks/useNudgeLabel';
-
-const STATE_CHIPS: Record<JobState, Omit<ChipProps, 'label'>> = {
-  ready: { tone: 'info' },
-  running: { tone: 'success', icon: 'steering' },
-  paused: { tone: 'warning', icon: 'pause' },
-  interrupted: { tone: 'danger' },
-  stopped: { tone: 'neutral' },
-  completed: { tone: 'success' },
-};
 
 interface DrivePillsProps {
   terminalId: string | undefined;
@@ -43,7 +34,7 @@ export function DrivePills({
     <>
       {state && (
         <Chip
-          {...STATE_CHIPS[state]}
+          {...JOB_STATE_CHIPS[state]}
           label={t(`job.state.${state}`)}
           testID="job-state"
         />

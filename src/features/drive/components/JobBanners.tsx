@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isFaultCause, isUnfinished } from '../../../domain/job/jobStatus';
 import { Banner, type BannerProps } from '../../../shared/components/Banner';
-import { useDriveState } from '../hooks/useDriveState';
+import { useDriveState, useIsSteering } from '../hooks/useDriveState';
 import { RunningJobBar } from './RunningJobBar';
 
 interface JobBannersProps {
@@ -85,9 +85,7 @@ export function JobBanners({
   onOpenDrive,
 }: JobBannersProps): ReactElement {
   const { t } = useTranslation();
-  const isSteering = useDriveState(
-    drive => drive.state === 'running' || drive.isEngaging,
-  );
+  const isSteering = useIsSteering();
   const crossing = useDriveState(state => state.guidance?.predictedCrossing);
   const isFixDegraded = useDriveState(
     drive =>

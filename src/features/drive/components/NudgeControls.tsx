@@ -24,9 +24,6 @@ export function NudgeControls(): ReactElement {
   const { jobController } = useServices();
   const { formatQuantity } = useFormatter();
   const formatNudge = useNudgeLabel();
-  const offsetCm = useDriveState(state =>
-    Math.round(state.lateralOffsetM * 100),
-  );
   const hasPosition = useDriveState(state => state.guidance !== null);
   const isClamped = useDriveState(state => state.isNudgeClamped);
   return (
@@ -36,9 +33,6 @@ export function NudgeControls(): ReactElement {
           {t('drive.nudge.clamped')}
         </Text>
       )}
-      <Text variant="captionStrong" color="secondaryText">
-        {offsetCm === 0 ? t('drive.nudge.title') : formatNudge(offsetCm)}
-      </Text>
       <Row align="stretch">
         {STEPS.map(({ deltaCm, icon }) => (
           <Touchable

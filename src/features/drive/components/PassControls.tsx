@@ -6,7 +6,7 @@ import { Text } from '../../../shared/components/Text';
 import { useServices } from '../../../shared/context/services';
 import type { PickerOption } from '../../../shared/forms/OptionDialog';
 import { Picker } from '../../../shared/forms/Picker';
-import { useDriveState } from '../hooks/useDriveState';
+import { useDriveState, useIsSteering } from '../hooks/useDriveState';
 
 function PassPicker(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ function PassPicker(): ReactElement {
   return (
     <Column isFlexible>
       <Picker
-        label={t('drive.passes.title')}
+        label={t('drive.passes.next')}
         options={options}
         value={selectedPassNumber}
         onChange={jobController.selectPass}
@@ -47,9 +47,7 @@ function PassPicker(): ReactElement {
 export function PassControls(): ReactElement {
   const { t } = useTranslation();
   const { jobController } = useServices();
-  const isSteering = useDriveState(
-    drive => drive.state === 'running' || drive.isEngaging,
-  );
+  const isSteering = useIsSteering();
   const skippedPassNumbers = useDriveState(state => state.skippedPassNumbers);
   return (
     <Column>

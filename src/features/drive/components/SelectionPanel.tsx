@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanningError } from '../../../domain/planner';
 import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { FieldPicker } from '../../../shared/fields/FieldPicker';
 import { PathPicker } from '../../../shared/fields/PathPicker';
@@ -15,6 +16,7 @@ import {
   type JobPreparation,
 } from '../hooks/useJobPreparation';
 import type { JobChoice, SelectedRecords } from '../hooks/useJobSelection';
+import { JobAdjustments } from './JobAdjustments';
 import { JobNotice } from './JobNotice';
 import { UnfinishedJobs } from './UnfinishedJobs';
 
@@ -78,11 +80,19 @@ export function SelectionPanel({
   records,
   onChange,
 }: SelectionPanelProps): ReactElement {
+  const { t } = useTranslation();
   const { machine, preset, field, path, isLoading } = records;
   const machines = useMachines().data ?? [];
   const preparation = useJobPreparation(records);
+  const isReady = useDriveState(({ state }) => state === 'ready');
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  if (isReady && isAdjusting) {
+    return <JobAdjustments onClose={() => setIsAdjusting(false)} />;
+  }
   return (
     <>
+      {!isLoading && !(machine && path) && <SetupPrompt {...records} />}
+      {preparation.error && <PreparationError {...preparation} />}
       <UnfinishedJobs />
       {machine && (
         <MachinePicker
@@ -105,10 +115,16 @@ export function SelectionPanel({
           />
         </FieldRow>
       )}
-      {!isLoading && !(machine && path) && <SetupPrompt {...records} />}
-      {preparation.error && <PreparationError {...preparation} />}
       <LoadProgress />
       <JobNotice />
+      {isReady && (
+        <Button
+          variant="link"
+          icon="tune-variant"
+          label={t('drive.adjust')}
+          onPress={() => setIsAdjusting(true)}
+        />
+      )}
     </>
   );
 }

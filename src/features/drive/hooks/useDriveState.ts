@@ -7,3 +7,10 @@ import type { DriveState } from '../../../store/driveStore';
 export function useDriveState<T>(selector: (state: DriveState) => T): T {
   return useStore(useServices().driveStore.store, useShallow(selector));
 }
+
+/** Returns whether steering is engaged, or a tap is about to engage it. */
+export function useIsSteering(): boolean {
+  return useDriveState(
+    ({ state, isEngaging }) => state === 'running' || isEngaging,
+  );
+}

@@ -23,7 +23,7 @@ export function useLiveTrack(isEnabled: boolean): void {
       .getTracks()
       .slice(0, -1)
       .map((track, index) =>
-        buildTrackSource(track, widthM, `inherited${index}`),
+        buildTrackSource(track, track.implementWidthM, `inherited${index}`),
       );
     return () => [
       ...inheritedSources,

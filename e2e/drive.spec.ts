@@ -1,0 +1,164 @@
+import { buildField, buildPath } from '../dev/testing/records';
+import {
+  buildFarm,
+  completeJob,
+  engageSteering,
+  expectJobState,
+  getFarmPosition,
+  getJobValue,
+  selectJob,
+  startFarmJob,
+} from './support/drive';
+import { expect, getButton, openApp, openTab, test } from './support/fixtures';
+import { callTerminal } from './support/machines';
+import { expectMapSource, getMapCamera } from './support/map';
+import { seedRecords } from './support/seed';
+
+test('acceptance 3: Start on an uncalibrated machine prompts to calibrate', async ({
+  page,
+}) => {
+  await seedRecords(
+    page,
+    buildFarm({ machine: { calibrated: false, calibration: null } }),
+  );
+  await openTab(page, 'Drive');
+  await expectJobState(page, 'Ready');
+  await getButton(page, 'Start').click();
+
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText('Calibrate this machine first');
+  expect(await callTerminal(page, 'isEngaged')).toBe(false);
+  await getButton(dialog, 'Calibrate').click();
+  await expect(
+    page.getByRole('heading', { name: 'Calibration' }),
+  ).toBeVisible();
+  expect(await getJobValue(page, 'state')).toBe('ready');
+});
+
+test('Drive suggests the field that the tractor is in, and works it to the summary', async ({
+  page,
+}) => {
+  const distantField = buildField({
+    name: 'Distant paddy',
+    createdAt: '2026-01-01T00:00:00.000Z',
+  });
+  await seedRecords(page, {
+    fields: [distantField],
+    paths: [buildPath({ fieldId: distantField.id })],
+  });
+  await seedRecords(page, buildFarm({ passCount: 2, lengthM: 18 }));
+  await openTab(page, 'Drive');
+  await expect(getButton(page, 'Field: North paddy')).toBeVisible();
+  await expect(page.getByTestId('drive-passCount')).toHaveText('2');
+  await expectMapSource(page, 'route');
+
+  await engageSteering(page);
+  await expect(page.getByTestId('drive-pass')).toHaveText(/^[12] \/ 2$/);
+  await expect(page.getByTestId('cross-track-error')).toHaveText(/^\d+$/);
+  await expect(page.getByTestId('cue')).toContainText('End of pass');
+  await expectMapSource(page, 'track');
+  await completeJob(page);
+
+  await expect(page.getByText('Job completed')).toBeVisible();
+  await expect(page.getByTestId('drive-distance')).toHaveText(
+    /^(2\d|3[01]) m$/,
+  );
+  await getButton(page, 'View job').click();
+  await expect(getButton(page, 'Back')).toBeVisible();
+});
+
+test('a double tap on Pause leaves steering off, and a stopped job can be continued', async ({
+  page,
+}) => {
+  await startFarmJob(page);
+  await expectMapSource(page, 'track');
+  await getButton(page, 'Pause').click();
+  await expect(getButton(page, 'Resume')).toBeEnabled();
+  await page.mouse.down();
+  await page.mouse.up();
+  expect(await getJobValue(page, 'isEngaging')).toBe(false);
+  expect(await getJobValue(page, 'state')).toBe('paused');
+
+  await getButton(page, 'Stop').click();
+  await expectJobState(page, 'Stopped');
+  await getButton(page, 'Continue where it stopped').click();
+  await expectMapSource(page, 'inherited');
+  await engageSteering(page);
+  await expectJobState(page, 'Running');
+});
+
+test('Pause is one tap away on another tab, and the job can be left for later', async ({
+  page,
+}) => {
+  await startFarmJob(page);
+  await openTab(page, 'Fields');
+  await getButton(page.getByTestId('running-job-bar'), 'Pause').click();
+  await expect.poll(() => callTerminal(page, 'isEngaged')).toBe(false);
+
+  await openTab(page, 'Drive');
+  await getButton(page, 'Adjust').click();
+  await getButton(page, 'Passes').click();
+  await getButton(page, 'Leave this job for later').click();
+  await expectJobState(page, 'Ready');
+  await getButton(page, 'Unfinished jobs (1)').click();
+  await page.getByRole('dialog').getByText('North paddy').click();
+  await expectJobState(page, 'Paused');
+});
+
+test('a nudge to the east survives turning round and a restart', async ({
+  page,
+}) => {
+  await startFarmJob(page);
+  await getButton(page, 'Adjust').click();
+  await getButton(page, 'Nudge 10 cm right').click();
+  await expect(page.getByTestId('nudge')).toHaveText('Nudge 10 cm right');
+  await getButton(page, 'Pause').click();
+  await callTerminal(page, 'setPose', {
+    ...getFarmPosition(2.4, 50),
+    headingDeg: 180,
+  });
+  await expect(page.getByTestId('nudge')).toHaveText('Nudge 10 cm left');
+
+  await openApp(page);
+  await callTerminal(page, 'setPose', {
+    ...getFarmPosition(2.4, 50),
+    headingDeg: 180,
+  });
+  await openTab(page, 'Drive');
+  await expect(page.getByTestId('nudge')).toHaveText('Nudge 10 cm left');
+  await expect(
+    page.getByRole('img', { name: /The line is (8|9|1[0-2]) cm to the left/ }),
+  ).toBeVisible();
+
+  await getButton(page, 'Adjust').click();
+  await getButton(page, 'Passes').click();
+  await selectJob(page, { 'Next pass': 'Pass 4' });
+  await expect(page.getByText('To pass 4')).toBeVisible();
+});
+
+test('the camera follows heading up or north up, and reversing does not flip it', async ({
+  page,
+}) => {
+  const getBearingDeg = async () =>
+    Math.round((await getMapCamera(page)).bearingDeg / 10) * 10 + 0;
+  await seedRecords(page, buildFarm());
+  await callTerminal(page, 'setPose', {
+    ...getFarmPosition(10, 50),
+    headingDeg: 90,
+  });
+  await openTab(page, 'Drive');
+  await getButton(page, 'Follow the machine').click();
+  await expect.poll(getBearingDeg).toBe(90);
+
+  await callTerminal(page, 'driveByHand', -1, 0);
+  await expect(page.getByText('Reverse', { exact: true })).toBeVisible();
+  expect(await getBearingDeg()).toBe(90);
+  await getButton(page, 'Switch to north up').click();
+  await expect.poll(getBearingDeg).toBe(0);
+
+  await page.mouse.move(100, 150);
+  await page.mouse.down();
+  await page.mouse.move(200, 200, { steps: 6 });
+  await page.mouse.up();
+  await expect(getButton(page, 'Follow the machine')).toBeVisible();
+});

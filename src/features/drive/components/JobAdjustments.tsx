@@ -1,0 +1,42 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Row } from '../../../shared/components/Stack';
+import { NudgeControls } from './NudgeControls';
+import { PassControls } from './PassControls';
+
+const GROUPS = ['nudge', 'passes'] as const;
+
+/** Shows the nudge or the pass controls, so that the map keeps its room. `children` follow the pass controls. */
+export function JobAdjustments({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  const [group, setGroup] = useState<(typeof GROUPS)[number]>('nudge');
+  return (
+    <>
+      <Row>
+        {GROUPS.map(name => (
+          <Button
+            key={name}
+            isFlexible
+            variant={name === group ? 'primary' : 'secondary'}
+            label={t(`drive.${name}.title`)}
+            onPress={() => setGroup(name)}
+          />
+        ))}
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {group === 'nudge' ? (
+        <NudgeControls />
+      ) : (
+        <>
+          <PassControls />
+          {children}
+        </>
+      )}
+    </>
+  );
+}
