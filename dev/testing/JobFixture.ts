@@ -9,6 +9,7 @@ import type {
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import type { JobBlocker } from '../../src/domain/job/blockers';
 import { createI18n } from '../../src/i18n/createI18n';
+import type { OpenDatabase } from '../../src/platform/ports/database';
 import { createBatteryMonitor } from '../../src/services/battery/createBatteryMonitor';
 import type { AccountDatabase } from '../../src/services/database/AccountDatabase';
 import { createJobController } from '../../src/services/job/createJobController';
@@ -45,8 +46,8 @@ export interface JobFixtureOptions {
   field?: Partial<Field>;
   path?: Partial<Path>;
   linkConditions?: Partial<LinkConditions>;
-  /** Holds the database file; in memory by default. */
-  directory?: string;
+  /** In memory by default. */
+  openDatabase?: OpenDatabase;
 }
 
 /**
@@ -121,7 +122,7 @@ export class JobFixture {
     this.database = await openTestDatabase({
       clock: this.clock,
       openDatabase: injectStorageFault(
-        createNodeDatabaseOpener(this.options.directory),
+        this.options.openDatabase ?? createNodeDatabaseOpener(),
         () => this.device.isStorageFull,
       ),
     });

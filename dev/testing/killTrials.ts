@@ -59,7 +59,9 @@ async function inspectDatabase(
   directory: string,
   committedPoints: TrackPoint[],
 ): Promise<KillOutcome> {
-  const fixture = new JobFixture({ directory });
+  const fixture = new JobFixture({
+    openDatabase: createNodeDatabaseOpener(directory),
+  });
   await fixture.openDatabase();
   await fixture.launchApp();
   const { job, track } = await fixture.readStoredJob();

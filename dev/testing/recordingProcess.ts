@@ -1,6 +1,7 @@
 // Drives a job into the database in the directory argv[2] until it is killed,
 // and prints each track point as a line of JSON once its commit has returned.
 import { writeSync } from 'node:fs';
+import { createNodeDatabaseOpener } from './database';
 import { JobFixture } from './JobFixture';
 import { buildRectangle } from './records';
 
@@ -17,6 +18,6 @@ class ReportingFixture extends JobFixture {
 }
 
 void ReportingFixture.createRunning({
-  directory: process.argv[2],
+  openDatabase: createNodeDatabaseOpener(process.argv[2]),
   field: { boundary: buildRectangle(1000, 100) },
 }).then(fixture => fixture.driveToCompletion());

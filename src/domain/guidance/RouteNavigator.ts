@@ -4,36 +4,27 @@ import type {
   Point,
   Route,
 } from '@furrowline/contracts';
-import { movePoint } from '../geometry';
 import type { PauseCause } from '../job/jobStatus';
-import {
-  computeApproach,
-  findTarget,
-  getMachinePoseAt,
-  type PassPosition,
-} from './approach';
+import { computeApproach, findTarget, type PassPosition } from './approach';
 import {
   createCrossingPredictor,
   type CrossingPredictor,
 } from './crossingPrediction';
 import { findCue } from './cues';
 import type { Guidance, MachineMotion } from './guidance';
-import { measureRightward, translatePoints } from './measuredLine';
+import { translatePoints } from './measuredLine';
 import type { NavigationView } from './navigationView';
 import { findNextIndex, type RouteContext } from './nextPass';
+import { addNudge, findOffsetToMachine, measureLateralOffsetM } from './nudge';
 import { type EngageLimits, findPassEntry, type PassEntry } from './passEntry';
 import {
   createPassFitter,
   type PassFitter,
-  scaleVector,
   toFittedStation,
   toPlannedStation,
 } from './passFitting';
-import {
-  computeRemainingDistanceM,
-  isNearPlanEnd,
-  recordPlanProgress,
-} from './planProgress';
+import { isNearPlanEnd, recordPlanProgress } from './planProgress';
+import { measureRemainingWork, type RemainingWork } from './remainingTime';
 import {
   createRouteModel,
   isWorkingSegment,
@@ -41,9 +32,11 @@ import {
 } from './routeModel';
 import {
   buildSteeringPlan,
+  type Leg,
   type PlanPosition,
   type SteeringPlan,
 } from './steeringPlan';
+import { findPendingTurn, findTurnEntry } from './turnEntry';
 import {
   INITIAL_PROGRESS,
   markPassSkipped,
@@ -59,7 +52,7 @@ export class RouteNavigator implements RouteContext {
   model!: RouteModel;
   fitPass!: PassFitter;
   progress = INITIAL_PROGRESS;
-  remainingDistanceM = 0;
+  remainingWork!: RemainingWork;
   /** While steering is off: the best pass within reach. */
   entry: PassEntry | null = null;
 
@@ -74,6 +67,7 @@ export class RouteNavigator implements RouteContext {
   private position: PlanPosition | null = null;
   private recordedPosition: PlanPosition | null = null;
   private isPlanStale = false;
+  private pendingTurn: Leg[] | null = null;
 
   constructor(
     private readonly snapshot: JobSnapshot,
@@ -90,22 +84,29 @@ export class RouteNavigator implements RouteContext {
     this.model = createRouteModel(this.snapshot, field);
     this.fitPass = createPassFitter(this.model, this.progress.offset);
     this.predictCrossing = createCrossingPredictor(this.model, field);
+    this.pendingTurn = null;
   }
 
   getView(): NavigationView {
     const { pass } = this.active;
-    const leg = this.position?.plan.legs[this.position.legIndex];
+    const { passCount, workedPassNumbers, skippedPassNumbers } =
+      this.passSummary;
+    const leg =
+      this.position?.plan.legs[this.position.legIndex] ??
+      this.entry?.turn?.legs[0];
     return {
-      ...this.passSummary,
+      passCount,
+      workedPassNumbers,
+      skippedPassNumbers,
       route: this.route,
       activeSegment: (leg ?? pass).segment,
       passNumber: pass.segment.passNumber,
       selectedPassNumber: this.selectedPassNumber,
-      // Whole millimetres, so that the value is steady on a straight pass.
-      lateralOffsetM:
-        Math.round(
-          measureRightward(this.progress.offset, this.getForwardRad()) * 1000,
-        ) / 1000 || 0,
+      lateralOffsetM: measureLateralOffsetM(
+        this.progress.offset,
+        this.active,
+        this.motion,
+      ),
       isNudgeClamped: pass.isClamped,
       guidance: this.guidance,
     };
@@ -114,8 +115,7 @@ export class RouteNavigator implements RouteContext {
   /** Updates the guidance of a machine that is not being steered. */
   locateMachine(motion: MachineMotion | null): void {
     const { selectedPassNumber } = this;
-    const entry =
-      motion && findPassEntry(this, motion, this.limits, selectedPassNumber);
+    const entry = motion && this.findEntry(motion);
     const aligned = entry?.isAligned ? entry : null;
     this.motion = motion;
     this.entry = entry;
@@ -184,9 +184,18 @@ export class RouteNavigator implements RouteContext {
   createInitialPlan(): SteeringPlan | null {
     const { entry } = this;
     this.isPlanStale = false;
-    return entry?.isAligned
-      ? buildSteeringPlan(this, entry.pass, Math.max(0, entry.stationM))
-      : null;
+    if (!entry?.isAligned) {
+      return null;
+    }
+    const { pass, stationM, turn } = entry;
+    const plan = buildSteeringPlan(this, pass, Math.max(0, stationM));
+    return turn
+      ? {
+          ...plan,
+          legs: turn.legs.concat(plan.legs),
+          startStationM: turn.stationM,
+        }
+      : plan;
   }
 
   /** Returns a new plan when the current one is stale or about to run out. A turn is never changed midway. */
@@ -207,34 +216,18 @@ export class RouteNavigator implements RouteContext {
   }
 
   nudgeRoute(deltaM: number): void {
-    const rightRad = this.getForwardRad() - Math.PI / 2;
-    const offset = movePoint(this.progress.offset, rightRad, deltaM);
-    const maxRatio =
-      this.model.vehicle.implementWidthM / Math.hypot(offset.x, offset.y);
-    this.setOffset(scaleVector(offset, Math.min(1, maxRatio)));
+    this.setOffset(addNudge(this, this.active, this.motion, deltaM));
   }
 
   moveRouteToMachine(): void {
-    const { motion, position } = this;
-    const entry =
-      motion &&
-      findPassEntry(
-        this,
-        motion,
-        {
-          ...this.limits,
-          engageCrossTrackM: Math.max(
-            this.limits.engageCrossTrackM,
-            this.model.vehicle.implementWidthM,
-          ),
-        },
-        position
-          ? this.active.pass.segment.passNumber
-          : this.selectedPassNumber,
-      );
-    if (entry?.isAligned) {
-      const rightRad = getMachinePoseAt(entry).directionRad - Math.PI / 2;
-      this.setOffset(movePoint(entry.pass.shift, rightRad, entry.crossTrackM));
+    const passNumber = this.position
+      ? this.active.pass.segment.passNumber
+      : this.selectedPassNumber;
+    const offset =
+      this.motion &&
+      findOffsetToMachine(this, this.motion, this.limits, passNumber);
+    if (offset) {
+      this.setOffset(offset);
     }
   }
 
@@ -273,6 +266,16 @@ export class RouteNavigator implements RouteContext {
     }
   }
 
+  private findEntry(motion: MachineMotion): PassEntry | null {
+    const { selectedPassNumber } = this;
+    this.pendingTurn ??=
+      selectedPassNumber === null ? findPendingTurn(this) : [];
+    return (
+      findTurnEntry(this.pendingTurn, motion) ??
+      findPassEntry(this, motion, this.limits, selectedPassNumber)
+    );
+  }
+
   private setProgress(progress: WorkProgress): void {
     const { offset, segmentStates } = progress;
     if (offset !== this.progress.offset) {
@@ -289,14 +292,7 @@ export class RouteNavigator implements RouteContext {
       this.passSummary = summarizePasses(this.model, progress);
     }
     this.progress = progress;
-    this.remainingDistanceM = computeRemainingDistanceM(this.model, progress);
-  }
-
-  /** Returns the direction along the active pass that the machine faces. */
-  private getForwardRad(): number {
-    const { directionRad } = getMachinePoseAt(this.active);
-    const isFacingBack =
-      this.motion && Math.cos(this.motion.directionRad - directionRad) < 0;
-    return isFacingBack ? directionRad + Math.PI : directionRad;
+    this.pendingTurn = null;
+    this.remainingWork = measureRemainingWork(this.model, progress);
   }
 }

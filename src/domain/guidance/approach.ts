@@ -1,9 +1,10 @@
-import { normalizeHeadingDeg, toDegrees } from '../geodesy/angles';
+import { toDegrees } from '../geodesy/angles';
 import {
   computeDirectionRad,
   computeDistance,
   wrapAngleRad,
 } from '../geometry';
+import { toHeadingDeg } from '../planner/curves/heading';
 import type { Approach } from './guidance';
 import { getPoseAt, type Pose } from './measuredLine';
 import { findNextPass, type RouteContext } from './nextPass';
@@ -53,12 +54,10 @@ export function findTarget(
       ? null
       : findSelectedPass(context, selectedPassNumber, pose);
   const current = cursor && fitPass(cursor);
-  if (
-    !selected &&
-    current &&
-    !cursor.hasEnded &&
-    segmentStates[cursor.segmentIndex] !== 'skipped'
-  ) {
+  const next = current && findNextPass(context, current);
+  const isFinished =
+    cursor && (cursor.hasEnded || (next && segmentStates[cursor.segmentIndex]));
+  if (!selected && current && !isFinished) {
     return {
       pass: current,
       stationM: toFittedStation(current, cursor.stationM),
@@ -66,7 +65,7 @@ export function findTarget(
   }
   const pass =
     selected ??
-    (current && findNextPass(context, current)) ??
+    next ??
     fitPass({
       segmentIndex:
         listRemainingIndexes(model, progress)[0] ?? model.workingIndexes[0],
@@ -92,7 +91,7 @@ export function computeApproach(
   return {
     passNumber: target.pass.segment.passNumber,
     position: plane.toLatLon(targetPose),
-    headingDeg: normalizeHeadingDeg(90 - toDegrees(targetPose.directionRad)),
+    headingDeg: toHeadingDeg(targetPose.directionRad),
     distanceM: computeDistance(pose, targetPose),
     relativeBearingDeg: toDegrees(
       wrapAngleRad(pose.directionRad - computeDirectionRad(pose, targetPose)),

@@ -1,6 +1,6 @@
 import type { FieldGeometry } from '@furrowline/contracts';
-import { toDegrees } from '../geodesy/angles';
 import { createFootprintContainment } from '../planner';
+import { toHeadingDeg } from '../planner/curves/heading';
 import type { Guidance, MachineMotion } from './guidance';
 import { getPoseAt, type Pose } from './measuredLine';
 import type { RouteModel } from './routeModel';
@@ -61,7 +61,7 @@ export function createCrossingPredictor(
         x: x + motion.x - current.x,
         y: y + motion.y - current.y,
       };
-      const headingDeg = (reverse ? 270 : 90) - toDegrees(directionRad);
+      const headingDeg = toHeadingDeg(directionRad) + (reverse ? 180 : 0);
       if (!wholeField.containsPose(point, headingDeg)) {
         return boundaryOnly.containsPose(point, headingDeg)
           ? 'obstacle'

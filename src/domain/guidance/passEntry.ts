@@ -5,6 +5,7 @@ import { getPoseAt, type Pose } from './measuredLine';
 import type { RouteContext } from './nextPass';
 import { type FittedPass, toFittedStation } from './passFitting';
 import type { ChordReference } from './routeModel';
+import type { Leg } from './steeringPlan';
 
 /** How far from a pass the terminal accepts an engage command. */
 export interface EngageLimits {
@@ -21,6 +22,8 @@ export interface PassEntry {
   /** Positive when the machine is right of the line, seen from its seat. */
   crossTrackM: number;
   isAligned: boolean;
+  /** The rest of an interrupted automatic turn onto the pass, and the station on its first leg. */
+  turn?: { legs: Leg[]; stationM: number };
 }
 
 // Costs are in metres of cross-track error.

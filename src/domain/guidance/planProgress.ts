@@ -1,4 +1,3 @@
-import { sumIntervalLengths } from '../geometry';
 import { toPlannedStation } from './passFitting';
 import { isWorkingSegment, type RouteModel } from './routeModel';
 import type { PlanPosition } from './steeringPlan';
@@ -49,30 +48,4 @@ export function isNearPlanEnd(
     legIndex === plan.legs.length - 1 &&
     line.lengthM - stationM <= computeEndZoneM(model, pass.segmentIndex)
   );
-}
-
-/** Returns the length left on the remaining passes and on the connections that lead to them. */
-export function computeRemainingDistanceM(
-  { segments, lines, vehicle }: RouteModel,
-  { segmentStates, drivenIntervals }: WorkProgress,
-): number {
-  let remainingM = 0;
-  let connectionM = 0;
-  segments.forEach((segment, index) => {
-    const { lengthM } = lines[index];
-    if (!isWorkingSegment(segment)) {
-      // A turn by hand is taken to be a full circle longer than its chord.
-      connectionM +=
-        lengthM +
-        (segment.kind === 'manual' ? 2 * Math.PI * vehicle.turnRadiusM : 0);
-      return;
-    }
-    if (!segmentStates[index]) {
-      const driven = drivenIntervals[index];
-      remainingM +=
-        lengthM + (driven ? -sumIntervalLengths(driven) : connectionM);
-    }
-    connectionM = 0;
-  });
-  return remainingM;
 }

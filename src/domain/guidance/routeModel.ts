@@ -1,6 +1,7 @@
 import type {
   FieldGeometry,
   JobSnapshot,
+  LatLon,
   Point,
   RouteSegment,
   VehicleProfile,
@@ -9,10 +10,15 @@ import Flatbush from 'flatbush';
 import { createLocalPlane, type LocalPlane } from '../geodesy/localPlane';
 import { computeBounds } from '../geometry';
 import {
+  type ConnectionPlanner,
+  createConnectionPlanner,
   createFootprintContainment,
+  estimateDurationMs,
   type FootprintContainment,
+  type MachinePose,
 } from '../planner';
-import { type MeasuredLine, measureLine } from './measuredLine';
+import { toHeadingDeg } from '../planner/curves/heading';
+import { getPoseAt, type MeasuredLine, measureLine } from './measuredLine';
 
 export interface ChordReference {
   segmentIndex: number;
@@ -27,6 +33,8 @@ export interface RouteModel {
   segments: RouteSegment[];
   /** By segment index. */
   lines: MeasuredLine[];
+  /** The planner's estimate, by segment index. */
+  durationsMs: number[];
   /** Indexes of the passes and headland laps, in planned order. */
   workingIndexes: number[];
   /** A replayed recording is driven only in its recorded direction. */
@@ -65,6 +73,28 @@ function createChordSearch(
       .map(index => chords[index]);
 }
 
+function toMachinePose(line: MeasuredLine, stationM: number): MachinePose {
+  const { x, y, directionRad } = getPoseAt(line, stationM);
+  return { position: { x, y }, headingDeg: toHeadingDeg(directionRad) };
+}
+
+/** Most jobs follow their planned turns, and never pay for the planner's workspace. */
+function createLazyConnectionPlanner(
+  field: FieldGeometry,
+  origin: LatLon,
+  vehicle: VehicleProfile,
+): RouteModel['planConnection'] {
+  let planConnection: ConnectionPlanner | undefined;
+  return (from, to) => {
+    planConnection ??= createConnectionPlanner(field, origin, vehicle);
+    const segments = planConnection(
+      toMachinePose(from, from.lengthM),
+      toMachinePose(to, 0),
+    );
+    return segments.some(({ kind }) => kind === 'manual') ? null : segments;
+  };
+}
+
 /** `field` is the field as it is now, which may differ from the snapshot's. */
 export function createRouteModel(
   { route, path, vehicle }: JobSnapshot,
@@ -74,17 +104,27 @@ export function createRouteModel(
   const workingIndexes = segments.flatMap((segment, index) =>
     isWorkingSegment(segment) ? [index] : [],
   );
+  const lines = segments.map(segment => measureLine(segment.points));
+  const isReplay =
+    path.mode === 'memory' ||
+    (path.mode === 'imported' && path.options.replayAsRecorded);
+  const hasAutomaticTurns =
+    !isReplay &&
+    segments.some(({ kind }) => kind === 'turn' || kind === 'transit');
   return {
     plane: createLocalPlane(origin),
     vehicle,
     segments,
-    lines: segments.map(segment => measureLine(segment.points)),
+    lines,
+    durationsMs: segments.map((segment, index) =>
+      estimateDurationMs([segment], vehicle, [lines[index].lengthM]),
+    ),
     workingIndexes,
-    isReplay:
-      path.mode === 'memory' ||
-      (path.mode === 'imported' && path.options.replayAsRecorded),
+    isReplay,
     containment: createFootprintContainment(field, origin, vehicle),
     findChords: createChordSearch(segments, workingIndexes),
-    planConnection: () => null,
+    planConnection: hasAutomaticTurns
+      ? createLazyConnectionPlanner(field, origin, vehicle)
+      : () => null,
   };
 }

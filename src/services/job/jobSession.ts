@@ -14,6 +14,7 @@ import {
 } from '../../domain/coverage/coverage';
 import { SQUARE_METRES_PER_HECTARE } from '../../domain/geodesy/geodesic';
 import { inferProgress } from '../../domain/guidance/inferProgress';
+import { estimateRemainingTimeMs } from '../../domain/guidance/remainingTime';
 import { RouteNavigator } from '../../domain/guidance/RouteNavigator';
 import type { WorkProgress } from '../../domain/guidance/workProgress';
 import type { JobStatus } from '../../domain/job/jobStatus';
@@ -26,9 +27,6 @@ import type { JobMetrics, NewRecord } from '../database/AccountDatabase';
 import { TerminalLimits } from '../terminal/terminalLimits';
 import type { ActiveJob, JobProgress, JobTrack } from './JobController';
 import type { CoverageCheckpoint } from './jobStorage';
-
-/** Distance after which the job's own mean speed predicts the time left. */
-const MIN_SPEED_SAMPLE_M = 20;
 
 export type JobRecord = NewRecord<Job> & { id: string };
 
@@ -142,15 +140,19 @@ export function* createJobSession(
 
 export function computeJobProgress(session: JobSession): JobProgress {
   const { recorder, coverage, navigator, fieldAreaHa } = session;
-  const metrics = recorder.getMetrics();
-  const paceMsPerM =
-    metrics.distanceWorkedM >= MIN_SPEED_SAMPLE_M
-      ? metrics.durationMs / metrics.distanceWorkedM
-      : 3600 / navigator.model.vehicle.maxSpeedKmh;
+  const { distanceWorkedM, areaHa, avgErrorCm, durationMs } =
+    recorder.getMetrics();
   return {
-    ...metrics,
+    distanceWorkedM,
+    areaHa,
+    avgErrorCm,
+    durationMs,
     coveredAreaHa: coverage.getAreaM2() / SQUARE_METRES_PER_HECTARE,
     fieldAreaHa,
-    remainingTimeMs: navigator.remainingDistanceM * paceMsPerM,
+    remainingTimeMs: estimateRemainingTimeMs(
+      navigator.remainingWork,
+      distanceWorkedM,
+      durationMs,
+    ),
   };
 }

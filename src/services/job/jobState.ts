@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { EMPTY_NAVIGATION_VIEW } from '../../domain/guidance/navigationView';
 import { isEngageable } from '../../domain/job/jobStatus';
 import { type DeviceConditions, findBlocker } from './findBlocker';
@@ -20,6 +19,14 @@ export const EMPTY_JOB_STATE: JobControllerState = {
   progress: null,
 };
 
+/** Returns `previous` when each attribute of `next` is identical in it. */
+function reuseIfEqual<T extends object>(previous: T | null, next: T): T {
+  const keys = Object.keys(next) as (keyof T)[];
+  return previous && keys.every(key => previous[key] === next[key])
+    ? previous
+    : next;
+}
+
 /** Returns the state to publish, which is `previous` itself when nothing has changed. */
 export function buildJobState(
   previous: JobControllerState,
@@ -28,27 +35,30 @@ export function buildJobState(
   loadProgress: number | null,
 ): JobControllerState {
   const { monitor, isStorageFailing } = conditions;
-  const state: JobControllerState = {
-    ...EMPTY_JOB_STATE,
-    loadProgress,
-    isDisengageUnconfirmed: monitor.isDisengageUnconfirmed,
-    isStorageFailing,
-  };
-  if (runner) {
-    const { session } = runner;
-    const progress = computeJobProgress(session);
-    Object.assign(state, session.status, session.navigator.getView());
-    state.job = session.job;
-    state.isEngaging = runner.isEngaging;
-    state.isFixDegraded = monitor.isFixDegraded();
-    state.progress = shallow(previous.progress, progress)
-      ? previous.progress
-      : progress;
-    if (isEngageable(session.status.state)) {
-      state.blocker = findBlocker(session, conditions, { holdLostFix: true });
-    }
+  const { isDisengageUnconfirmed } = monitor;
+  if (!runner) {
+    return reuseIfEqual(previous, {
+      ...EMPTY_JOB_STATE,
+      loadProgress,
+      isDisengageUnconfirmed,
+      isStorageFailing,
+    });
   }
-  return state.guidance === previous.guidance && shallow(previous, state)
-    ? previous
-    : state;
+  const { session, isEngaging } = runner;
+  const { state, pauseCause } = session.status;
+  return reuseIfEqual(previous, {
+    loadProgress,
+    job: session.job,
+    state,
+    pauseCause,
+    blocker: isEngageable(state)
+      ? findBlocker(session, conditions, { holdLostFix: true })
+      : null,
+    isEngaging,
+    isDisengageUnconfirmed,
+    isFixDegraded: monitor.isFixDegraded(),
+    isStorageFailing,
+    progress: reuseIfEqual(previous.progress, computeJobProgress(session)),
+    ...session.navigator.getView(),
+  });
 }

@@ -1,11 +1,11 @@
 import { TrackFlag } from '@furrowline/contracts';
-import { toRadians } from '../../domain/geodesy/angles';
 import type { LocalPlane } from '../../domain/geodesy/localPlane';
 import type { MachineMotion } from '../../domain/guidance/guidance';
 import { isWorkingSegment } from '../../domain/guidance/routeModel';
 import type { PlanPosition } from '../../domain/guidance/steeringPlan';
 import type { PauseCause } from '../../domain/job/jobStatus';
 import type { TrackSample } from '../../domain/job/trackRecorder';
+import { toAngleRad } from '../../domain/planner/curves/heading';
 import type { Clock } from '../../platform/ports/common';
 import {
   type DisengageReason,
@@ -51,7 +51,7 @@ export function toMachineMotion(
   return {
     x,
     y,
-    directionRad: toRadians(90 - status.headingDeg),
+    directionRad: toAngleRad(status.headingDeg),
     speedMps: status.speedKmh / 3.6,
     reverse: status.reverse,
   };
