@@ -43,8 +43,10 @@ function parseSexagesimal(text: string): number {
  * anything else.
  */
 export function parseDegrees(text: string, axis: Axis): number {
-  if (PLAIN_NUMBER.test(text)) {
-    return Number(text);
+  // A fraction rules out the blank and hexadecimal text that `Number` also accepts.
+  const plainValue = Number(text.replace(',', '.'));
+  if (Math.abs(plainValue % 1) > 0) {
+    return plainValue;
   }
   if (text.trim().length > MAX_COORDINATE_LENGTH) {
     return NaN;

@@ -18,6 +18,7 @@ import {
   DEFAULT_IMPORT_OPTIONS,
   type ImportContent,
   type ImportOptions,
+  type SkippedItem,
   type SourceFile,
 } from './types';
 import { validateItems } from './validateItems';
@@ -26,6 +27,8 @@ import { readDeclaredEncoding } from './xml/xmlTree';
 import { extractArchives, isArchive } from './zip/extractArchives';
 
 const SIGNATURE_LENGTH = 1024;
+// eslint-disable-next-line no-control-regex
+const BINARY_SIGNATURE = /^%PDF|\x00.*\x00/s;
 const UNRELATED_FILE_CODES: ImportErrorCode[] = [
   'unsupportedFormat',
   'spreadsheet',
@@ -60,7 +63,7 @@ function parseTextFile(
   if (signature === '') {
     throw new ImportError('emptyFile');
   }
-  if (signature.includes('\0') || signature.startsWith('%PDF')) {
+  if (BINARY_SIGNATURE.test(signature)) {
     throw new ImportError('unsupportedFormat');
   }
   // A title such as `[North field]` or `<2024>` does not make a CSV file JSON or XML.
@@ -94,13 +97,17 @@ function parseDataset(
   }
 }
 
-/** Prefers the refusal of a data file to that of a document beside it. */
-function selectMainError(errors: readonly ImportError[]): ImportError {
-  return (
-    errors.find(({ code }) => !UNRELATED_FILE_CODES.includes(code)) ??
-    errors[0] ??
-    new ImportError('nothingToImport')
+/** Explains an import without items. Returns undefined where the `skipped` list does that better. */
+function selectMainError(
+  errors: readonly ImportError[],
+  skipped: readonly SkippedItem[],
+): ImportError | undefined {
+  const dataFileError = errors.find(
+    ({ code }) => !UNRELATED_FILE_CODES.includes(code),
   );
+  return dataFileError || skipped.length > 0
+    ? dataFileError
+    : errors[0] ?? new ImportError('nothingToImport');
 }
 
 /**
@@ -126,7 +133,10 @@ export function* parseFiles(
   const errors: ImportError[] = [];
   for (const [index, dataset] of datasets.entries()) {
     const { path } = dataset.mainFile;
-    const collector = new ItemCollector(getBaseName(path), counters);
+    const collector = new ItemCollector(
+      dataset.format === 'agOpenGps' ? 'AgOpenGPS' : getBaseName(path),
+      counters,
+    );
     const progress = startProgress + index * datasetProgress;
     try {
       yield* scaleProgress(
@@ -148,11 +158,10 @@ export function* parseFiles(
     VALIDATION_START_PROGRESS,
     1,
   );
-  if (
-    fields.length + paths.length === 0 &&
-    (errors.length > 0 || skipped.length === 0)
-  ) {
-    throw selectMainError(errors);
+  const mainError =
+    fields.length + paths.length === 0 && selectMainError(errors, skipped);
+  if (mainError) {
+    throw mainError;
   }
   const refusedFiles = errors.map(error => ({
     name: error.location.fileName ?? '',

@@ -65,6 +65,7 @@ export type SkipReason =
   | 'marker'
   | 'noBoundary'
   | 'pivot'
+  | 'unreadableNames'
   | 'unsupportedItem';
 
 export type SkippedItem = { name: string } & (

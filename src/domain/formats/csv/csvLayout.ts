@@ -10,6 +10,8 @@ const MAX_STEP_DEG = 0.05;
 const TOKYO_DATUM =
   /tokyo[ _]?datum|EPSG:?4301|日本測地系(?!\s*[(（]?20)|旧測地系|동경\s?측지계/i;
 const PROJECTED_LABEL = /^\s*(easting|northing)\b/i;
+const UNIT_LABEL = /^[\s([]*(-|°|(decimal )?deg(rees?)?|dd|度|도)[\s)\]]*$/i;
+const SUMMARY_LABEL = /^(total|sum|average|mean|合計|平均|합계|평균)$/i;
 const X_LABEL = /^(point_)?x([ _]?(coord(inate)?|座標|좌표))?\s*(\(.*\))?$/i;
 const Y_LABEL = /^(point_)?y([ _]?(coord(inate)?|座標|좌표))?\s*(\(.*\))?$/i;
 
@@ -22,9 +24,13 @@ export interface CsvLayout extends AxisIndices {
   notices: ImportNotice[];
 }
 
-export function isCommentRow({ cells }: CsvRow): boolean {
-  // `#1,43.06,141.35` is a numbered point.
-  return cells[0][0] === '#' && !cells.slice(1).some(isMostlyDigits);
+/** Returns whether `row` is a comment or a spreadsheet's total or average. */
+export function isAnnotationRow({ cells }: CsvRow): boolean {
+  // `#1,43.06,141.35` is a numbered point, and `#N/A,#N/A` a failed formula.
+  return cells[0][0] === '#'
+    ? !/^#[A-Z/0]+[!?]?$|^###+$/.test(cells[0]) &&
+        !cells.slice(1).some(isMostlyDigits)
+    : SUMMARY_LABEL.test(cells[0]);
 }
 
 function isMostlyDigits(cell: string): boolean {
@@ -38,7 +44,7 @@ function isTitleRow(row: CsvRow): boolean {
     row.cells[0],
   );
   return (
-    isCommentRow(row) ||
+    isAnnotationRow(row) ||
     (row.cells.length === 1 && (hasWord || !isMostlyDigits(row.cells[0])))
   );
 }
@@ -109,6 +115,14 @@ function findHeaderLayout(
   };
   const namedIndices = findAxisIndices(header.cells);
   if (namedIndices) {
+    const [nextRow] = dataRows;
+    if (
+      Object.values(namedIndices).every(index =>
+        UNIT_LABEL.test(nextRow?.cells[index] ?? ''),
+      )
+    ) {
+      extent.firstDataRowNumber = nextRow.rowNumber + 1;
+    }
     return { ...namedIndices, ...extent, notices: [] };
   }
   const labels = header.cells.map(cell => cell.normalize('NFKC').trim());
@@ -138,7 +152,9 @@ function inferLayout(rows: readonly CsvRow[]): CsvLayout {
   if (firstDataIndex < 0) {
     throw createHeaderError(rows[0]);
   }
-  const dataRows = rows.slice(firstDataIndex).filter(row => !isCommentRow(row));
+  const dataRows = rows
+    .slice(firstDataIndex)
+    .filter(row => !isAnnotationRow(row));
   if (!dataRows[0].cells.some(isMostlyDigits)) {
     throw createHeaderError(dataRows[0]);
   }

@@ -43,6 +43,10 @@ test.each([
     'sep=;\nlat;lon\n43,06;141,35\n43,061;141,351',
   ],
   ['quoted decimal commas', '"43,06","141,35"\n"43,061","141,351"'],
+  [
+    'units and an average',
+    'id,lat,lon\n,[deg],[deg]\n1,43.06,141.35\n2,43.061,141.351\n平均,43.0605,141.3505',
+  ],
   ['tabs', 'lat\tlon\n43.06\t141.35\n43,061\t141,351'],
   ['spaces', 'lat lon\n43.06  141.35\n43.061 141.351'],
   ['pairs pasted into one cell', '"43.06, 141.35"\n"43.061, 141.351"'],
@@ -134,6 +138,7 @@ test.each([
   ['43.O6,141.35\n43.07,141.35\n43.08,141.35', 'invalidLatitude', 1],
   ['4e.06,14l.35\n43.07,141.35\n43.08,141.35', 'invalidLatitude', 1],
   ['abc,141.35\n43.07,141.35\n43.08,141.35', 'invalidLatitude', 1],
+  ['lat,lon\n43.06,141.35\n#N/A,#N/A', 'invalidLatitude', 3],
   ['abc,def\n43.07,141.35\n43.08,141.35', 'columnsNotFound', 1],
   ['43.06.141.35\n43.07,141.35\n43.08,141.35', 'invalidLatitude', 1],
   ['43.06\n43.07,141.35\n43.08,141.35', 'missingLongitude', 1],

@@ -5,7 +5,7 @@ import { parsePosition } from '../coordinates';
 import { ImportError, locateError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
 import { checkPointCount } from '../limits';
-import { findCsvLayout, isCommentRow, type CsvLayout } from './csvLayout';
+import { findCsvLayout, isAnnotationRow, type CsvLayout } from './csvLayout';
 import { readCsvChunks, type CsvRow } from './csvRows';
 
 const SPLIT_NUMBER = /^\s*[+-]?\d+,\d+\s*$/;
@@ -119,7 +119,7 @@ export function* parseCsv(
   for (const { rows, progress } of readCsvChunks(text)) {
     for (const row of rows) {
       layout ??= findCsvLayout(rows);
-      if (row.rowNumber < layout.firstDataRowNumber || isCommentRow(row)) {
+      if (row.rowNumber < layout.firstDataRowNumber || isAnnotationRow(row)) {
         continue;
       }
       const position = readRow(row, layout);

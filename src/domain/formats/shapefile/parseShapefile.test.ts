@@ -94,9 +94,15 @@ test.each([
     { 'a.shp': SHP.subarray(0, -16) },
     { code: 'damagedFile', fileName: 'a.shp' },
   ],
-  [{ 'a.dbf': buildDbf([]) }, { code: 'damagedFile', fileName: 'a.dbf' }],
 ])('refuses an unusable shapefile (%#)', (overrides, expectedRefusal) => {
   expect(getRefusal({ ...FILES, ...overrides })).toMatchObject(expectedRefusal);
+});
+
+test('reads the shapes when their attribute table does not match', () => {
+  expect(importFiles({ ...FILES, 'a.dbf': buildDbf([]) })).toMatchObject({
+    fields: [{ name: 'a' }, { name: 'a' }],
+    skipped: [{ name: 'a.dbf', reason: 'unreadableNames' }],
+  });
 });
 
 test('reads degrees without a projection file only on request', () => {

@@ -99,11 +99,14 @@ export function* parseShapefile(
     cpg ? readCodePage(cpg) : null,
   );
   const attributeRecords = dbf
-    ? readAttributeRecords(dbf, geometries.length, encoding)
+    ? readAttributeRecords(dbf, geometries, encoding)
     : [];
+  if (!attributeRecords) {
+    collector.skipItem(`${baseName}.dbf`, 'unreadableNames');
+  }
   for (const [index, geometry] of geometries.entries()) {
     yield 0.3 + (0.7 * index) / geometries.length;
-    const attributes = attributeRecords[index] ?? {};
+    const attributes = attributeRecords?.[index] ?? {};
     const name = findFeatureName(attributes);
     const lines = getParts(geometry).map(part =>
       readPositions(part, name, tuple => toLatLon(tuple[0], tuple[1])),

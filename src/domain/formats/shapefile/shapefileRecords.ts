@@ -4,7 +4,7 @@ import './shpjsGlobals';
 import { parseDbf, parseShp } from 'shpjs';
 import { ImportError } from '../ImportError';
 import type { JsonObject } from '../json/jsonValue';
-import { createDataView, decodeText, getFileName } from '../sourceFile';
+import { createDataView, decodeText } from '../sourceFile';
 import type { SourceFile } from '../types';
 
 const SHP_FILE_CODE = 9994;
@@ -24,32 +24,12 @@ export interface ShapeRecords {
   geometries: (Geometry | null)[];
 }
 
-/** Runs `read`, which returns null or throws a `RangeError` on a damaged `file`. */
-function readBinaryFile<T>(
-  file: SourceFile,
-  read: (view: DataView) => T | null,
-): T {
-  let result: T | null;
-  try {
-    result = read(createDataView(file.bytes));
-  } catch {
-    result = null;
-  }
-  if (result === null) {
-    throw new ImportError(
-      'damagedFile',
-      {},
-      { fileName: getFileName(file.path) },
-    );
-  }
-  return result;
-}
-
 export function readShapeRecords(shp: SourceFile): ShapeRecords {
-  return readBinaryFile(shp, view => {
+  try {
+    const view = createDataView(shp.bytes);
     const sizeBytes = view.getUint32(ShpOffset.fileLength) * 2;
     if (view.getInt32(0) !== SHP_FILE_CODE || sizeBytes > view.byteLength) {
-      return null;
+      throw new RangeError('The file code or the declared length is invalid');
     }
     const isPolygon = POLYGON_TYPES.includes(
       view.getInt32(ShpOffset.shapeType, true),
@@ -61,20 +41,30 @@ export function readShapeRecords(shp: SourceFile): ShapeRecords {
       bytes[ShpOffset.shapeType] = POLYLINE_TYPE;
     }
     return { isPolygon, geometries: parseShp(bytes) };
-  });
+  } catch {
+    throw new ImportError('damagedFile');
+  }
 }
 
-/** Reads the attributes of `recordCount` shapes. */
+/** Reads the attributes of `geometries`. Returns null when `dbf` is damaged or has other records. */
 export function readAttributeRecords(
   dbf: SourceFile,
-  recordCount: number,
+  geometries: ShapeRecords['geometries'],
   encoding: string,
-): JsonObject[] {
-  return readBinaryFile(dbf, view =>
-    view.getUint32(DbfOffset.recordCount, true) === recordCount
-      ? parseDbf(dbf.bytes, encoding)
-      : null,
-  );
+): JsonObject[] | null {
+  try {
+    const recordCount = createDataView(dbf.bytes).getUint32(
+      DbfOffset.recordCount,
+      true,
+    );
+    // Padding at the end of a .shp reads as further null shapes.
+    const isMatching =
+      recordCount <= geometries.length &&
+      !geometries.slice(recordCount).some(Boolean);
+    return isMatching ? parseDbf(dbf.bytes, encoding) : null;
+  } catch {
+    return null;
+  }
 }
 
 /** Returns the encoding that a `.cpg` file names by label or by Windows code page. */

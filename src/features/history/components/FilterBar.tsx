@@ -5,8 +5,14 @@ import {
   type PeriodPreset,
 } from '../../../domain/history/period';
 import { Column, Row } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
 import { Picker } from '../../../shared/forms/Picker';
-import { useFields, useMachines } from '../../../shared/hooks/useRecords';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import {
+  useFields,
+  useMachines,
+  useRecord,
+} from '../../../shared/hooks/useRecords';
 import type { HistoryFilter } from '../hooks/useHistoryFilter';
 import { DateRangeDialog } from './DateRangeDialog';
 
@@ -40,11 +46,28 @@ function RecordFilter({
   );
 }
 
-export function FilterBar({ filter }: { filter: HistoryFilter }): ReactElement {
+/** Spells out the active filters, which the narrow pickers truncate. */
+function FilterSummary({ filter }: { filter: HistoryFilter }): ReactElement {
+  const { formatDate } = useFormatter();
+  const { jobFilter, range } = filter;
+  const machine = useRecord('machines', jobFilter.machineId).data;
+  const field = useRecord('fields', jobFilter.fieldId).data;
+  const dates = new Set(
+    range ? [range.firstDay, range.lastDay].map(formatDate) : [],
+  );
+  return (
+    <Text variant="captionStrong" color="accentText">
+      {[machine?.name, field?.name, [...dates].join(' – ')]
+        .filter(Boolean)
+        .join(' · ')}
+    </Text>
+  );
+}
+
+function FilterPickers({ filter }: { filter: HistoryFilter }): ReactElement {
   const { t } = useTranslation();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { jobFilter, period, setPeriod } = filter;
-  const range = typeof period === 'string' ? null : period;
+  const { jobFilter, period, range, setPeriod } = filter;
   return (
     <Row align="flex-end">
       <RecordFilter
@@ -84,5 +107,14 @@ export function FilterBar({ filter }: { filter: HistoryFilter }): ReactElement {
         />
       )}
     </Row>
+  );
+}
+
+export function FilterBar({ filter }: { filter: HistoryFilter }): ReactElement {
+  return (
+    <>
+      <FilterPickers filter={filter} />
+      {filter.isActive && <FilterSummary filter={filter} />}
+    </>
   );
 }

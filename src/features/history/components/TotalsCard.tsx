@@ -7,24 +7,13 @@ import { Statistic } from '../../../shared/components/Statistic';
 import { Text } from '../../../shared/components/Text';
 import { createStyles } from '../../../shared/context/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import type { Period } from '../hooks/useHistoryFilter';
 
-interface TotalsCardProps {
-  totals: JobTotals;
-  period: Period;
-}
-
-export function TotalsCard({ totals, period }: TotalsCardProps): ReactElement {
+export function TotalsCard({ totals }: { totals: JobTotals }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate, formatDuration, formatQuantity } = useFormatter();
+  const { formatDuration, formatQuantity } = useFormatter();
   return (
     <Card isHighlighted testID="job-totals">
-      {typeof period === 'object' && period && (
-        <Text variant="captionStrong">
-          {formatDate(period.firstDay)} – {formatDate(period.lastDay)}
-        </Text>
-      )}
       <Row isWrapping>
         <Row align="flex-start" style={styles.pair}>
           <Statistic

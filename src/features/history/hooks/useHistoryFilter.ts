@@ -15,6 +15,8 @@ export type Period = PeriodPreset | DateRange | null;
 export interface HistoryFilter {
   jobFilter: JobFilter;
   period: Period;
+  /** The days that `period` spans. */
+  range: DateRange | null;
   isActive: boolean;
   setMachineId: (machineId: string | undefined) => void;
   setFieldId: (fieldId: string | undefined) => void;
@@ -30,16 +32,20 @@ export function useHistoryFilter({
   const { clock } = usePlatform();
   const { machineId, fieldId } = route.params ?? {};
   const [period, setPeriod] = useState<Period>(null);
-  const todayMs = startOfDay(clock.getWallTimeMs()).getTime();
-  const jobFilter = useMemo(() => {
-    const range =
-      typeof period === 'string'
-        ? resolvePreset(period, new Date(todayMs))
-        : period;
-    return { machineId, fieldId, ...(range && toStartTimeBounds(range)) };
-  }, [machineId, fieldId, period, todayMs]);
+  const range =
+    typeof period === 'string'
+      ? resolvePreset(period, startOfDay(clock.getWallTimeMs()))
+      : period;
+  const { startedFrom, startedBefore }: JobFilter = range
+    ? toStartTimeBounds(range)
+    : {};
+  const jobFilter = useMemo(
+    () => ({ machineId, fieldId, startedFrom, startedBefore }),
+    [machineId, fieldId, startedFrom, startedBefore],
+  );
   return {
     jobFilter,
+    range,
     period,
     isActive: !!(machineId || fieldId || period),
     setMachineId: id => navigation.setParams({ machineId: id }),

@@ -83,9 +83,7 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
               ListHeaderComponent={
                 <Column>
                   <FilterBar filter={filter} />
-                  {hasJobs && (
-                    <TotalsCard totals={totals} period={filter.period} />
-                  )}
+                  {hasJobs && <TotalsCard totals={totals} />}
                 </Column>
               }
               ListEmptyComponent={

@@ -7,7 +7,11 @@ import type { ImportContent } from '../../../domain/formats/types';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Stack';
-import { MapScreen } from '../../../shared/map';
+import {
+  MapScreen,
+  useMapController,
+  type MapViewport,
+} from '../../../shared/map';
 import { useImportDraft } from '../hooks/useImportDraft';
 import { useImportScene } from '../hooks/useImportScene';
 import type { ImportSource } from '../hooks/useImportSource';
@@ -15,6 +19,10 @@ import { useSaveImport } from '../hooks/useSaveImport';
 import { ItemList } from './ItemList';
 import { LocateButton } from './LocateButton';
 import { PreviewHeader } from './PreviewHeader';
+
+/** Below this zoom a parcel is too small to aim at, so a tap zooms in. */
+const MIN_PARCEL_TAP_ZOOM = 14.5;
+const TAP_ZOOM_STEP = 2.5;
 
 interface ImportPreviewProps {
   source: ImportSource;
@@ -32,6 +40,7 @@ export function ImportPreview({
   openFieldId,
 }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const map = useMapController();
   const draft = useImportDraft(content, savedFields, openFieldId);
   const saveImport = useSaveImport(draft, sourceName);
   const sceneProps = useImportScene(draft, savedFields, saveImport.oldSpacingM);
@@ -41,7 +50,11 @@ export function ImportPreview({
     draft.selectedIds.size > 0 &&
     (draft.selectedPaths.length === 0 || draft.targets.length > 0);
 
-  function toggleFieldAt(position: LatLon): void {
+  function handleMapPress(position: LatLon, { zoom }: MapViewport): void {
+    if (hasParcels && zoom < MIN_PARCEL_TAP_ZOOM) {
+      map.centreOn(position, zoom + TAP_ZOOM_STEP);
+      return;
+    }
     const field = draft.fields.find(({ boundary }) =>
       hasVertexInRing([position], boundary),
     );
@@ -54,7 +67,8 @@ export function ImportPreview({
     <MapScreen
       {...sceneProps}
       hasOwnScroll
-      onPress={toggleFieldAt}
+      controller={map}
+      onPress={handleMapPress}
       pills={
         skipped.length > 0 && (
           <Chip

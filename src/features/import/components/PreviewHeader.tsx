@@ -11,6 +11,9 @@ import type { ImportSource } from '../hooks/useImportSource';
 import { oldSpacingSchema, type SpacingControl } from '../hooks/useSaveImport';
 import { EncodingControl } from './EncodingControl';
 
+/** A larger file holds a municipality, not a farm. */
+const MAX_SELECT_ALL_COUNT = 2000;
+
 interface PreviewHeaderProps {
   draft: ImportDraft;
   source: ImportSource;
@@ -46,11 +49,13 @@ export function PreviewHeader({
               itemCount: formatQuantity('scalar', items.length),
             })}
           </Text>
-          <Button
-            variant="link"
-            label={t(hasSelection ? 'import.selectNone' : 'import.selectAll')}
-            onPress={() => draft.selectItems(hasSelection ? [] : items)}
-          />
+          {(hasSelection || items.length <= MAX_SELECT_ALL_COUNT) && (
+            <Button
+              variant="link"
+              label={t(hasSelection ? 'import.selectNone' : 'import.selectAll')}
+              onPress={() => draft.selectItems(hasSelection ? [] : items)}
+            />
+          )}
         </Row>
       )}
       {isParcelRegister && !hasSelection && (
