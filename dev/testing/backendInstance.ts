@@ -9,8 +9,8 @@ export const TOKEN_SECRET = randomBytes(32).toString('hex');
 
 export interface BackendInstance {
   url: string;
-  /** Sends SIGKILL, and resolves once the process has exited. */
-  kill(): Promise<void>;
+  /** Sends `signal`, SIGKILL by default, and resolves to the exit code. */
+  kill(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Starts the production backend in a process of its own, on a free loopback port. */
@@ -32,9 +32,12 @@ export function startBackendInstance(
   });
   const exit = once(child, 'exit');
 
-  async function kill(): Promise<void> {
-    child.kill('SIGKILL');
-    await exit;
+  async function kill(
+    signal: NodeJS.Signals = 'SIGKILL',
+  ): Promise<number | null> {
+    child.kill(signal);
+    const [exitCode] = await exit;
+    return exitCode;
   }
 
   return new Promise((resolve, reject) => {

@@ -26,7 +26,11 @@ export interface RecordRepository<T> {
   /** Returns the record even when it has a tombstone. */
   get(id: string): Promise<T | null>;
   create(record: NewRecord<T>): Promise<T>;
-  update(id: string, changes: RecordChanges<T>): Promise<T>;
+  /**
+   * An editor passes `baseRecord`, the record that it opened with. A geometry
+   * pulled since then is kept as a copy when `changes` replace it.
+   */
+  update(id: string, changes: RecordChanges<T>, baseRecord?: T): Promise<T>;
   /** Writes a tombstone. Deleting a field deletes its paths; nothing cascades to jobs. */
   delete(id: string): Promise<void>;
 }

@@ -1,8 +1,9 @@
-import type {
-  Field,
-  Machine,
-  RecordByResource,
-  Resource,
+import {
+  isGeometryChanged,
+  type Field,
+  type Machine,
+  type RecordByResource,
+  type Resource,
 } from '@furrowline/contracts';
 import type { PathRepository, RecordRepository } from './AccountDatabase';
 import {
@@ -17,6 +18,7 @@ import {
   insertRecords,
   updateRecord,
 } from './recordWrites';
+import { copyConflictingRecord } from './replica/conflicts';
 import type { SqlReader, SqlStore } from './sqlStore';
 
 /** Also excludes a path that one device added to a field while another deleted that field. */
@@ -41,12 +43,24 @@ function createRecordRepository<R extends Resource>(
         await assertValidNames?.(transaction, records);
         return records[0];
       }),
-    update: (id, changes) =>
+    update: (id, changes, baseRecord) =>
       store.runTransaction(async transaction => {
         const local = await requireLiveRecord(transaction, resource, id);
         const record = updateRecord(transaction, resource, local, changes);
         if ('name' in changes) {
           await assertValidNames?.(transaction, [record]);
+        }
+        if (
+          baseRecord &&
+          isGeometryChanged(resource, baseRecord, local.record) &&
+          isGeometryChanged(resource, local.record, record)
+        ) {
+          await copyConflictingRecord(
+            transaction,
+            resource,
+            local,
+            'copiedRemote',
+          );
         }
         return record;
       }),

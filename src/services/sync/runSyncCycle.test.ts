@@ -92,6 +92,29 @@ describeBackends('two devices', backend => {
     expect(phone.sync.store.getState().conflicts).toEqual([]);
   });
 
+  test('a boundary pulled while the editor was open is kept when the editor saves', async () => {
+    const [opened] = await phone.database.fields.list();
+    const boundaries = [buildRectangle(50, 100), buildRectangle(40, 100)];
+    await tablet.database.fields.update(
+      opened.id,
+      { boundary: boundaries[1] },
+      opened,
+    );
+    await synchronizeBoth();
+    await phone.database.fields.update(
+      opened.id,
+      { boundary: boundaries[0] },
+      opened,
+    );
+    await synchronizeBoth();
+    expect(
+      (await listConverged('fields')).map(field => field.boundary),
+    ).toEqual(boundaries);
+    expect(phone.sync.store.getState().conflicts).toMatchObject([
+      { kind: 'copiedRemote' },
+    ]);
+  });
+
   test('two previews of one path are no conflict', async () => {
     await tablet.database.paths.update(ids.pathId, { spacingM: 2 });
     await phone.database.paths.update(ids.pathId, { spacingM: 4 });

@@ -4,11 +4,11 @@ import {
   sliceTrack,
   unpackTrackChunks,
 } from '@furrowline/contracts';
-import { describeBackends } from '../../../../dev/testing/describeBackends';
 import {
-  expectError,
-  postFarmRecords,
-} from '../../../../dev/testing/recordRequests';
+  describeBackends,
+  expectRefusal,
+} from '../../../../dev/testing/describeBackends';
+import { postFarmRecords } from '../../../../dev/testing/recordRequests';
 import { buildJobSnapshot, buildTrack } from '../../../../dev/testing/records';
 
 const track = buildTrack(30);
@@ -60,12 +60,12 @@ describeBackends('job content routes', backend => {
   });
 
   test('an upload that leaves a gap or changes a stored point gets 409', async () => {
-    expectError(
+    expectRefusal(
       await send('POST', `${path}/track`, packPoints(11, 20)),
       409,
       'track_gap',
     );
-    expectError(
+    expectRefusal(
       await send('POST', `${path}/track`, packPoints(1, 20, 0)),
       409,
       'track_conflict',
@@ -93,7 +93,7 @@ describeBackends('job content routes', backend => {
     await send('DELETE', path);
     await send('POST', `${path}/track`, packPoints(0, 10));
     expect(await listChunkRanges()).toEqual([]);
-    expectError(
+    expectRefusal(
       await send('GET', `${path}/snapshot`),
       404,
       'snapshot_not_found',
@@ -108,8 +108,12 @@ describeBackends('job content routes', backend => {
       ['GET', `${path}/track`],
       ['POST', `${path}/track`, packPoints(10, 20)],
     ]) {
-      expectError(await sendAsOther(...request), 404, 'record_not_found');
-      expectError(await backend.sendRequest(...request), 401, 'invalid_token');
+      expectRefusal(await sendAsOther(...request), 404, 'record_not_found');
+      expectRefusal(
+        await backend.sendRequest(...request),
+        401,
+        'invalid_token',
+      );
     }
     expect((await send('GET', path)).json()).toMatchObject({
       snapshotRevision: 2,
@@ -129,27 +133,27 @@ describeBackends('job content routes', backend => {
       ['firstSequenceNumber', packTrackChunks([chunk, chunk])],
       ['lat must be', packTrackChunks(outOfRange)],
     ]) {
-      expectError(
+      expectRefusal(
         await send('POST', `${path}/track`, body),
         400,
         'invalid_request',
         cause,
       );
     }
-    expectError(
+    expectRefusal(
       await send('GET', `${path}/track?from=x`),
       400,
       'invalid_request',
       'from',
     );
-    expectError(
+    expectRefusal(
       await send('GET', '/jobs/1/snapshot'),
       400,
       'invalid_request',
       'params/id',
     );
     const body = { revision: 3, snapshot: { ...snapshot, route: null } };
-    expectError(
+    expectRefusal(
       await send('PUT', `${path}/snapshot`, body),
       400,
       'invalid_request',

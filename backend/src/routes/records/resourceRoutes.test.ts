@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { RESOURCES } from '@furrowline/contracts';
-import { describeBackends } from '../../../../dev/testing/describeBackends';
+import {
+  describeBackends,
+  expectRefusal,
+} from '../../../../dev/testing/describeBackends';
 import {
   buildField,
   buildMachine,
   buildRectangle,
 } from '../../../../dev/testing/records';
-import {
-  expectError,
-  postFarmRecords,
-} from '../../../../dev/testing/recordRequests';
+import { postFarmRecords } from '../../../../dev/testing/recordRequests';
 
 describeBackends('record routes', backend => {
   let send;
@@ -72,19 +72,19 @@ describeBackends('record routes', backend => {
         record.id,
       );
       for (const [method, body] of [['GET'], ['PUT', edit], ['DELETE']]) {
-        expectError(
+        expectRefusal(
           await sendAsOther(method, path, body),
           404,
           'record_not_found',
         );
-        expectError(
+        expectRefusal(
           await backend.sendRequest(method, path, body),
           401,
           'invalid_token',
         );
       }
       for (const method of ['GET', 'POST']) {
-        expectError(
+        expectRefusal(
           await backend.sendRequest(method, `/${resource}`),
           401,
           'invalid_token',
@@ -125,7 +125,7 @@ describeBackends('record routes', backend => {
         ['changes.id', 'PUT', path, { ...edit, changes: { id: randomUUID() } }],
         ['vectors', 'PUT', path, { changes: edit.changes }],
       ]) {
-        expectError(await send(...request), 400, 'invalid_request', cause);
+        expectRefusal(await send(...request), 400, 'invalid_request', cause);
       }
     });
   });
@@ -141,14 +141,14 @@ describeBackends('record routes', backend => {
       const ownRecord = (await postFarmRecords(sendAsOther))[resource];
       const changes = { [name]: records[resource][name] };
       const record = { ...ownRecord, ...changes, id: randomUUID() };
-      expectError(
+      expectRefusal(
         await sendAsOther('POST', `/${resource}`, { record }),
         422,
         'unknown_reference',
         name,
       );
       const body = { changes, vectors: { [name]: { a: 1 } } };
-      expectError(
+      expectRefusal(
         await sendAsOther('PUT', `/${resource}/${ownRecord.id}`, body),
         422,
         'unknown_reference',
@@ -163,7 +163,7 @@ describeBackends('record routes', backend => {
       buildMachine({ name: 'Kubota ｶﾞ' }),
     );
     const record = buildMachine({ name: ' ＫＵＢＯＴＡ ガ ' });
-    expectError(
+    expectRefusal(
       await send('POST', '/machines', { record }),
       409,
       'duplicate_name',
@@ -172,7 +172,7 @@ describeBackends('record routes', backend => {
       changes: { name: record.name },
       vectors: { name: { a: 1 } },
     };
-    expectError(
+    expectRefusal(
       await send('PUT', `/machines/${records.machines.id}`, rename),
       409,
       'duplicate_name',
@@ -209,7 +209,7 @@ describeBackends('record routes', backend => {
         vectors: { geometry },
       });
     await reshape(10, { a: 1 });
-    expectError(await reshape(20, { b: 1 }), 409, 'geometry_conflict');
+    expectRefusal(await reshape(20, { b: 1 }), 409, 'geometry_conflict');
     await reshape(30, { a: 1, b: 2 });
     expect((await send('GET', path)).json().record.boundary).toEqual(
       buildRectangle(30, 50),
@@ -242,18 +242,18 @@ describeBackends('record routes', backend => {
     expect((await send('GET', `/fields?cursor=${cursor}`)).statusCode).toBe(
       200,
     );
-    expectError(
+    expectRefusal(
       await sendAsOther('GET', `/fields?cursor=${cursor}`),
       410,
       'unknown_cursor',
     );
     const path = `/fields/${records.fields.id}?cursor=1.0123456789abcdef`;
-    expectError(await send('DELETE', path), 410, 'unknown_cursor');
+    expectRefusal(await send('DELETE', path), 410, 'unknown_cursor');
   });
 
   test('a body past its limit gets 413 with the limit', async () => {
     const record = buildMachine({ name: 'a'.repeat(2 ** 21) });
-    expectError(
+    expectRefusal(
       await send('POST', '/machines', { record }),
       413,
       'body_too_large',

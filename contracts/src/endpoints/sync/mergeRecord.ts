@@ -26,6 +26,17 @@ function listGroups(resource: Resource, attributes: Attributes): Set<string> {
   );
 }
 
+/** Whether applying `changes`, which may be partial, would alter the geometry of `record`. */
+export function isGeometryChanged(
+  resource: Resource,
+  record: Attributes,
+  changes: Attributes,
+): boolean {
+  return GEOMETRY_ATTRIBUTES[resource].some(
+    name => name in changes && !areValuesEqual(changes[name], record[name]),
+  );
+}
+
 /** Whether each side holds a different geometry that the other has not seen. */
 export function hasGeometryConflict(
   resource: Resource,
@@ -35,11 +46,7 @@ export function hasGeometryConflict(
   return (
     compareGroupVectors(GEOMETRY_GROUP, incoming.vectors, current.vectors) ===
       'concurrent' &&
-    GEOMETRY_ATTRIBUTES[resource].some(
-      name =>
-        name in incoming.record &&
-        !areValuesEqual(incoming.record[name], current.record[name]),
-    )
+    isGeometryChanged(resource, current.record, incoming.record)
   );
 }
 

@@ -12,7 +12,7 @@ import { useSyncState } from '../../../shared/sync/useSyncSummary';
 import { RecordCard } from './RecordCard';
 
 function ConflictCard({ conflict }: { conflict: SyncConflict }): ReactElement {
-  const { resource, id, originalName, newName } = conflict;
+  const { resource, id, kind, originalName, newName } = conflict;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useServices();
@@ -28,7 +28,6 @@ function ConflictCard({ conflict }: { conflict: SyncConflict }): ReactElement {
     }
   }
 
-  const kind = resource === 'machines' ? 'renamed' : 'copied';
   return (
     <RecordCard
       resource={resource}

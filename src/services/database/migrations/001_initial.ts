@@ -85,6 +85,7 @@ export const initialSchema = [
   `CREATE TABLE sync_conflicts (
     record_id TEXT PRIMARY KEY,
     resource TEXT NOT NULL,
+    kind TEXT NOT NULL,
     original_name TEXT NOT NULL,
     new_name TEXT NOT NULL
   )`,

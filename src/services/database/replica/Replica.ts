@@ -35,6 +35,8 @@ export interface RejectedEntry extends RecordKey {
 
 /** A machine that was renamed, or a field or path that was copied, so that both sides survive. */
 export interface SyncConflict extends RecordKey {
+  /** A copy holds the geometry of this device (`copiedLocal`) or of another (`copiedRemote`). */
+  kind: 'renamed' | 'copiedLocal' | 'copiedRemote';
   originalName: string;
   newName: string;
 }

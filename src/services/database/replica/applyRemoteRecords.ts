@@ -6,11 +6,8 @@ import {
   areValuesEqual,
   type AccountRecord,
   type Attributes,
-  type Field,
-  type Path,
   type RemoteRecord,
   type Resource,
-  type VersionedRecord,
 } from '@furrowline/contracts';
 import { upsertRows } from '../insertRows';
 import { deleteJobContent } from '../jobContent';
@@ -42,11 +39,7 @@ async function mergeRemoteRecord(
   }
   let { vectors } = local;
   if (hasGeometryConflict(resource, local, remote)) {
-    await copyConflictingRecord(
-      transaction,
-      resource,
-      local as VersionedRecord<Field | Path>,
-    );
+    await copyConflictingRecord(transaction, resource, local, 'copiedLocal');
     vectors = { ...vectors, [GEOMETRY_GROUP]: {} };
   }
   return mergeRecord(

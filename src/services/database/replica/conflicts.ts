@@ -3,14 +3,11 @@ import {
   getGroupVector,
   MAX_NAME_LENGTH,
   normalizeMachineName,
-  type Field,
-  type Path,
   type Resource,
-  type VersionedRecord,
 } from '@furrowline/contracts';
 import { v5 as deriveUuid } from 'uuid';
 import { upsertRows } from '../insertRows';
-import { readLocalRecord } from '../recordRows';
+import { readLocalRecord, type LocalRecord } from '../recordRows';
 import { replaceRecord, updateRecord } from '../recordWrites';
 import type { SqlReader, Transaction } from '../sqlStore';
 import type { ReplicaRecord, SyncConflict } from './Replica';
@@ -52,6 +49,7 @@ function saveConflict(transaction: Transaction, conflict: SyncConflict): void {
     {
       record_id: conflict.id,
       resource: conflict.resource,
+      kind: conflict.kind,
       original_name: conflict.originalName,
       new_name: conflict.newName,
     },
@@ -65,8 +63,10 @@ function saveConflict(transaction: Transaction, conflict: SyncConflict): void {
 export async function copyConflictingRecord(
   transaction: Transaction,
   resource: Resource,
-  { record, vectors }: VersionedRecord<Field | Path>,
+  local: LocalRecord,
+  kind: 'copiedLocal' | 'copiedRemote',
 ): Promise<void> {
+  const { record, vectors } = local as LocalRecord<'fields' | 'paths'>;
   const vector = getGroupVector(vectors, GEOMETRY_GROUP);
   const id = deriveUuid(Object.entries(vector).sort().join(), record.id);
   if (await readLocalRecord(transaction, resource, id)) {
@@ -79,7 +79,7 @@ export async function copyConflictingRecord(
     record: { ...record, id, name: newName },
     vectors: { id: vector },
   });
-  saveConflict(transaction, { resource, id, originalName, newName });
+  saveConflict(transaction, { resource, id, kind, originalName, newName });
 }
 
 export async function resolveNameConflict(
@@ -97,7 +97,13 @@ export async function resolveNameConflict(
   if (usedNameKeys.has(normalizeMachineName(originalName))) {
     const newName = findUnusedName(originalName, usedNameKeys);
     updateRecord(transaction, resource as Resource, local, { name: newName });
-    saveConflict(transaction, { resource, id, originalName, newName });
+    saveConflict(transaction, {
+      resource,
+      id,
+      kind: 'renamed',
+      originalName,
+      newName,
+    });
     return null;
   }
   // The real name becomes a later edit than the interim one, so it follows in any case.

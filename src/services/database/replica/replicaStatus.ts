@@ -18,7 +18,7 @@ const SELECT_REJECTED_ENTRIES = RESOURCES.map(
 ).join(' UNION ALL ');
 
 const SELECT_CONFLICTS = `
-  SELECT resource, record_id AS id, original_name AS originalName, new_name AS newName
+  SELECT resource, record_id AS id, kind, original_name AS originalName, new_name AS newName
   FROM sync_conflicts ORDER BY rowid`;
 
 export async function readReplicaStatus(
