@@ -38,7 +38,11 @@ export function createCircle(radiusM: number, vertexCount: number): LatLon[] {
 }
 
 /** Returns positions at most `spacingM` apart along the `x,y` pairs of `waypoints`. */
-export function sampleLine(waypoints: string, spacingM: number): LatLon[] {
+export function sampleLine(
+  waypoints: string,
+  spacingM: number,
+  plane = testPlane,
+): LatLon[] {
   const points = toPositions(waypoints).map(testPlane.toPoint);
   const samples = points.slice(1).flatMap((end, edgeIndex) => {
     const start = points[edgeIndex];
@@ -47,5 +51,5 @@ export function sampleLine(waypoints: string, spacingM: number): LatLon[] {
       interpolatePoint(start, end, (index + 1) / stepCount),
     );
   });
-  return [points[0], ...samples].map(testPlane.toLatLon);
+  return [points[0], ...samples].map(plane.toLatLon);
 }

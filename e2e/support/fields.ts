@@ -1,11 +1,9 @@
-import type { Field, LatLon, Machine, Path } from '@furrowline/contracts';
+import type { Field, LatLon, Path } from '@furrowline/contracts';
 import type { Page } from '@playwright/test';
 import { toPositions } from '../../dev/testing/fieldShapes';
-import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import { expect, getButton, openTab } from './fixtures';
 import { getMapCamera, tapMap, waitForMap } from './map';
-import { seedRecords } from './seed';
 
 /** Metres east and north of where the simulated phone and tractor start. */
 export const farmPlane = createLocalPlane({ lat: 43.21, lon: 141.72 });
@@ -109,14 +107,6 @@ export async function addStraightPath(
   await savePath(page, name);
 }
 
-/** Stores a calibrated tractor for the simulated terminal, with a 2.4 m implement by default. */
-export function seedTractor(page: Page, overrides: Partial<Machine> = {}) {
-  const machine = createCalibratedMachine();
-  return seedRecords(page, {
-    machines: [{ ...machine, implementWidthM: 2.4, ...overrides }],
-  });
-}
-
 /** Drives the simulated tractor by hand through `positions`, in accelerated time. */
 export function driveThrough(page: Page, positions: LatLon[]) {
   return page.evaluate(async points => {
@@ -125,4 +115,15 @@ export function driveThrough(page: Page, positions: LatLon[]) {
     await simulator.terminal.driveAlong(points, 8);
     clock.setSpeed(1);
   }, positions);
+}
+
+export async function startRecording(page: Page) {
+  await getButton(page, 'Start recording').click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+}
+
+/** Presses Finish, and waits for the commits that an accelerated drive has queued. */
+export async function finishRecording(page: Page) {
+  await getButton(page, 'Finish').click();
+  await expect(getButton(page, 'Save')).toBeVisible({ timeout: 120_000 });
 }

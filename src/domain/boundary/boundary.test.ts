@@ -10,7 +10,9 @@ import {
   toPositions,
 } from '../../../dev/testing/fieldShapes';
 import { computeRingAreaM2 } from '../geodesy/geodesic';
-import { computeFieldAreaHa } from './fieldRings';
+import { findSegmentIntersection, movePoint } from '../geometry';
+import { computeFieldAreaHa, estimateFieldAreaHa } from './fieldRings';
+import { findCrossing } from './findCrossing';
 import { simplifyOutline } from './outline';
 import { repairFieldRings } from './repairFieldRings';
 import { validateFieldRings } from './validateFieldRings';
@@ -67,6 +69,46 @@ describe('validateFieldRings', () => {
       expectedCode,
     );
   });
+});
+
+test('findCrossing agrees with a test of every pair of edges', () => {
+  const radiiM = fc.array(fc.integer({ min: 95, max: 100 }), {
+    minLength: 4,
+    maxLength: 150,
+    size: 'max',
+  });
+  const offsetM = fc.integer({ min: -60, max: 60 });
+  fc.assert(
+    fc.property(
+      radiiM,
+      fc.nat(),
+      offsetM,
+      offsetM,
+      (radii, movedIndex, dx, dy) => {
+        const ring = radii.map((radiusM, index) =>
+          movePoint(
+            index === movedIndex % radii.length
+              ? { x: dx + 0.137, y: dy + 0.291 }
+              : { x: 0, y: 0 },
+            (2 * Math.PI * index) / radii.length,
+            radiusM,
+          ),
+        );
+        const edges = ring.map(
+          (start, index) => [start, ring[(index + 1) % ring.length]] as const,
+        );
+        const isCrossingExpected = edges.some(first =>
+          edges.some(
+            second =>
+              !second.some(vertex => first.includes(vertex)) &&
+              findSegmentIntersection(...first, ...second),
+          ),
+        );
+        expect(findCrossing([ring]) !== null).toBe(isCrossingExpected);
+      },
+    ),
+    { seed: 3, numRuns: 150 },
+  );
 });
 
 describe('repairFieldRings', () => {
@@ -134,6 +176,14 @@ describe('repairFieldRings', () => {
       { seed: 11, numRuns: 200 },
     );
   });
+});
+
+test('estimateFieldAreaHa matches the geodesic area of the largest field', () => {
+  const rings = { boundary: createCircle(3500, 100), obstacles: [boundary] };
+  expect(estimateFieldAreaHa(rings) / computeFieldAreaHa(rings)).toBeCloseTo(
+    1,
+    5,
+  );
 });
 
 test('simplifyOutline keeps the shape within the point limit', () => {

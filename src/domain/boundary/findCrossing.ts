@@ -3,8 +3,11 @@ import Flatbush from 'flatbush';
 
 /** Edges closer than this count as touching. */
 const CONTACT_TOLERANCE_M = 1e-5;
+const MAX_CHAIN_EDGE_COUNT = 32;
 
-export interface Crossing {
+type Box = [minX: number, minY: number, maxX: number, maxY: number];
+
+interface Crossing {
   point: Point;
   /** Indices of the two rings, in ascending order; equal for a self-intersection. */
   ringIndices: [number, number];
@@ -13,7 +16,12 @@ export interface Crossing {
 interface Edge {
   start: Point;
   end: Point;
+}
+
+/** Consecutive edges that head into one quadrant, and so cannot cross one another. */
+interface Chain extends Edge {
   ringIndex: number;
+  edges: Edge[];
 }
 
 function intersectEdges(first: Edge, second: Edge): Point | null {
@@ -43,40 +51,80 @@ function intersectEdges(first: Edge, second: Edge): Point | null {
     : null;
 }
 
-/** Returns a point where two non-adjacent edges of `rings` meet, or null. */
+function splitIntoChains(ring: readonly Point[], ringIndex: number): Chain[] {
+  const chains: Chain[] = [];
+  let chain: Chain | undefined;
+  let chainQuadrant = 0;
+  for (let index = 0; index < ring.length; index++) {
+    const start = ring[index];
+    const end = ring[(index + 1) % ring.length];
+    const quadrant = (end.x < start.x ? 1 : 0) + (end.y < start.y ? 2 : 0);
+    if (
+      !chain ||
+      quadrant !== chainQuadrant ||
+      chain.edges.length === MAX_CHAIN_EDGE_COUNT
+    ) {
+      chain = { start, end, ringIndex, edges: [] };
+      chainQuadrant = quadrant;
+      chains.push(chain);
+    }
+    chain.edges.push({ start, end });
+    chain.end = end;
+  }
+  return chains;
+}
+
+function getBox({ start, end }: Edge): Box {
+  return [
+    Math.min(start.x, end.x) - CONTACT_TOLERANCE_M,
+    Math.min(start.y, end.y) - CONTACT_TOLERANCE_M,
+    Math.max(start.x, end.x) + CONTACT_TOLERANCE_M,
+    Math.max(start.y, end.y) + CONTACT_TOLERANCE_M,
+  ];
+}
+
+function selectEdgesInBox(
+  { edges }: Chain,
+  [minX, minY, maxX, maxY]: Box,
+): Edge[] {
+  return edges.filter(
+    ({ start, end }) =>
+      (start.x >= minX || end.x >= minX) &&
+      (start.x <= maxX || end.x <= maxX) &&
+      (start.y >= minY || end.y >= minY) &&
+      (start.y <= maxY || end.y <= maxY),
+  );
+}
+
+function intersectChains(first: Chain, second: Chain): Point | null {
+  const secondEdges = selectEdgesInBox(second, getBox(first));
+  for (const edge of selectEdgesInBox(first, getBox(second))) {
+    for (const other of secondEdges) {
+      const isAdjacent = other.start === edge.end || other.end === edge.start;
+      const point = !isAdjacent && intersectEdges(edge, other);
+      if (point) {
+        return point;
+      }
+    }
+  }
+  return null;
+}
+
+/** Returns a point where two non-adjacent edges of `rings` cross or touch, or null. */
 export function findCrossing(
   rings: readonly (readonly Point[])[],
 ): Crossing | null {
-  const edges = rings.flatMap((ring, ringIndex) =>
-    ring.map((start, index) => {
-      const end = ring[(index + 1) % ring.length];
-      return {
-        start,
-        end,
-        ringIndex,
-        minX: Math.min(start.x, end.x) - CONTACT_TOLERANCE_M,
-        minY: Math.min(start.y, end.y) - CONTACT_TOLERANCE_M,
-        maxX: Math.max(start.x, end.x) + CONTACT_TOLERANCE_M,
-        maxY: Math.max(start.y, end.y) + CONTACT_TOLERANCE_M,
-      };
-    }),
-  );
-  const spatialIndex = new Flatbush(edges.length, 8);
-  for (const { minX, minY, maxX, maxY } of edges) {
-    spatialIndex.add(minX, minY, maxX, maxY);
-  }
+  const chains = rings.flatMap(splitIntoChains);
+  const spatialIndex = new Flatbush(chains.length, 8);
+  chains.forEach(chain => spatialIndex.add(...getBox(chain)));
   spatialIndex.finish();
 
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
-    const { minX, minY, maxX, maxY } = edge;
-    for (const otherIndex of spatialIndex.search(minX, minY, maxX, maxY)) {
-      const other = edges[otherIndex];
-      const isAdjacent = other.start === edge.end || other.end === edge.start;
-      const point =
-        otherIndex > index && !isAdjacent && intersectEdges(edge, other);
+  for (const [index, chain] of chains.entries()) {
+    for (const otherIndex of spatialIndex.search(...getBox(chain))) {
+      const other = chains[otherIndex];
+      const point = otherIndex > index && intersectChains(chain, other);
       if (point) {
-        return { point, ringIndices: [edge.ringIndex, other.ringIndex] };
+        return { point, ringIndices: [chain.ringIndex, other.ringIndex] };
       }
     }
   }

@@ -15,10 +15,18 @@ import {
   toClipperRing,
 } from './clipperRings';
 import { normalizeFieldRings, type FieldRings } from './fieldRings';
-import { validateFieldRings, type BoundaryProblem } from './validateFieldRings';
+import {
+  findCountProblem,
+  validateFieldRings,
+  type BoundaryProblem,
+} from './validateFieldRings';
 
-/** Joins rings that touch, and separates clipped obstacles from the boundary. */
+/** Separates the loops of a boundary where they touch. */
 const MARGIN_MM = 3;
+/** Tried in order, until rounding leaves no obstacles that touch. */
+const OBSTACLE_GROWTHS_MM = [0, 3, 10];
+/** Keeps a clipped obstacle strictly inside the boundary. */
+const BOUNDARY_CLEARANCE_MM = 10;
 const MIN_OBSTACLE_AREA_MM2 = 20_000;
 /** A boundary whose largest loop holds less of its area is ambiguous, and is refused. */
 const MIN_RETAINED_AREA_RATIO = 0.95;
@@ -45,21 +53,21 @@ function removeSmallLoops(boundary: LatLon[]): LatLon[] {
   );
 }
 
-function mergeAndClipObstacles({
-  boundary,
-  obstacles,
-}: FieldRings): LatLon[][] {
+function mergeAndClipObstacles(
+  { boundary, obstacles }: FieldRings,
+  growthMm: number,
+): LatLon[][] {
   const plane = createLocalPlane(boundary[0]);
   const loops = obstacles.flatMap(obstacle =>
     union([toClipperRing(obstacle.map(plane.toPoint))], FillRule.NonZero),
   );
   // Ground that obstacles enclose is unreachable, so holes are filled.
-  const merged = offsetRings(loops, MARGIN_MM).filter(isPositive);
+  const merged = offsetRings(loops, growthMm).filter(isPositive);
   const interior = offsetRings(
     [toClipperRing(boundary.map(plane.toPoint))],
-    -MARGIN_MM,
+    -BOUNDARY_CLEARANCE_MM,
   );
-  // The second offset removes the points at which a ring touches itself.
+  // The last offset removes the points at which rings touch.
   return offsetRings(intersect(merged, interior, FillRule.NonZero), 1)
     .filter(ring => area(ring) >= MIN_OBSTACLE_AREA_MM2)
     .map(ring => fromClipperRing(ring, plane));
@@ -71,6 +79,10 @@ function mergeAndClipObstacles({
  * input keeps its coordinates.
  */
 export function repairFieldRings(input: FieldRings): RepairResult {
+  const countProblem = findCountProblem(input);
+  if (countProblem) {
+    return { problem: countProblem };
+  }
   let { boundary, obstacles } = normalizeFieldRings(input);
   let problem = validateFieldRings({ boundary, obstacles: [] });
   const isBoundaryRepaired = problem?.code === 'selfIntersection';
@@ -84,13 +96,13 @@ export function repairFieldRings(input: FieldRings): RepairResult {
   if (obstacles.length > 0) {
     problem = validateFieldRings({ boundary, obstacles });
   }
-  const areObstaclesRepaired =
-    problem !== null &&
-    problem.code !== 'tooManyVertices' &&
-    problem.code !== 'tooManyObstacles';
-  if (areObstaclesRepaired) {
-    obstacles = mergeAndClipObstacles({ boundary, obstacles });
-    problem = validateFieldRings({ boundary, obstacles });
+  const areObstaclesRepaired = problem !== null;
+  const unrepairedRings = { boundary, obstacles };
+  for (const growthMm of OBSTACLE_GROWTHS_MM) {
+    if (problem) {
+      obstacles = mergeAndClipObstacles(unrepairedRings, growthMm);
+      problem = validateFieldRings({ boundary, obstacles });
+    }
   }
   return problem
     ? { problem }

@@ -38,18 +38,21 @@ function computeExtentM(positions: readonly LatLon[]): number {
   return computeDistanceM({ lat: minY, lon: minX }, { lat: maxY, lon: maxX });
 }
 
-function findLimitProblem(rings: LatLon[][]): BoundaryProblemCode | null {
-  const vertices = rings.flat();
-  if (vertices.length > MAX_FIELD_VERTEX_COUNT) {
-    return 'tooManyVertices';
+/** Checks the counts alone, so that oversized input is refused without reading its vertices. */
+export function findCountProblem({
+  boundary,
+  obstacles,
+}: FieldRings): BoundaryProblem | null {
+  if (obstacles.length > MAX_OBSTACLE_COUNT) {
+    return { code: 'tooManyObstacles' };
   }
-  if (rings.length - 1 > MAX_OBSTACLE_COUNT) {
-    return 'tooManyObstacles';
-  }
-  if (rings.some(ring => ring.length < 3)) {
-    return 'tooFewVertices';
-  }
-  return computeExtentM(vertices) <= MAX_FIELD_EXTENT_M ? null : 'tooLarge';
+  const vertexCount = obstacles.reduce(
+    (count, ring) => count + ring.length,
+    boundary.length,
+  );
+  return vertexCount > MAX_FIELD_VERTEX_COUNT
+    ? { code: 'tooManyVertices' }
+    : null;
 }
 
 /** `rings[0]` is the boundary. */
@@ -72,17 +75,21 @@ function findShapeProblem(
   }
   // No edges cross, so one vertex decides whether a ring is inside another.
   const [boundary, ...obstacles] = rings;
+  const vertices = obstacles.map(obstacle => obstacle[0]);
   for (const obstacle of obstacles) {
-    const [vertex] = obstacle;
-    if (!isPointInRing(vertex, boundary)) {
-      return ['obstacleOutside', vertex];
+    if (!isPointInRing(obstacle[0], boundary)) {
+      return ['obstacleOutside', obstacle[0]];
     }
-    if (
-      obstacles.some(
-        other => other !== obstacle && isPointInRing(vertex, other),
-      )
-    ) {
-      return ['obstaclesOverlap', vertex];
+    const { minX, maxX } = computeBounds(obstacle);
+    const enclosedVertex = vertices.find(
+      vertex =>
+        vertex.x > minX &&
+        vertex.x < maxX &&
+        vertex !== obstacle[0] &&
+        isPointInRing(vertex, obstacle),
+    );
+    if (enclosedVertex) {
+      return ['obstaclesOverlap', enclosedVertex];
     }
   }
   return null;
@@ -93,11 +100,17 @@ function findShapeProblem(
  * disjoint and strictly inside it; otherwise the first problem found.
  */
 export function validateFieldRings(input: FieldRings): BoundaryProblem | null {
+  const countProblem = findCountProblem(input);
+  if (countProblem) {
+    return countProblem;
+  }
   const { boundary, obstacles } = normalizeFieldRings(input);
   const rings = [boundary, ...obstacles];
-  const limitCode = findLimitProblem(rings);
-  if (limitCode) {
-    return { code: limitCode };
+  if (rings.some(ring => ring.length < 3)) {
+    return { code: 'tooFewVertices' };
+  }
+  if (computeExtentM(boundary.concat(...obstacles)) > MAX_FIELD_EXTENT_M) {
+    return { code: 'tooLarge' };
   }
   const plane = createLocalPlane(boundary[0]);
   const problem = findShapeProblem(rings.map(ring => ring.map(plane.toPoint)));

@@ -9,13 +9,15 @@ export function RouteSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatDuration } = useFormatter();
   const { summary, spacingM, passHeadingDeg } = plan;
+  // Passes run both ways, so 180° reads as 0°.
+  const passAngleDeg = Number((passHeadingDeg ?? 0).toFixed(1)) % 180;
   return (
     <Column>
       <Row align="flex-end">
         {summary.referenceLengthM === null ? (
           <Statistic
             label={t('paths.summary.passAngle')}
-            value={formatQuantity('angle', passHeadingDeg ?? 0)}
+            value={formatQuantity('angle', passAngleDeg)}
             testID="pass-angle"
           />
         ) : (

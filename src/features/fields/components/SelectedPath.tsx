@@ -8,6 +8,7 @@ import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
+import { PathExportDialog } from '../../../shared/export/PathExportDialog';
 import { NameDialog } from '../../../shared/fields/NameDialog';
 import { PATH_MODE_ICONS } from '../../../shared/fields/pathModes';
 import { PlanningStatus } from '../../../shared/fields/PlanningStatus';
@@ -95,7 +96,7 @@ export function SelectedPath({
             {
               value: 'export',
               label: t('paths.export'),
-              icon: 'export-variant',
+              icon: 'share-variant-outline',
             },
             {
               value: 'delete',
@@ -106,6 +107,9 @@ export function SelectedPath({
           onSelect={name => commands[name]()}
           onClose={closeDialog}
         />
+      )}
+      {dialog === 'export' && (
+        <PathExportDialog path={path} onClose={closeDialog} />
       )}
       {dialog === 'rename' && (
         <NameDialog

@@ -1,4 +1,3 @@
-import type { Field } from '@furrowline/contracts';
 import type { Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeRecordedEdge } from '../../../domain/boundary/recordedEdge';
@@ -24,7 +23,7 @@ export interface EdgeRecording extends Recording<StoredEditorState> {
 }
 
 export function useEdgeRecording(
-  field: Field | null,
+  fieldId: string | undefined,
   { draft, tool }: FieldEditorState,
   dispatch: Dispatch<FieldEditorAction>,
 ): EdgeRecording {
@@ -32,7 +31,7 @@ export function useEdgeRecording(
   const { formatQuantity } = useFormatter();
   const { showToast, requestConfirmation } = useFeedback();
   const recording = useRecording<StoredEditorState>(
-    { kind: 'field', fieldId: field?.id },
+    { kind: 'field', fieldId },
     editorState => dispatch({ type: 'restore', ...editorState }),
   );
   const { recorder } = recording;

@@ -6,7 +6,10 @@ import {
 import { useMemo, useReducer, useState, type Dispatch } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { computeFieldAreaHa } from '../../../domain/boundary/fieldRings';
+import {
+  computeFieldAreaHa,
+  estimateFieldAreaHa,
+} from '../../../domain/boundary/fieldRings';
 import {
   validateFieldRings,
   type BoundaryProblem,
@@ -42,6 +45,7 @@ export interface FieldEditor {
 }
 
 export function useFieldEditor(
+  fieldId: string | undefined,
   field: Field | null,
   initialName: string,
 ): FieldEditor {
@@ -57,12 +61,12 @@ export function useFieldEditor(
   const { draft } = state;
   const [initialDraft] = useState(draft);
   const form = useZodForm(nameFormSchema, { name: initialName });
-  const recording = useEdgeRecording(field, state, dispatch);
+  const recording = useEdgeRecording(fieldId, state, dispatch);
 
   const geometry = useMemo(() => deriveFieldGeometry(draft), [draft]);
   const problem = useMemo(() => validateFieldRings(geometry), [geometry]);
   const areaHa = useMemo(
-    () => (problem ? null : computeFieldAreaHa(geometry)),
+    () => (problem ? null : estimateFieldAreaHa(geometry)),
     [geometry, problem],
   );
 
@@ -75,17 +79,21 @@ export function useFieldEditor(
       showToast(t(`fields.problem.${problem.code}`), 'danger');
       return;
     }
-    const shape = { ...draft, ...geometry, areaHa: areaHa! };
-    const { id: fieldId } = field
+    const shape = {
+      ...draft,
+      ...geometry,
+      areaHa: computeFieldAreaHa(geometry),
+    };
+    const { id } = field
       ? await database.fields.update(field.id, {
           ...(isRenamed && { name }),
           ...(isReshaped && shape),
         })
       : await database.fields.create({ name, ...shape });
     if (field && isReshaped) {
-      refreshPathPreviews(database, fieldId).catch(crashReporter.captureError);
+      refreshPathPreviews(database, id).catch(crashReporter.captureError);
     }
-    await closeEditor(fieldId);
+    await closeEditor(id);
   }
 
   const save = useAction<[]>(form.handleSubmit(saveField));

@@ -1,10 +1,8 @@
 import type { Field, Path } from '@furrowline/contracts';
-import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
-import { IconButton } from '../../../shared/components/IconButton';
 import { QueryView } from '../../../shared/components/QueryView';
 import { Row } from '../../../shared/components/Stack';
 import { EditorHint } from '../../../shared/fields/EditorHint';
@@ -14,11 +12,11 @@ import { useFieldPaths, useRecord } from '../../../shared/hooks/useRecords';
 import { MapScreen } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useOpenTab } from '../../../shared/navigation/useOpenTab';
-import { FieldActions } from '../components/FieldActions';
+import { FieldHeaderActions } from '../components/FieldHeaderActions';
+import { FieldLinks } from '../components/FieldLinks';
 import { PathList } from '../components/PathList';
 import { PathModeDialog } from '../components/PathModeDialog';
 import { SelectedPath } from '../components/SelectedPath';
-import { useRunningJobGuard } from '../hooks/useRunningJobGuard';
 import { useSelectedPath } from '../hooks/useSelectedPath';
 
 function FieldDetailView({
@@ -86,7 +84,7 @@ function FieldDetailView({
           onSelect={selectPath}
         />
       )}
-      <FieldActions field={field} />
+      <FieldLinks fieldId={field.id} />
       {isChoosingMode && (
         <PathModeDialog
           fieldId={field.id}
@@ -97,21 +95,6 @@ function FieldDetailView({
   );
 }
 
-function EditFieldButton({ fieldId }: { fieldId: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const checkNotInUse = useRunningJobGuard(fieldId);
-  return (
-    <IconButton
-      icon="pencil-outline"
-      label={t('fields.edit')}
-      onPress={() =>
-        checkNotInUse() && navigation.navigate('FieldEditor', { fieldId })
-      }
-    />
-  );
-}
-
 export function FieldDetailScreen({
   navigation,
   route,
@@ -119,12 +102,12 @@ export function FieldDetailScreen({
   const { fieldId } = route.params;
   const fieldQuery = useRecord('fields', fieldId);
   const pathsQuery = useFieldPaths(fieldId);
-  const title = fieldQuery.data?.name;
 
   useLayoutEffect(() => {
-    const editButton = !!title && <EditFieldButton fieldId={fieldId} />;
-    navigation.setOptions({ title, headerRight: () => editButton });
-  }, [navigation, fieldId, title]);
+    const field = fieldQuery.data;
+    const actions = field && <FieldHeaderActions field={field} />;
+    navigation.setOptions({ title: field?.name, headerRight: () => actions });
+  }, [navigation, fieldQuery.data]);
 
   return (
     <QueryView query={fieldQuery}>

@@ -11,7 +11,7 @@ import { TractorMarker } from '../../../shared/fields/TractorMarker';
 import { UndoButton } from '../../../shared/fields/UndoButton';
 import { useTractor } from '../../../shared/fields/useTractor';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useFields, useRecord } from '../../../shared/hooks/useRecords';
+import { useFields } from '../../../shared/hooks/useRecords';
 import { DeviceMarker, MapScreen } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { FieldEditorActions } from '../components/FieldEditorActions';
@@ -25,15 +25,17 @@ import { useFieldEditorMap } from '../hooks/useFieldEditorMap';
 import { useInitialPositions } from '../hooks/useInitialPositions';
 
 interface FieldEditorViewProps {
-  field: Field | null;
+  fieldId: string | undefined;
   fields: Field[];
 }
 
 function FieldEditorView({
-  field,
+  fieldId,
   fields,
 }: FieldEditorViewProps): ReactElement {
   const { t } = useTranslation();
+  // A field that another device deletes meanwhile is saved as a new one.
+  const field = fields.find(({ id }) => id === fieldId) ?? null;
   const [initialName] = useState(
     () =>
       field?.name ??
@@ -44,10 +46,10 @@ function FieldEditorView({
       ),
   );
   const otherFields = useMemo(
-    () => fields.filter(({ id }) => id !== field?.id),
-    [fields, field?.id],
+    () => fields.filter(({ id }) => id !== fieldId),
+    [fields, fieldId],
   );
-  const editor = useFieldEditor(field, initialName);
+  const editor = useFieldEditor(fieldId, field, initialName);
   const { recording } = editor;
   const tractor = useTractor(null, recording);
   const device = useDeviceLocation(!field && !tractor.hasPosition);
@@ -56,6 +58,8 @@ function FieldEditorView({
     otherFields,
     useInitialPositions(tractor, device.position, otherFields.at(-1)),
   );
+  const isDriving =
+    recording.isActive && recording.header?.source.kind === 'terminal';
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   const startRecording = useAction(async (source: PositionSource) => {
     if (source.kind === 'terminal' || (await device.requestAccess())) {
@@ -70,7 +74,9 @@ function FieldEditorView({
         pills={<TractorChips tractor={tractor} />}
         overlay={
           <>
-            {device.position && <DeviceMarker position={device.position} />}
+            {device.position && !isDriving && (
+              <DeviceMarker position={device.position} />
+            )}
             <TractorMarker tractor={tractor} />
             {!recording.isActive && (
               <FieldHandles editor={editor} onDragEdges={setDraggedEdges} />
@@ -130,7 +136,6 @@ export function FieldEditorScreen({
   const { t } = useTranslation();
   const fieldId = route.params?.fieldId;
   const fieldsQuery = useFields();
-  const fieldQuery = useRecord('fields', fieldId);
 
   useLayoutEffect(() => {
     navigation.setOptions({ title: t(fieldId ? 'fields.edit' : 'fields.add') });
@@ -138,15 +143,7 @@ export function FieldEditorScreen({
 
   return (
     <QueryView query={fieldsQuery}>
-      {fields =>
-        fieldId ? (
-          <QueryView query={fieldQuery}>
-            {field => <FieldEditorView field={field} fields={fields} />}
-          </QueryView>
-        ) : (
-          <FieldEditorView field={null} fields={fields} />
-        )
-      }
+      {fields => <FieldEditorView fieldId={fieldId} fields={fields} />}
     </QueryView>
   );
 }

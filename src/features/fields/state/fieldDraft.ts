@@ -1,11 +1,14 @@
 import type { Field, FieldGeometry, LatLon } from '@furrowline/contracts';
 import { normalizeFieldRings } from '../../../domain/boundary/fieldRings';
 import { findNearestEdge } from '../../../domain/boundary/nearestEdge';
-import { computeDestination } from '../../../domain/geodesy/geodesic';
+import {
+  computeDestination,
+  computeHeadingDeg,
+} from '../../../domain/geodesy/geodesic';
 import { createLocalPlane } from '../../../domain/geodesy/localPlane';
 import { isPointInRing } from '../../../domain/geometry';
 
-const POLE_SIDE_M = 1;
+const NARROW_OBSTACLE_WIDTH_M = 1;
 
 /** A field while it is edited. Its rings may be incomplete or invalid. */
 export type FieldDraft = FieldGeometry &
@@ -21,13 +24,19 @@ export function createFieldDraft(field: Field | null): FieldDraft {
   };
 }
 
-function createPoleRing(centre: LatLon): LatLon[] {
-  return [45, 135, 225, 315].map(headingDeg =>
-    computeDestination(centre, headingDeg, POLE_SIDE_M * Math.SQRT1_2),
+/** Returns a square around one vertex (a pole), or a strip along two (a ditch). */
+function createNarrowRing([start, end = start]: LatLon[]): LatLon[] {
+  const headingDeg = computeHeadingDeg(start, end);
+  return [end, start, start, end].map((vertex, index) =>
+    computeDestination(
+      vertex,
+      headingDeg + 45 + 90 * index,
+      NARROW_OBSTACLE_WIDTH_M * Math.SQRT1_2,
+    ),
   );
 }
 
-/** Returns the geometry to draw and save: a one-vertex obstacle is a pole, and the entrance lies on the boundary. */
+/** Returns the geometry to draw and save: every obstacle has an area, and the entrance lies on the boundary. */
 export function deriveFieldGeometry({
   boundary,
   obstacles,
@@ -39,7 +48,7 @@ export function deriveFieldGeometry({
     ...normalizeFieldRings({
       boundary,
       obstacles: obstacles.map(ring =>
-        ring.length === 1 ? createPoleRing(ring[0]) : ring,
+        ring.length < 3 ? createNarrowRing(ring) : ring,
       ),
     }),
     entrance: edge && edge.distanceM > 0.01 ? edge.position : entrance,

@@ -66,7 +66,7 @@ export function PathOptionInputs({
           onChange={headlandLapCount => setOptions({ headlandLapCount })}
         />
       )}
-      {mode === 'auto' && renderSwitch('workHeadland')}
+      {isGenerated && renderSwitch('workHeadland')}
     </>
   );
 }

@@ -1,5 +1,7 @@
+import type { Path } from '@furrowline/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NewRecord } from '../../../services/database/AccountDatabase';
 import { Button } from '../../../shared/components/Button';
 import { useServices } from '../../../shared/context/services';
 import { NameDialog } from '../../../shared/fields/NameDialog';
@@ -7,6 +9,8 @@ import { suggestName } from '../../../shared/fields/suggestName';
 import { useBoundaryAccuracyNotice } from '../../../shared/fields/useBoundaryAccuracyNotice';
 import { useAction } from '../../../shared/hooks/useAction';
 import type { PathEditor } from '../hooks/usePathEditor';
+
+type PathAttributes = Omit<NewRecord<Path>, 'name' | 'fieldId' | 'source'>;
 
 interface SavePathButtonProps {
   editor: PathEditor;
@@ -20,30 +24,34 @@ export function SavePathButton({
   const { t } = useTranslation();
   const { database } = useServices();
   const confirmAccuracy = useBoundaryAccuracyNotice();
-  const [isNaming, setIsNaming] = useState(false);
+  // The attributes as previewed at the tap on Save, while they wait for a name.
+  const [unnamedPath, setUnnamedPath] = useState<PathAttributes | null>(null);
 
-  async function savePath(name: string): Promise<void> {
+  async function savePath(
+    attributes: PathAttributes,
+    name: string,
+  ): Promise<void> {
     const fieldId = field.id;
-    const { polyline, spacingM } = preview.plan!;
-    const attributes = {
-      ...definition!,
-      name,
-      polyline,
-      spacingM,
-      previewMachineId: tractor.machine?.id ?? null,
-      previewPresetId: tractor.presetId,
-    };
     await (path
       ? database.paths.update(path.id, attributes)
-      : database.paths.create({ ...attributes, fieldId, source: null }));
+      : database.paths.create({ ...attributes, name, fieldId, source: null }));
     await onSaved(fieldId);
-    setIsNaming(false);
+    setUnnamedPath(null);
   }
 
   const save = useAction(async () => {
-    if (definition && (await confirmAccuracy(field, definition))) {
-      await (path ? savePath(path.name) : setIsNaming(true));
+    const { plan } = preview;
+    if (!definition || !plan || !(await confirmAccuracy(field, definition))) {
+      return;
     }
+    const attributes = {
+      ...definition,
+      polyline: plan.polyline,
+      spacingM: plan.spacingM,
+      previewMachineId: tractor.machine?.id ?? null,
+      previewPresetId: tractor.presetId,
+    };
+    await (path ? savePath(attributes, path.name) : setUnnamedPath(attributes));
   });
 
   return (
@@ -54,15 +62,15 @@ export function SavePathButton({
         isLoading={save.isPending}
         onPress={save.run}
       />
-      {isNaming && (
+      {unnamedPath && (
         <NameDialog
           title={t('paths.editor.nameTitle')}
           initialName={suggestName(
             paths,
             number => `${t(`paths.mode.${mode}`)} ${number}`,
           )}
-          onSave={savePath}
-          onClose={() => setIsNaming(false)}
+          onSave={name => savePath(unnamedPath, name)}
+          onClose={() => setUnnamedPath(null)}
         />
       )}
     </>

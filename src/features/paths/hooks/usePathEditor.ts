@@ -29,13 +29,14 @@ import { usePassAngle, type PassAngle } from './usePassAngle';
 export interface PathEditorInput {
   field: Field;
   mode: PathMode;
-  /** The path being edited; null for a new one. */
-  path: Path | null;
+  pathId: string | undefined;
   /** Every path of `field`. */
   paths: readonly Path[];
 }
 
 export interface PathEditor extends PathEditorInput {
+  /** Null for a new path, and for one that another device has deleted. */
+  path: Path | null;
   state: PathEditorState;
   dispatch: Dispatch<PathEditorAction>;
   headingForm: HeadingForm;
@@ -51,7 +52,8 @@ export interface PathEditor extends PathEditorInput {
 }
 
 export function usePathEditor(input: PathEditorInput): PathEditor {
-  const { field, mode, path, paths } = input;
+  const { field, mode, pathId, paths } = input;
+  const path = paths.find(({ id }) => id === pathId) ?? null;
   const [state, dispatch] = useReducer(
     reducePathEditor,
     createPathEditorState(mode, path),
@@ -68,7 +70,7 @@ export function usePathEditor(input: PathEditorInput): PathEditor {
   );
   const passHeadingDeg = passAngle.headingDeg;
   const recording = useRecording<Pick<PathDraft, 'options'>>(
-    { kind: 'path', fieldId: field.id, mode, pathId: path?.id },
+    { kind: 'path', fieldId: field.id, mode, pathId },
     ({ options }) => dispatch({ type: 'setOptions', options }),
   );
   const tractor = useTractor(path, recording);
@@ -110,6 +112,7 @@ export function usePathEditor(input: PathEditorInput): PathEditor {
 
   return {
     ...input,
+    path,
     state,
     dispatch,
     headingForm,

@@ -24,7 +24,7 @@ import {
   type PathEditor,
   type PathEditorInput,
 } from '../hooks/usePathEditor';
-import { isRecordedMode } from '../state/pathDraft';
+import { CONTROL_POINT_COUNTS, isRecordedMode } from '../state/pathDraft';
 import type { PathEditorAction } from '../state/pathEditorReducer';
 
 function PathEditorFooter({ editor }: { editor: PathEditor }): ReactElement {
@@ -65,6 +65,8 @@ function PathEditorView(input: PathEditorInput): ReactElement {
     <MapScreen
       scene={scene}
       fitPositions={field.boundary}
+      // The panel grows when the last point is placed.
+      fitKey={state.draft.controlPoints.length === CONTROL_POINT_COUNTS[mode]}
       onPress={editor.handleMapPress}
       pills={<TractorChips tractor={tractor} />}
       overlay={
@@ -127,7 +129,7 @@ export function PathEditorScreen({
             <PathEditorView
               field={field}
               mode={mode}
-              path={paths.find(({ id }) => id === pathId) ?? null}
+              pathId={pathId}
               paths={paths}
             />
           )}

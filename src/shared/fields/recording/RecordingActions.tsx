@@ -56,6 +56,7 @@ export function RecordingActions({
         isFlexible
         label={t('fields.recording.finish')}
         isDisabled={pointCount < 3}
+        isLoading={finish.isPending}
         onPress={finish.run}
       />
     </Row>

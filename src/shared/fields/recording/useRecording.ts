@@ -1,7 +1,6 @@
 import type { LatLon } from '@furrowline/contracts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import {
   createRecorder,
   type Recorder,
@@ -26,6 +25,35 @@ export interface Recording<EditorState = unknown>
   collectPoints: () => Promise<LatLon[] | null>;
 }
 
+const POINT_RENDER_INTERVAL_MS = 400;
+
+/** Renders a change of status at once, and new points in batches. */
+function useRecordingState<EditorState>({
+  store,
+}: Recorder<EditorState>): RecordingState<EditorState> {
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function publishState(): void {
+      clearTimeout(timer);
+      timer = undefined;
+      setState(store.getState());
+    }
+    const unsubscribe = store.subscribe((next, previous) => {
+      if (next.pointCount > previous.pointCount) {
+        timer ??= setTimeout(publishState, POINT_RENDER_INTERVAL_MS);
+      } else {
+        publishState();
+      }
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store]);
+  return state;
+}
+
 /** Runs the recorder of the editor `target`, which must not change while mounted. */
 export function useRecording<EditorState>(
   target: RecordingTarget,
@@ -46,7 +74,7 @@ export function useRecording<EditorState>(
       crashReporter,
     }),
   );
-  const state = useStore(recorder.store);
+  const state = useRecordingState(recorder);
   const isRecording = state.status === 'recording';
   const restoreRecording = useEffectEvent(
     useAction(async () => {

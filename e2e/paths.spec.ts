@@ -1,0 +1,210 @@
+import type { Field } from '@furrowline/contracts';
+import type { Page } from '@playwright/test';
+import { buildField, buildPath } from '../dev/testing/records';
+import {
+  computeDistanceM,
+  computeHeadingDeg,
+} from '../src/domain/geodesy/geodesic';
+import { expectJobState, startFarmJob } from './support/drive';
+import {
+  driveThrough,
+  farmPlane,
+  finishRecording,
+  getFarmPosition,
+  getFarmPositions,
+  getPreviewFigure,
+  openField,
+  openPathEditor,
+  readPaths,
+  saveField,
+  savePath,
+  startRecording,
+  tapPositions,
+} from './support/fields';
+import { expect, getButton, test } from './support/fixtures';
+import { seedMachine } from './support/machines';
+import { dragOnMap, expectMapSource, waitForMap } from './support/map';
+import { seedRecords } from './support/seed';
+
+async function openSeededField(
+  page: Page,
+  corners: string,
+  overrides: Partial<Field> = {},
+) {
+  const field = buildField({
+    boundary: getFarmPositions(corners),
+    ...overrides,
+  });
+  await seedRecords(page, { fields: [field] });
+  await openField(page, field.name);
+  return field;
+}
+
+async function runPathCommand(page: Page, name: string) {
+  await getButton(page, 'Path options').click();
+  await getButton(page, name).click();
+}
+
+test('acceptance 5: an A+ path at 90° and 100 m ends 100 m east of A', async ({
+  page,
+}) => {
+  await openSeededField(page, '0,0 130,0 130,40 0,40');
+  await openPathEditor(page, 'A+');
+  await tapPositions(page, [getFarmPosition(10, 20)]);
+  const heading = page.getByRole('textbox', { name: 'Heading' });
+  await heading.fill('360');
+  await expect(page.getByText('Enter a number from 0 to 359.9°')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await heading.fill('90');
+  await page.getByRole('textbox', { name: 'Length' }).fill('１００');
+
+  await expect(getPreviewFigure(page, 'line-length')).toHaveText('100 m');
+  await expect(page.getByText('Previewed for a 2 m implement')).toBeAttached();
+  await expectMapSource(page, 'route');
+  await savePath(page, 'East');
+  const [{ pointA, pointB }] = await readPaths(page);
+  expect(computeDistanceM(pointA!, pointB!)).toBeCloseTo(100, 3);
+  expect(computeHeadingDeg(pointA!, pointB!)).toBeCloseTo(90, 3);
+});
+
+test('acceptance 6: a rectangle partly outside the field is refused', async ({
+  page,
+}) => {
+  await openSeededField(page, '0,0 60,0 60,30 30,30 30,80 0,80');
+  await openPathEditor(page, 'Rectangle');
+  await tapPositions(page, getFarmPositions('5,5 55,5 25,60'));
+  await expect(page.getByText('Rectangle exceeds field')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+
+  await getButton(page, 'Largest rectangle').click();
+  await expect(page.getByText('Rectangle exceeds field')).toBeHidden();
+  await expect(getPreviewFigure(page, 'pass-angle')).toHaveText('0.0°');
+  await savePath(page, 'Long side');
+});
+
+test('a straight line is set from the tractor, edited, renamed and deleted', async ({
+  page,
+}) => {
+  await seedMachine(page);
+  await openSeededField(page, '-10,-10 20,-10 20,70 -10,70');
+  await openPathEditor(page, 'Straight AB');
+  await expect(page.getByText('RTK fixed')).toBeVisible();
+  await getButton(page, 'Set A here').click();
+  await driveThrough(page, [getFarmPosition(0, 30)]);
+  await getButton(page, 'Set B here').click();
+  await expect(getPreviewFigure(page, 'line-length')).toHaveText(/^(29|30)/);
+  await expect(getPreviewFigure(page, 'pass-spacing')).toHaveText('2.4 m');
+  await savePath(page, 'North');
+
+  await runPathCommand(page, 'Edit path');
+  await expect(getButton(page, 'Point B')).toBeVisible();
+  await waitForMap(page);
+  await dragOnMap(page, getFarmPosition(0, 30), getFarmPosition(0, 60));
+  await expect(getPreviewFigure(page, 'line-length')).toHaveText(/^(59|60)/);
+  await getButton(page, 'Save').click();
+
+  await runPathCommand(page, 'Rename path');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ridges');
+  await getButton(page, 'Save').click();
+  await expect(getPreviewFigure(page, 'selected-path')).toHaveText('Ridges');
+  await expect(getPreviewFigure(page, 'line-length')).toHaveText(/^(59|60)/);
+
+  await runPathCommand(page, 'Delete path');
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('No paths yet')).toBeVisible();
+});
+
+test('a generated path takes its angle from an edge or the user, and follows a boundary edit', async ({
+  page,
+}) => {
+  const passAngle = getPreviewFigure(page, 'pass-angle');
+  const readMaxEastM = async () => {
+    const [{ polyline }] = await readPaths(page);
+    return Math.max(...polyline.map(point => farmPlane.toPoint(point).x));
+  };
+  await openSeededField(page, '0,0 50,0 50,100 0,100', {
+    boundarySource: 'tapped',
+    isAccuracyAcknowledged: false,
+  });
+  await openPathEditor(page, 'Auto-generate');
+  await expect(passAngle).toHaveText('0.0°');
+  await expect(getPreviewFigure(page, 'coverage-ratio')).toHaveText(
+    /^(9\d|100)%/,
+  );
+  await page.getByRole('radio', { name: 'Edge' }).click();
+  await tapPositions(page, [getFarmPosition(25, 95)]);
+  await expect(passAngle).toHaveText('90.0°');
+  await page.getByRole('radio', { name: 'Angle' }).click();
+  await page.getByRole('textbox', { name: 'Heading' }).fill('30');
+  await expect(passAngle).toHaveText('30.0°');
+  await savePath(page, 'Whole field', { hasAccuracyNotice: true });
+  expect(await readMaxEastM()).toBeLessThan(50);
+
+  await getButton(page, 'Edit field').click();
+  await expect(getButton(page, 'Corner 1')).toBeVisible();
+  await tapPositions(page, [getFarmPosition(62, 25)]);
+  await saveField(page);
+  await expect.poll(readMaxEastM).toBeGreaterThan(55);
+});
+
+test('a curve and a memory path are recorded by driving', async ({ page }) => {
+  await seedMachine(page);
+  await openSeededField(page, '-15,-10 25,-10 25,75 -15,75');
+  for (const [modeName, waypoints, expectedPassCount] of [
+    ['Curve AB', '0,10 2,20 5,30', /^\d\d$/],
+    ['Memory', '7,40 7,50 5,60', /^1$/],
+  ] as const) {
+    await openPathEditor(page, modeName);
+    await expect(page.getByText('RTK fixed')).toBeVisible();
+    await startRecording(page);
+    await driveThrough(page, getFarmPositions(waypoints));
+    await finishRecording(page);
+    await expect(getPreviewFigure(page, 'line-length')).toHaveText(/^(29|30)/);
+    await expect(getPreviewFigure(page, 'pass-count')).toHaveText(
+      expectedPassCount,
+    );
+    await savePath(page, `${modeName} 1`);
+  }
+  expect(await readPaths(page)).toMatchObject([
+    { mode: 'curve' },
+    { mode: 'memory' },
+  ]);
+});
+
+test('an imported line is switched from repeats to a replay', async ({
+  page,
+}) => {
+  const field = await openSeededField(page, '0,0 30,0 30,100 0,100');
+  await getButton(page, 'Add path').click();
+  await page.getByText('Import AB curve').click();
+  await expect(
+    page.getByRole('heading', { name: 'Import', exact: true }),
+  ).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  const sourcePoints = getFarmPositions('15,10 17,50 15,90');
+  await seedRecords(page, {
+    paths: [buildPath({ fieldId: field.id, mode: 'imported', sourcePoints })],
+  });
+  await expect(getPreviewFigure(page, 'pass-count')).toHaveText(/^\d\d$/);
+  await runPathCommand(page, 'Edit path');
+  await page.getByRole('switch', { name: 'Drive once, as recorded' }).click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Add path')).toBeVisible();
+  await expect(getPreviewFigure(page, 'pass-count')).toHaveText('1');
+});
+
+test('the field and path of a running job cannot be changed', async ({
+  page,
+}) => {
+  await startFarmJob(page, { lengthM: 600 });
+  await expectJobState(page, 'Running');
+  await openField(page, 'North paddy');
+  await getButton(page, 'Edit field').click();
+  await expect(page.getByText('A job is running here')).toBeVisible();
+  await runPathCommand(page, 'Delete path');
+  await getButton(page, 'Field options').click();
+  await getButton(page, 'Delete field').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await readPaths(page)).toHaveLength(1);
+});
