@@ -70,7 +70,11 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarActiveBackgroundColor: colors.card,
         tabBarLabelPosition: isLandscape ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: { fontSize: 12 * scale, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 12 * scale,
+          fontWeight: '600',
+        },
         tabBarAllowFontScaling: false,
         tabBarIconStyle: { width: 28 * scale, height: 28 * scale },
         tabBarStyle: { height: (isLandscape ? 50 : 58) * scale + bottom },
