@@ -104,7 +104,7 @@ export class PathTracker {
       const edgeDistanceM = dx * cos + dy * sin;
       const isPastEnd = edgeDistanceM >= edge.lengthM;
       if (!isPastEnd || this.edgeIndex === this.edges.length - 1) {
-        const travelRad = pose.directionRad + (edge.reverse ? Math.PI : 0);
+        const travelRad = pose.angleRad + (edge.reverse ? Math.PI : 0);
         return {
           edgeDistanceM,
           progressM: clamp(edgeDistanceM, 0, edge.lengthM),

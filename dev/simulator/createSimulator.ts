@@ -55,16 +55,29 @@ export function createSimulator({
   let stepCount = 0;
   let cancelStep = clock.setTimeout(step, TerminalLimits.statusIntervalMs);
 
+  function saveSnapshots(): void {
+    storage?.setItem(
+      STORAGE_KEY,
+      JSON.stringify(terminals.map(terminal => terminal.getSnapshot())),
+    );
+  }
+
   function step(): void {
     cancelStep = clock.setTimeout(step, TerminalLimits.statusIntervalMs);
     terminals.forEach(terminal => terminal.step());
     stepCount += 1;
     if (stepCount % SAVE_STEP_INTERVAL === 0) {
-      storage?.setItem(
-        STORAGE_KEY,
-        JSON.stringify(terminals.map(terminal => terminal.getSnapshot())),
-      );
+      saveSnapshots();
     }
+  }
+
+  // An acknowledged configuration has to survive an immediate reload.
+  for (const terminal of terminals) {
+    terminal.events.on('frame', ({ type }) => {
+      if (type === 'configure') {
+        void Promise.resolve().then(saveSnapshots);
+      }
+    });
   }
 
   return {

@@ -1,7 +1,11 @@
 import type { LatLon, Point } from '@furrowline/contracts';
 import { toRadians } from '../../src/domain/geodesy/angles';
 import { computeDistance, movePoint } from '../../src/domain/geometry/point';
-import { planManoeuvre } from './manoeuvre';
+import {
+  expandManoeuvre,
+  listManoeuvres,
+} from '../../src/domain/planner/connections/manoeuvres';
+import { sampleCurve } from '../../src/domain/planner/curves/sampling';
 import { PathTracker } from './PathTracker';
 import { computePursuitControls } from './purePursuit';
 import {
@@ -60,6 +64,19 @@ function createTracker(
   return tracker;
 }
 
+function planManoeuvre(
+  start: PlanePose,
+  end: PlanePose,
+  turnRadiusM: number,
+): Point[] {
+  const [shortest] = listManoeuvres(start, end, {
+    turnRadiusM,
+    allowReverse: false,
+  }).sort((first, second) => first.costM - second.costM);
+  const curve = expandManoeuvre(start, shortest, turnRadiusM);
+  return curve.length > 0 ? sampleCurve(curve) : [];
+}
+
 export function createOperator(
   tractor: Tractor,
   onTakeWheel: () => void,
@@ -116,7 +133,7 @@ export function createOperator(
   function driveToPlanePose(end: PlanePose, speedKmh?: number): Promise<void> {
     const radiusM =
       tractor.wheelbaseM / Math.tan(toRadians(TURN_WHEEL_ANGLE_DEG));
-    const runIn = { ...end, ...movePoint(end, end.directionRad, -RUN_IN_M) };
+    const runIn = { ...end, ...movePoint(end, end.angleRad, -RUN_IN_M) };
     return drivePoints(
       [...planManoeuvre(tractor, runIn, radiusM), end],
       speedKmh,
@@ -139,7 +156,7 @@ export function createOperator(
       },
       driveStraight: (distanceM, speedKmh) =>
         drivePoints(
-          [movePoint(tractor, tractor.directionRad, distanceM)],
+          [movePoint(tractor, tractor.angleRad, distanceM)],
           speedKmh,
           distanceM < 0,
         ),
@@ -150,7 +167,7 @@ export function createOperator(
       turnAround: () =>
         driveToPlanePose({
           ...tractor,
-          directionRad: tractor.directionRad + Math.PI,
+          angleRad: tractor.angleRad + Math.PI,
         }),
     },
   };

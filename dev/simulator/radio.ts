@@ -129,7 +129,10 @@ export function createRadio(
       },
       subscribe(onBytes, onDisconnect) {
         Object.assign(state, { onBytes, onDisconnect });
-        return () => (state.onBytes = state.onDisconnect = undefined);
+        return () => {
+          state.onBytes = undefined;
+          state.onDisconnect = undefined;
+        };
       },
       async disconnect() {
         if (current === state) {

@@ -48,7 +48,7 @@ export function createSensors(
       speedMps: tractor.speedMps,
       headingDeg:
         90 -
-        toDegrees(tractor.directionRad) +
+        toDegrees(tractor.angleRad) +
         biases.headingBiasDeg +
         random.nextGaussian() * HEADING_DEVIATION_DEG,
       wheelAngleDeg:

@@ -1,4 +1,4 @@
-import type { LatLon, Point } from '@furrowline/contracts';
+import type { LatLon } from '@furrowline/contracts';
 import {
   normalizeHeadingDeg,
   toDegrees,
@@ -8,6 +8,7 @@ import {
   createLocalPlane,
   type LocalPlane,
 } from '../../src/domain/geodesy/localPlane';
+import type { Pose as PlanePose } from '../../src/domain/planner/curves/curve';
 import { TerminalLimits } from '../../src/services/terminal/terminalLimits';
 
 export const STEP_S = TerminalLimits.statusIntervalMs / 1000;
@@ -26,10 +27,7 @@ export interface Pose extends LatLon {
   headingDeg: number;
 }
 
-export interface PlanePose extends Point {
-  /** Counter-clockwise from the x axis. */
-  directionRad: number;
-}
+export type { PlanePose };
 
 export interface Controls {
   /** Negative in reverse. */
@@ -50,7 +48,7 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 
 export function toPlanePose(plane: LocalPlane, pose: Pose): PlanePose {
   const { x, y } = plane.toPoint(pose);
-  return { x, y, directionRad: toRadians(90 - pose.headingDeg) };
+  return { x, y, angleRad: toRadians(90 - pose.headingDeg) };
 }
 
 export function createTractor(
@@ -69,7 +67,7 @@ export function createTractor(
 
 export function getTractorPose(tractor: Tractor): Pose {
   const { lat, lon } = tractor.plane.toLatLon(tractor);
-  const headingDeg = normalizeHeadingDeg(90 - toDegrees(tractor.directionRad));
+  const headingDeg = normalizeHeadingDeg(90 - toDegrees(tractor.angleRad));
   return { lat, lon, headingDeg };
 }
 
@@ -99,8 +97,8 @@ export function stepTractor(tractor: Tractor, controls: Controls | null): void {
   const distanceM = tractor.speedMps * STEP_S;
   const meanAngleRad = toRadians(tractor.wheelAngleDeg + angleChangeDeg / 2);
   const turnRad = (-distanceM * Math.tan(meanAngleRad)) / tractor.wheelbaseM;
-  tractor.x += distanceM * Math.cos(tractor.directionRad + turnRad / 2);
-  tractor.y += distanceM * Math.sin(tractor.directionRad + turnRad / 2);
-  tractor.directionRad += turnRad;
+  tractor.x += distanceM * Math.cos(tractor.angleRad + turnRad / 2);
+  tractor.y += distanceM * Math.sin(tractor.angleRad + turnRad / 2);
+  tractor.angleRad += turnRad;
   tractor.wheelAngleDeg += angleChangeDeg;
 }

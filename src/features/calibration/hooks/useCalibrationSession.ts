@@ -44,7 +44,9 @@ export function useCalibrationSession(machine: Machine): CalibrationStore {
       }
     }
     terminal.events.on('status', handleStatus);
-    return () => void terminal.events.off('status', handleStatus);
+    return () => {
+      terminal.events.off('status', handleStatus);
+    };
   }, [machine, sound, store, terminal]);
 
   return store;

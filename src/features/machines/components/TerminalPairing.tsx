@@ -33,7 +33,9 @@ export function TerminalPairing({
     connectionState === 'connected' ? 'confirm' : 'connect';
   const step = terminalId ? connectionStep : 'find';
 
-  useEffect(() => void connect(), [connect]);
+  useEffect(() => {
+    void connect();
+  }, [connect]);
 
   function deselectTerminal(): void {
     if (!terminal.store.getState().status?.engaged) {

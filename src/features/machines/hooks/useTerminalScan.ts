@@ -66,7 +66,6 @@ export function useTerminalScan(): TerminalScan {
   return {
     advertisements,
     problem,
-    restartScan: () =>
-      isDenied ? void requestPermission() : setScanError(null),
+    restartScan: () => (isDenied ? requestPermission() : setScanError(null)),
   };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { QueryView } from '../../../shared/components/QueryView';
-import { ScrollScreen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
@@ -12,13 +11,11 @@ import { FieldRow } from '../../../shared/forms/FieldRow';
 import { NumberField } from '../../../shared/forms/NumberField';
 import { useRecord } from '../../../shared/hooks/useRecords';
 import { ConnectionBanner } from '../../../shared/machines/ConnectionBanner';
-import {
-  MachineLockedBanner,
-  SettingsRejectedBanner,
-} from '../../../shared/machines/MachineBanners';
+import { SettingsRejectedBanner } from '../../../shared/machines/MachineBanners';
 import { ConnectionChip } from '../../../shared/machines/MachineChips';
 import { useIsMachineLocked } from '../../../shared/machines/useIsMachineLocked';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { MachineFormScreen } from '../components/MachineFormScreen';
 import { useControlSettingsForm } from '../hooks/useControlSettingsForm';
 import { useIsSynced } from '../hooks/useIsSynced';
 import { DEFAULT_STEERING } from '../machineDefaults';
@@ -65,18 +62,10 @@ function ControlSettingsEditor({
   );
 
   return (
-    <ScrollScreen
-      footer={
-        <>
-          {isRejected && <SettingsRejectedBanner />}
-          <Button
-            label={t('common.save')}
-            isDisabled={isLocked}
-            isLoading={saveSettings.isPending}
-            onPress={saveSettings.run}
-          />
-        </>
-      }
+    <MachineFormScreen
+      saveAction={saveSettings}
+      isLocked={isLocked}
+      footerBanner={isRejected && <SettingsRejectedBanner />}
     >
       <Column>
         <Text variant="subheading">{machine.name}</Text>
@@ -97,7 +86,6 @@ function ControlSettingsEditor({
           )}
         </Row>
       </Column>
-      {isLocked && <MachineLockedBanner />}
       <ConnectionBanner problem={problem} />
       <Section title={t('machines.settings.steering')}>
         <FieldRow>
@@ -123,6 +111,6 @@ function ControlSettingsEditor({
         </FieldRow>
         {renderSetting('maxSpeedKmh')}
       </Section>
-    </ScrollScreen>
+    </MachineFormScreen>
   );
 }

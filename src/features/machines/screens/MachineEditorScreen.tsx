@@ -2,14 +2,12 @@ import type { Machine } from '@furrowline/contracts';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
 import { ListRow } from '../../../shared/components/ListRow';
 import { QueryView } from '../../../shared/components/QueryView';
-import { ScrollScreen } from '../../../shared/components/Screen';
 import { useRecord } from '../../../shared/hooks/useRecords';
-import { MachineLockedBanner } from '../../../shared/machines/MachineBanners';
 import { useIsMachineLocked } from '../../../shared/machines/useIsMachineLocked';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { MachineFormScreen } from '../components/MachineFormScreen';
 import { MachineFields } from '../components/MachineFields';
 import { TerminalPairing } from '../components/TerminalPairing';
 import { useMachineForm } from '../hooks/useMachineForm';
@@ -58,17 +56,7 @@ function MachineEditor({ machine }: { machine: Machine | null }): ReactElement {
     );
   }
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={isLocked}
-          isLoading={saveMachine.isPending}
-          onPress={saveMachine.run}
-        />
-      }
-    >
-      {isLocked && <MachineLockedBanner />}
+    <MachineFormScreen saveAction={saveMachine} isLocked={isLocked}>
       <ListRow
         icon="bluetooth"
         title={terminalId}
@@ -76,6 +64,6 @@ function MachineEditor({ machine }: { machine: Machine | null }): ReactElement {
         onPress={() => setIsPairing(true)}
       />
       <MachineFields control={form.control} />
-    </ScrollScreen>
+    </MachineFormScreen>
   );
 }

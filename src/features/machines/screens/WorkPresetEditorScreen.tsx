@@ -10,7 +10,6 @@ import { computeSpacingM } from '../../../domain/planner';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { QueryView } from '../../../shared/components/QueryView';
-import { ScrollScreen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Row } from '../../../shared/components/Stack';
 import { Statistic } from '../../../shared/components/Statistic';
@@ -21,9 +20,9 @@ import { SwitchField } from '../../../shared/forms/SwitchRow';
 import { TextField } from '../../../shared/forms/TextField';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useRecord } from '../../../shared/hooks/useRecords';
-import { MachineLockedBanner } from '../../../shared/machines/MachineBanners';
 import { useIsMachineLocked } from '../../../shared/machines/useIsMachineLocked';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { MachineFormScreen } from '../components/MachineFormScreen';
 import { useWorkPresetForm } from '../hooks/useWorkPresetForm';
 
 export function WorkPresetEditorScreen({
@@ -72,17 +71,7 @@ function WorkPresetEditor({
   );
 
   return (
-    <ScrollScreen
-      footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={isLocked}
-          isLoading={savePreset.isPending}
-          onPress={savePreset.run}
-        />
-      }
-    >
-      {isLocked && <MachineLockedBanner />}
+    <MachineFormScreen saveAction={savePreset} isLocked={isLocked}>
       <SegmentedControl
         label={t('machines.preset.workType')}
         value={workType}
@@ -129,6 +118,6 @@ function WorkPresetEditor({
           onPress={deletePreset.run}
         />
       )}
-    </ScrollScreen>
+    </MachineFormScreen>
   );
 }
