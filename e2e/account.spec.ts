@@ -43,14 +43,14 @@ async function openAccountDeletion(page) {
 /** Whether any file in the browser's private file system contains `text`. */
 function isStoredOnDevice(page, text) {
   return page.evaluate(async expectedText => {
-    const directory = await navigator.storage.getDirectory();
-    for await (const handle of directory.values()) {
-      const content = await (await handle.getFile()).text();
-      if (content.includes(expectedText)) {
-        return true;
+    async function readContent(handle) {
+      if (handle.kind === 'file') {
+        return (await handle.getFile()).text();
       }
+      return (await Array.fromAsync(handle.values(), readContent)).join();
     }
-    return false;
+    const content = await readContent(await navigator.storage.getDirectory());
+    return content.includes(expectedText);
   }, text);
 }
 

@@ -40,7 +40,9 @@ export function parseCatalog(name: CatalogName, text: string): CatalogEntry[] {
   const errors: string[] = [];
   const locationsById = new Map<string, string>();
   for (const { location, cells } of rows) {
-    const { data: entry, error } = rowSchema.safeParse(cells);
+    const { data: entry, error } = rowSchema.safeParse(cells, {
+      error: ({ input }) => (input === '' ? 'must not be empty' : undefined),
+    });
     if (error) {
       for (const { path, message } of error.issues) {
         const column = path.join();

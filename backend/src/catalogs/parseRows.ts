@@ -43,7 +43,10 @@ function findHeader(
       }
     }
   }
-  throw new Error(`header row lacks the columns: ${missingNames.join(', ')}`);
+  const names = missingNames.join(', ');
+  throw new Error(
+    `file does not start as JSON, and its CSV header row lacks the columns: ${names}`,
+  );
 }
 
 /** Skips blank rows. Row numbers are those that a spreadsheet shows. */

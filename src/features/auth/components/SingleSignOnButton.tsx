@@ -25,6 +25,7 @@ export function SingleSignOnButton({
   const { t } = useTranslation();
   const auth = useAuth();
   const [pendingLink, setPendingLink] = useState<PendingLink | null>(null);
+  const [isSigningIn, setIsSigningIn] = useState(false);
 
   async function signInWithProvider(): Promise<void> {
     const proof = await auth.requestSsoProof();
@@ -45,7 +46,12 @@ export function SingleSignOnButton({
         icon="shield-key-outline"
         label={t('auth.sso.start')}
         isDisabled={action.isPending}
-        onPress={() => action.run(signInWithProvider)}
+        isLoading={isSigningIn}
+        onPress={async () => {
+          setIsSigningIn(true);
+          await action.run(signInWithProvider);
+          setIsSigningIn(false);
+        }}
       />
       {pendingLink && (
         <Dialog

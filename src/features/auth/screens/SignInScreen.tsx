@@ -51,6 +51,7 @@ export function SignInScreen({
       <AuthErrorBanner action={action} />
       <Button
         label={t('auth.signIn.submit')}
+        isDisabled={action.isPending}
         isLoading={form.formState.isSubmitting}
         onPress={submitForm}
       />
