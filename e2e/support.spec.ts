@@ -82,7 +82,7 @@ test('the lists and a manual that was opened once work offline', async ({
   await setFaultMode(page, 'offline');
   await openApp(page);
   await openTab(page, 'Support');
-  await expect(page.getByText('Showing the list from')).toBeVisible();
+  await expect(page.getByText('Not updated since')).toBeVisible();
   await expect(getFirstCard(page)).toBeVisible();
   await selectSection('Manuals');
   await page.getByText('Saved for offline use').click();

@@ -8,6 +8,7 @@ import {
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { Configuration, default as Provider } from 'oidc-provider';
+import { createIdentityAdapter } from './identityAdapter';
 
 const ARTIFACT_LIFETIME_S = 600;
 
@@ -31,6 +32,7 @@ interface ProviderOptions {
 function createConfiguration(options: ProviderOptions): Configuration {
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   return {
+    adapter: () => createIdentityAdapter(),
     clients: [
       {
         client_id: options.clientId,

@@ -59,7 +59,7 @@ const MACHINE: Machine = {
 const HOME_PADDY = buildField({
   ...createBaseRecord(10),
   name: 'Home paddy',
-  boundary: createRing([-4, -8], [22, -8], [22, 62], [-4, 62]),
+  boundary: createRing([-3, -8], [24.6, -8], [24.6, 62], [-3, 62]),
 });
 
 const PYLON_PADDY = buildField({

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { useEffect, useState, type ReactElement } from 'react';
+import type { AuthService } from '../../../src/services/auth/createAuthService';
 import { EMPTY_ACCOUNT, FARM_ACCOUNT } from '../../server/demo/demoAccounts';
 import {
   FAULT_COOKIE_NAME,
@@ -40,7 +41,8 @@ function useDevStatus(): DevStatus | null {
   return status;
 }
 
-export function ServerSection(): ReactElement {
+export function ServerSection({ auth }: { auth: AuthService }): ReactElement {
+  const [signInError, setSignInError] = useState('');
   const status = useDevStatus();
   return (
     <section>
@@ -48,12 +50,26 @@ export function ServerSection(): ReactElement {
       <div>
         Backend: {status ? BACKEND_LABELS[status.backendKind] : 'unreachable'}
       </div>
+      <div>Sign in as:</div>
+      {[FARM_ACCOUNT, EMPTY_ACCOUNT].map(account => (
+        <button
+          key={account.id}
+          onClick={() =>
+            auth.signIn(account).then(
+              () => setSignInError(''),
+              (error: Error) => setSignInError(error.message),
+            )
+          }
+        >
+          {account.email}
+        </button>
+      ))}
       <div>
-        Demo farm: <code>{FARM_ACCOUNT.email}</code>
-        <br />
-        Empty account: <code>{EMPTY_ACCOUNT.email}</code>
-        <br />
-        Both sign in with <code>{FARM_ACCOUNT.password}</code>
+        {signInError || (
+          <>
+            Their password is <code>{FARM_ACCOUNT.password}</code>
+          </>
+        )}
       </div>
       <label>
         Fault mode

@@ -10,6 +10,8 @@ import { createRecordRepository } from './recordRepository';
 import { createSessionRepository } from './sessionRepository';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the row locks of an instance that freezes or is cut off in a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export interface PostgresStorage {
   database: Database;
@@ -22,6 +24,7 @@ export async function connectPool(databaseUrl: string): Promise<Pool> {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // A lost connection rejects its queries and is replaced by the pool. It also
   // emits these events, which end the process when they have no listener.
