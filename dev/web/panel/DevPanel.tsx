@@ -23,7 +23,7 @@ export function DevPanel({
         <h1>Dev panel</h1>
         <button onClick={() => setIsOpen(false)}>Hide</button>
       </header>
-      <ServerSection />
+      <ServerSection auth={environment.app.auth} />
       <TerminalSection
         {...environment}
         getNextPassPose={() => getNextPassPose(environment.app)}

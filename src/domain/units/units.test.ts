@@ -53,6 +53,7 @@ test.each([
   ['area', 1, IMPERIAL, '2.47 ac'],
   ['distance', 999, METRIC, '999 m'],
   ['distance', 1234, METRIC, '1.23 km'],
+  ['distance', 430_030, METRIC, '430 km'],
   ['distance', 3218.688, IMPERIAL, '2.00 mi'],
   ['dimension', 2.4, METRIC, '2.4 m'],
   ['offset', 2.54, IMPERIAL, '1 in'],

@@ -83,9 +83,12 @@ export function selectUnit(
     return AREA_UNITS[areaUnit];
   }
   const longDistanceUnit = LONG_DISTANCE_UNITS[unitSystem];
-  return quantity === 'distance' && value >= longDistanceUnit.size
+  if (quantity !== 'distance' || value < longDistanceUnit.size) {
+    return UNITS_BY_SYSTEM[unitSystem][quantity];
+  }
+  return value < 100 * longDistanceUnit.size
     ? longDistanceUnit
-    : UNITS_BY_SYSTEM[unitSystem][quantity];
+    : { ...longDistanceUnit, fractionDigits: 0 };
 }
 
 /** Formats a stored `value` in `unit`, with the separators that all three languages share. */
