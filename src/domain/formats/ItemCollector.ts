@@ -74,12 +74,13 @@ export class ItemCollector {
   }
 
   skipItem(name: string | undefined, reason: SkipReason): void {
-    this.registerItem(reason === 'marker' ? 1 : 0);
+    this.registerItem(0);
     this.skipped.push({ name: this.resolveName(name), reason });
   }
 
   private registerItem(pointCount: number): number {
-    this.counters.pointCount += pointCount;
+    // An item without points counts as one, so that the limit bounds their number too.
+    this.counters.pointCount += Math.max(1, pointCount);
     checkPointCount(this.counters.pointCount);
     return this.counters.itemCount++;
   }

@@ -33,6 +33,14 @@ function createRowError(
   );
 }
 
+function applyHemisphere(
+  valueDeg: number,
+  cell: string | undefined,
+  negativeLetter: string,
+): number {
+  return cell?.trim() === negativeLetter ? -Math.abs(valueDeg) : valueDeg;
+}
+
 function readRow(row: CsvRow, layout: CsvLayout): LatLon {
   const { cells, rowNumber } = row;
   if (
@@ -49,17 +57,9 @@ function readRow(row: CsvRow, layout: CsvLayout): LatLon {
   try {
     const position = parsePosition(cells[layout.lat], cells[layout.lon]);
     // GNSS loggers write the hemisphere in the next column.
-    if (
-      cells[layout.lat + 1]?.trim() === 'S' &&
-      layout.lon === layout.lat + 2
-    ) {
-      position.lat = -Math.abs(position.lat);
-    }
-    if (
-      cells[layout.lon + 1]?.trim() === 'W' &&
-      layout.lon === layout.lat + 2
-    ) {
-      position.lon = -Math.abs(position.lon);
+    if (Math.abs(layout.lat - layout.lon) === 2) {
+      position.lat = applyHemisphere(position.lat, cells[layout.lat + 1], 'S');
+      position.lon = applyHemisphere(position.lon, cells[layout.lon + 1], 'W');
     }
     return position;
   } catch (error) {
@@ -91,7 +91,7 @@ function findSuspectedFault(
 
 /** Refuses an oversized file before its rows are parsed. */
 function checkLineCount(text: string): void {
-  const linePattern = /\d.*\n/g;
+  const linePattern = /\d.*/g;
   let lineCount = 0;
   if (text.length > 4 * MAX_POINT_COUNT) {
     while (linePattern.test(text)) {

@@ -11,7 +11,8 @@ const TREE_PROGRESS = 0.85;
 
 /** Refuses an oversized file before its tree is built. */
 function checkPointElementCount(text: string): void {
-  const pattern = /<(?:trkpt|rtept|PNT|gx:coord)[\s>]/g;
+  // A point element, or the end of a KML tuple.
+  const pattern = /<(?:trkpt|rtept|PNT|gx:coord)[\s>]|,[-\d.]+\s/g;
   let pointCount = 0;
   while (pattern.test(text)) {
     checkPointCount(++pointCount);

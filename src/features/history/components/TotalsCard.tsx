@@ -4,7 +4,6 @@ import type { JobTotals } from '../../../services/database/AccountDatabase';
 import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Stack';
 import { Statistic } from '../../../shared/components/Statistic';
-import { Text } from '../../../shared/components/Text';
 import { createStyles } from '../../../shared/context/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 
