@@ -1,11 +1,12 @@
 import type { Point } from '@furrowline/contracts';
 import Flatbush from 'flatbush';
+import type { Bounds } from '../geometry';
 
 /** Edges closer than this count as touching. */
 const CONTACT_TOLERANCE_M = 1e-5;
 const MAX_CHAIN_EDGE_COUNT = 32;
-
-type Box = [minX: number, minY: number, maxX: number, maxY: number];
+/** Fewer chains are compared in pairs, which is faster than building an index. */
+const MIN_INDEXED_CHAIN_COUNT = 24;
 
 interface Crossing {
   point: Point;
@@ -74,18 +75,18 @@ function splitIntoChains(ring: readonly Point[], ringIndex: number): Chain[] {
   return chains;
 }
 
-function getBox({ start, end }: Edge): Box {
-  return [
-    Math.min(start.x, end.x) - CONTACT_TOLERANCE_M,
-    Math.min(start.y, end.y) - CONTACT_TOLERANCE_M,
-    Math.max(start.x, end.x) + CONTACT_TOLERANCE_M,
-    Math.max(start.y, end.y) + CONTACT_TOLERANCE_M,
-  ];
+function getBox({ start, end }: Edge): Bounds {
+  return {
+    minX: Math.min(start.x, end.x) - CONTACT_TOLERANCE_M,
+    minY: Math.min(start.y, end.y) - CONTACT_TOLERANCE_M,
+    maxX: Math.max(start.x, end.x) + CONTACT_TOLERANCE_M,
+    maxY: Math.max(start.y, end.y) + CONTACT_TOLERANCE_M,
+  };
 }
 
 function selectEdgesInBox(
   { edges }: Chain,
-  [minX, minY, maxX, maxY]: Box,
+  { minX, minY, maxX, maxY }: Bounds,
 ): Edge[] {
   return edges.filter(
     ({ start, end }) =>
@@ -96,9 +97,11 @@ function selectEdgesInBox(
   );
 }
 
-function intersectChains(first: Chain, second: Chain): Point | null {
-  const secondEdges = selectEdgesInBox(second, getBox(first));
-  for (const edge of selectEdgesInBox(first, getBox(second))) {
+function intersectEdgeLists(
+  firstEdges: Edge[],
+  secondEdges: Edge[],
+): Point | null {
+  for (const edge of firstEdges) {
     for (const other of secondEdges) {
       const isAdjacent = other.start === edge.end || other.end === edge.start;
       const point = !isAdjacent && intersectEdges(edge, other);
@@ -110,19 +113,55 @@ function intersectChains(first: Chain, second: Chain): Point | null {
   return null;
 }
 
+/** Returns a function that lists the boxes after `index` that overlap it. */
+function createBoxSearch(boxes: Bounds[]): (index: number) => number[] {
+  if (boxes.length < MIN_INDEXED_CHAIN_COUNT) {
+    const indices = boxes.map((_, index) => index);
+    return index => {
+      const { minX, minY, maxX, maxY } = boxes[index];
+      return indices.slice(index + 1).filter(otherIndex => {
+        const other = boxes[otherIndex];
+        return (
+          other.minX <= maxX &&
+          other.maxX >= minX &&
+          other.minY <= maxY &&
+          other.maxY >= minY
+        );
+      });
+    };
+  }
+  const spatialIndex = new Flatbush(boxes.length, 8);
+  for (const { minX, minY, maxX, maxY } of boxes) {
+    spatialIndex.add(minX, minY, maxX, maxY);
+  }
+  spatialIndex.finish();
+  return index => {
+    const { minX, minY, maxX, maxY } = boxes[index];
+    return spatialIndex.search(
+      minX,
+      minY,
+      maxX,
+      maxY,
+      otherIndex => otherIndex > index,
+    );
+  };
+}
+
 /** Returns a point where two non-adjacent edges of `rings` cross or touch, or null. */
 export function findCrossing(
   rings: readonly (readonly Point[])[],
 ): Crossing | null {
   const chains = rings.flatMap(splitIntoChains);
-  const spatialIndex = new Flatbush(chains.length, 8);
-  chains.forEach(chain => spatialIndex.add(...getBox(chain)));
-  spatialIndex.finish();
-
-  for (const [index, chain] of chains.entries()) {
-    for (const otherIndex of spatialIndex.search(...getBox(chain))) {
+  const boxes = chains.map(getBox);
+  const searchBoxes = createBoxSearch(boxes);
+  for (let index = 0; index < chains.length; index++) {
+    const chain = chains[index];
+    for (const otherIndex of searchBoxes(index)) {
       const other = chains[otherIndex];
-      const point = otherIndex > index && intersectChains(chain, other);
+      const point = intersectEdgeLists(
+        selectEdgesInBox(chain, boxes[otherIndex]),
+        selectEdgesInBox(other, boxes[index]),
+      );
       if (point) {
         return { point, ringIndices: [chain.ringIndex, other.ringIndex] };
       }

@@ -4,7 +4,6 @@ import {
   type LatLon,
   type Point,
 } from '@furrowline/contracts';
-import { computeDistanceM } from '../geodesy/geodesic';
 import { createLocalPlane } from '../geodesy/localPlane';
 import { computeBounds, computeSignedArea, isPointInRing } from '../geometry';
 import { normalizeFieldRings, type FieldRings } from './fieldRings';
@@ -31,11 +30,9 @@ export interface BoundaryProblem {
   position?: LatLon;
 }
 
-function computeExtentM(positions: readonly LatLon[]): number {
-  const { minX, minY, maxX, maxY } = computeBounds(
-    positions.map(({ lat, lon }) => ({ x: lon, y: lat })),
-  );
-  return computeDistanceM({ lat: minY, lon: minX }, { lat: maxY, lon: maxX });
+function computeExtentM(points: readonly Point[]): number {
+  const { minX, minY, maxX, maxY } = computeBounds(points);
+  return Math.hypot(maxX - minX, maxY - minY);
 }
 
 /** Checks the counts alone, so that oversized input is refused without reading its vertices. */
@@ -109,10 +106,11 @@ export function validateFieldRings(input: FieldRings): BoundaryProblem | null {
   if (rings.some(ring => ring.length < 3)) {
     return { code: 'tooFewVertices' };
   }
-  if (computeExtentM(boundary.concat(...obstacles)) > MAX_FIELD_EXTENT_M) {
+  const plane = createLocalPlane(boundary[0]);
+  const planarRings = rings.map(ring => ring.map(plane.toPoint));
+  if (planarRings.some(ring => !(computeExtentM(ring) <= MAX_FIELD_EXTENT_M))) {
     return { code: 'tooLarge' };
   }
-  const plane = createLocalPlane(boundary[0]);
-  const problem = findShapeProblem(rings.map(ring => ring.map(plane.toPoint)));
+  const problem = findShapeProblem(planarRings);
   return problem && { code: problem[0], position: plane.toLatLon(problem[1]) };
 }

@@ -29,6 +29,8 @@ interface Outcome {
   errorCode?: PlanningErrorCode;
 }
 
+/** Bounds the renders during one plan. */
+const PROGRESS_STEP_COUNT = 20;
 const IDLE: Outcome = { request: null, status: 'idle' };
 
 /** Plans the memoised `request` without blocking the UI. A new request aborts the one before. */
@@ -57,10 +59,15 @@ export function useRoutePreview(request: PlanRequest | null): RoutePreview {
         );
       }
     }
-    runTask(planRoute(request), {
-      signal,
-      onProgress: progress => reportOutcome({ status: 'planning', progress }),
-    }).then(
+    let reportedStep = -1;
+    function onProgress(ratio: number): void {
+      const step = Math.floor(ratio * PROGRESS_STEP_COUNT);
+      if (step > reportedStep) {
+        reportedStep = step;
+        reportOutcome({ status: 'planning', progress: ratio });
+      }
+    }
+    runTask(planRoute(request), { signal, onProgress }).then(
       plan => reportOutcome({ status: 'ready', plan }),
       error => {
         const errorCode =

@@ -60,6 +60,7 @@ export function useFieldEditor(
   );
   const { draft } = state;
   const [initialDraft] = useState(draft);
+  const [openedField] = useState(field ?? undefined);
   const form = useZodForm(nameFormSchema, { name: initialName });
   const recording = useEdgeRecording(fieldId, state, dispatch);
 
@@ -85,10 +86,14 @@ export function useFieldEditor(
       areaHa: computeFieldAreaHa(geometry),
     };
     const { id } = field
-      ? await database.fields.update(field.id, {
-          ...(isRenamed && { name }),
-          ...(isReshaped && shape),
-        })
+      ? await database.fields.update(
+          field.id,
+          {
+            ...(isRenamed && { name }),
+            ...(isReshaped && shape),
+          },
+          openedField,
+        )
       : await database.fields.create({ name, ...shape });
     if (field && isReshaped) {
       refreshPathPreviews(database, id).catch(crashReporter.captureError);

@@ -24,6 +24,7 @@ export function SavePathButton({
   const { t } = useTranslation();
   const { database } = useServices();
   const confirmAccuracy = useBoundaryAccuracyNotice();
+  const [openedPath] = useState(path ?? undefined);
   // The attributes as previewed at the tap on Save, while they wait for a name.
   const [unnamedPath, setUnnamedPath] = useState<PathAttributes | null>(null);
 
@@ -33,7 +34,7 @@ export function SavePathButton({
   ): Promise<void> {
     const fieldId = field.id;
     await (path
-      ? database.paths.update(path.id, attributes)
+      ? database.paths.update(path.id, attributes, openedPath)
       : database.paths.create({ ...attributes, name, fieldId, source: null }));
     await onSaved(fieldId);
     setUnnamedPath(null);
