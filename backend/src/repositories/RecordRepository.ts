@@ -16,7 +16,13 @@ export interface StoredRecord extends RemoteRecord {
   record: AccountRecord;
 }
 
-export interface RecordWrite {
+/** Stored together with a job. A job's tombstone deletes its content. */
+export interface JobContent {
+  snapshot?: RevisedSnapshot;
+  chunks?: TrackChunk[];
+}
+
+export interface RecordWrite extends JobContent {
   resource: Resource;
   stored: StoredRecord;
   /** Logged under `stored.version`. */
@@ -39,9 +45,13 @@ export interface ChangesRange {
 export interface RecordReader {
   findLatestWrite(): Promise<WriteStamp | undefined>;
   findWrite(version: number): Promise<WriteStamp | undefined>;
-  findRecord(resource: Resource, id: string): Promise<StoredRecord | undefined>;
+  /** Reads the record and the latest write at one instant. */
+  findRecord(
+    resource: Resource,
+    id: string,
+  ): Promise<{ stored?: StoredRecord; latestWrite?: WriteStamp }>;
   hasRecord(resource: Resource, id: string): Promise<boolean>;
-  hasUniqueKey(uniqueKey: string): Promise<boolean>;
+  findIdByUniqueKey(uniqueKey: string): Promise<string | undefined>;
   /** Returns records and tombstones in version order. */
   listChanges(
     resource: Resource,
@@ -52,21 +62,9 @@ export interface RecordReader {
   listChunks(jobId: string, from: number, limit: number): Promise<TrackChunk[]>;
 }
 
-export interface RecordWriter {
-  saveRecord(write: RecordWrite): Promise<void>;
-  saveSnapshot(jobId: string, snapshot: RevisedSnapshot): Promise<void>;
-  insertChunks(jobId: string, chunks: TrackChunk[]): Promise<void>;
-  deleteJobContent(jobId: string): Promise<void>;
-}
-
-export type RecordTransaction = RecordReader & RecordWriter;
-
 /** Storage of each account's machines, fields, paths, jobs and tracks. */
 export interface RecordRepository {
   createReader(accountId: string): RecordReader;
-  /** Runs `task` under the account's write lock. */
-  runTransaction<T>(
-    accountId: string,
-    task: (transaction: RecordTransaction) => Promise<T>,
-  ): Promise<T>;
+  /** Stores all of `write`. Stores nothing and resolves to false when its version is taken. */
+  commitWrite(accountId: string, write: RecordWrite): Promise<boolean>;
 }

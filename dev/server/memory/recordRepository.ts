@@ -7,10 +7,8 @@ import type {
   RecordReader,
   RecordRepository,
   RecordWrite,
-  RecordWriter,
   WriteStamp,
 } from '../../../backend/src/repositories/RecordRepository';
-import { createTaskQueue } from '../../../src/services/database/taskQueue';
 
 /** The records of one account. It is structured-cloneable. */
 export interface AccountRecords {
@@ -26,11 +24,14 @@ function createRecordReader(account: AccountRecords): RecordReader {
   return {
     findLatestWrite: async () => writeLog.at(-1),
     findWrite: async version => writeLog[version - 1],
-    findRecord: async (resource, id) =>
-      records.get(`${resource}/${id}`)?.stored,
+    findRecord: async (resource, id) => ({
+      stored: records.get(`${resource}/${id}`)?.stored,
+      latestWrite: writeLog.at(-1),
+    }),
     hasRecord: async (resource, id) => records.has(`${resource}/${id}`),
-    hasUniqueKey: async uniqueKey =>
-      [...records.values()].some(write => write.uniqueKey === uniqueKey),
+    findIdByUniqueKey: async uniqueKey =>
+      [...records.values()].find(write => write.uniqueKey === uniqueKey)?.stored
+        .record.id,
     async listChanges(resource, range) {
       const candidates = [...records.values()]
         .filter(write => write.resource === resource)
@@ -55,33 +56,34 @@ function createRecordReader(account: AccountRecords): RecordReader {
   };
 }
 
-function createRecordWriter(account: AccountRecords): RecordWriter {
-  const { writeLog, records, snapshots, chunks } = account;
-  return {
-    async saveRecord(write) {
-      const key = `${write.resource}/${write.stored.record.id}`;
-      records.delete(key);
-      records.set(key, write);
-      writeLog.push({ version: write.stored.version, writeId: write.writeId });
-    },
-    async saveSnapshot(jobId, snapshot) {
-      snapshots.set(jobId, snapshot);
-    },
-    async insertChunks(jobId, newChunks) {
-      chunks.set(jobId, [...(chunks.get(jobId) ?? []), ...newChunks]);
-    },
-    async deleteJobContent(jobId) {
-      snapshots.delete(jobId);
-      chunks.delete(jobId);
-    },
-  };
+function applyWrite(
+  { writeLog, records, snapshots, chunks }: AccountRecords,
+  { snapshot, chunks: newChunks, ...write }: RecordWrite,
+): boolean {
+  const { version, record } = write.stored;
+  if (version <= writeLog.length) {
+    return false;
+  }
+  writeLog.push({ version, writeId: write.writeId });
+  const key = `${write.resource}/${record.id}`;
+  records.delete(key);
+  records.set(key, write);
+  if (write.resource === 'jobs' && record.deletedAt !== null) {
+    snapshots.delete(record.id);
+    chunks.delete(record.id);
+  }
+  if (snapshot) {
+    snapshots.set(record.id, snapshot);
+  }
+  if (newChunks) {
+    chunks.set(record.id, [...(chunks.get(record.id) ?? []), ...newChunks]);
+  }
+  return true;
 }
 
 export function createRecordRepository(
   recordsByAccountId: Map<string, AccountRecords>,
 ): RecordRepository {
-  const queue = createTaskQueue();
-
   function getAccountRecords(accountId: string): AccountRecords {
     const account = recordsByAccountId.get(accountId) ?? {
       writeLog: [],
@@ -95,14 +97,7 @@ export function createRecordRepository(
 
   return {
     createReader: accountId => createRecordReader(getAccountRecords(accountId)),
-    // There is no rollback: the services refuse a request before their first write.
-    runTransaction: (accountId, task) =>
-      queue.enqueue(() => {
-        const account = getAccountRecords(accountId);
-        return task({
-          ...createRecordReader(account),
-          ...createRecordWriter(account),
-        });
-      }),
+    commitWrite: async (accountId, write) =>
+      applyWrite(getAccountRecords(accountId), write),
   };
 }

@@ -175,17 +175,22 @@ describe('failures', () => {
     expect(device.sync.store.getState().unsentCount).toBe(0);
   });
 
-  test('an entry that meets a server error stays queued, and blocks no other', async () => {
-    answerFaultyField = () =>
-      Promise.reject(createError('internal_error', 500));
-    await device.sync.synchronize();
-    expect(await listRemoteFieldIds()).toEqual([otherField.id]);
-    expect(device.sync.store.getState()).toMatchObject({
-      failure: 'backend',
-      waitingCounts: { fields: 1, paths: 1 },
-      rejectedEntries: [],
-    });
-  });
+  test.each([
+    ['internal_error', 500],
+    ['network', null],
+  ])(
+    'an entry that fails with %s stays queued, and blocks no other',
+    async (code, status) => {
+      answerFaultyField = () => Promise.reject(createError(code, status));
+      await device.sync.synchronize();
+      expect(await listRemoteFieldIds()).toEqual([otherField.id]);
+      expect(device.sync.store.getState()).toMatchObject({
+        failure: 'backend',
+        waitingCounts: { fields: 1, paths: 1 },
+        rejectedEntries: [],
+      });
+    },
+  );
 
   test('a response of another shape does not acknowledge an entry', async () => {
     answerFaultyField = async () => ({ status: 'ok' });

@@ -4,38 +4,37 @@ import { pullChanges } from './pullChanges';
 import type { SyncContext } from './syncContext';
 import { uploadRecord } from './uploadRecord';
 
-/** Whether `error` concerns one record, so that the others can still be uploaded. */
-function isRecordError(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    error.code !== SyncErrorCode.unknownCursor &&
-    (error.status === 500 || !error.isTransient)
-  );
-}
+/** A cycle gives up after this many uploads have failed for a transient cause. */
+const MAX_POSTPONED_COUNT = 10;
 
 async function drainOutbox(context: SyncContext): Promise<void> {
   const { replica } = context;
-  let serverError: ApiError | null = null;
+  const transientErrors: ApiError[] = [];
   for (const key of await replica.listOutbox()) {
     try {
       await uploadRecord(context, key);
     } catch (error) {
-      if (!isRecordError(error)) {
+      if (
+        !(error instanceof ApiError) ||
+        error.code === SyncErrorCode.unknownCursor ||
+        transientErrors.length === MAX_POSTPONED_COUNT
+      ) {
         throw error;
       }
+      const mayReferToPostponed =
+        error.code === SyncErrorCode.unknownReference &&
+        transientErrors.length > 0;
       if (error.isTransient) {
-        serverError = error;
-      } else if (
-        !serverError ||
-        error.code !== SyncErrorCode.unknownReference
-      ) {
-        // A reference to a record that is itself still waiting is not a rejection.
+        transientErrors.push(error);
+        // If a pull still works, the cause may be this record alone, such as its size.
+        await pullChanges(context);
+      } else if (!mayReferToPostponed) {
         await replica.rejectEntry(key, error.code);
       }
     }
   }
-  if (serverError) {
-    throw serverError;
+  if (transientErrors.length > 0) {
+    throw transientErrors[0];
   }
 }
 

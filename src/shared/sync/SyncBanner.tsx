@@ -24,12 +24,12 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
-  return phase === 'offline' ? (
+  return phase === 'offline' || phase === 'backend' ? (
     <Banner
       isFullWidth
       tone="info"
       icon={icon}
-      message={t('sync.offlineBanner')}
+      message={phase === 'offline' ? t('sync.offlineBanner') : title}
     />
   ) : null;
 }

@@ -3,7 +3,9 @@ import type { RecordReader, StoredRecord } from '../RecordRepository';
 import type { Database } from './Database';
 import type { RecordTables } from './recordTables';
 
-function convertRowToRecord(row: RecordTables['records']): StoredRecord {
+type RecordRow = RecordTables['records'];
+
+function convertRowToRecord(row: RecordRow): StoredRecord {
   return {
     version: row.version,
     snapshotRevision: row.snapshot_revision,
@@ -21,23 +23,33 @@ export function createRecordReader(
     .selectFrom('account_writes')
     .select(['version', 'write_id as writeId'])
     .where('account_id', '=', accountId);
+  const latestWrite = writes.orderBy('version', 'desc').limit(1);
   const records = database
     .selectFrom('records')
     .where('account_id', '=', accountId);
 
   return {
-    findLatestWrite: () =>
-      writes.orderBy('version', 'desc').limit(1).executeTakeFirst(),
+    findLatestWrite: () => latestWrite.executeTakeFirst(),
 
     findWrite: version =>
       writes.where('version', '=', version).executeTakeFirst(),
 
     async findRecord(resource, id) {
-      const row = await records
-        .selectAll()
-        .where(({ and }) => and({ resource, id }))
-        .executeTakeFirst();
-      return row && convertRowToRecord(row);
+      const { rows } = await sql<
+        RecordRow & { latestVersion: number; writeId: string }
+      >`
+        SELECT latest.version AS "latestVersion", "writeId", records.*
+        FROM ${latestWrite} AS latest LEFT JOIN records
+          ON account_id = ${accountId} AND resource = ${resource} AND id = ${id}
+      `.execute(database);
+      const row = rows.at(0);
+      return {
+        latestWrite: row && {
+          version: row.latestVersion,
+          writeId: row.writeId,
+        },
+        stored: row?.id ? convertRowToRecord(row) : undefined,
+      };
     },
 
     async hasRecord(resource, id) {
@@ -48,12 +60,12 @@ export function createRecordReader(
       return row !== undefined;
     },
 
-    async hasUniqueKey(uniqueKey) {
+    async findIdByUniqueKey(uniqueKey) {
       const row = await records
         .select('id')
         .where('unique_key', '=', uniqueKey)
         .executeTakeFirst();
-      return row !== undefined;
+      return row?.id;
     },
 
     async listChanges(resource, range) {

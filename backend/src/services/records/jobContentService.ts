@@ -98,15 +98,18 @@ export async function appendTrack(
   body: Uint8Array,
 ): Promise<RecordResponse> {
   const chunks = parseTrackBody(body);
-  return writeRecord(scope, async (stored, transaction) => {
+  return writeRecord(scope, async (stored, reader) => {
     const job = requireRecord(scope, stored);
-    await assertContinuesTrack(transaction, scope.id, job.pointCount, chunks);
+    await assertContinuesTrack(reader, scope.id, job.pointCount, chunks);
     const newChunks = trimTrackChunks(chunks, job.pointCount);
     if (newChunks.length === 0) {
       return job;
     }
-    await transaction.insertChunks(scope.id, newChunks);
-    return { ...job, pointCount: getChunkEnd(chunks[chunks.length - 1]) };
+    return {
+      ...job,
+      chunks: newChunks,
+      pointCount: getChunkEnd(chunks[chunks.length - 1]),
+    };
   });
 }
 
@@ -127,13 +130,12 @@ export function saveSnapshot(
   scope: RecordScope,
   snapshot: RevisedSnapshot,
 ): Promise<RecordResponse> {
-  return writeRecord(scope, async (stored, transaction) => {
+  return writeRecord(scope, stored => {
     const job = requireRecord(scope, stored);
     if (snapshot.revision <= job.snapshotRevision) {
       return job;
     }
-    await transaction.saveSnapshot(scope.id, snapshot);
-    return { ...job, snapshotRevision: snapshot.revision };
+    return { ...job, snapshot, snapshotRevision: snapshot.revision };
   });
 }
 

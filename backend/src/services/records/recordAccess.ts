@@ -9,8 +9,9 @@ import {
 } from '@furrowline/contracts';
 import { HttpError } from '../../http/HttpError';
 import type {
+  JobContent,
+  RecordReader,
   RecordRepository,
-  RecordTransaction,
   StoredRecord,
 } from '../../repositories/RecordRepository';
 import { formatCursor, verifyCursor } from './writeLog';
@@ -27,7 +28,7 @@ export interface RecordScope extends AccountScope {
   id: string;
 }
 
-export type RecordState = Omit<StoredRecord, 'version'>;
+export type RecordState = Omit<StoredRecord, 'version'> & JobContent;
 
 export function requireRecord<T>(
   { resource, id }: RecordScope,
@@ -41,17 +42,31 @@ export function requireRecord<T>(
 }
 
 /** A live machine holds its normalised name, as JSON because a text column refuses NUL. */
-function getUniqueKey(record: AccountRecord | undefined): string | null {
-  return record && 'terminalId' in record && record.deletedAt === null
+function getUniqueKey(record: AccountRecord): string | null {
+  return 'terminalId' in record && record.deletedAt === null
     ? JSON.stringify(normalizeMachineName(record.name))
     : null;
 }
 
+async function assertUniqueName(
+  reader: RecordReader,
+  record: AccountRecord,
+): Promise<void> {
+  const uniqueKey = getUniqueKey(record);
+  const holderId = uniqueKey && (await reader.findIdByUniqueKey(uniqueKey));
+  if (holderId && holderId !== record.id) {
+    const message = `name ${uniqueKey} belongs to machine ${holderId}`;
+    throw new HttpError(409, SyncErrorCode.duplicateName, message);
+  }
+}
+
 export async function readRecord(scope: RecordScope): Promise<RecordResponse> {
   const reader = scope.repository.createReader(scope.accountId);
-  // Read before the log, so that the returned cursor covers it.
-  const stored = await reader.findRecord(scope.resource, scope.id);
-  const latestWrite = await verifyCursor(reader, scope.cursor);
+  const { stored, latestWrite } = await reader.findRecord(
+    scope.resource,
+    scope.id,
+  );
+  await verifyCursor(reader, latestWrite, scope.cursor);
   return {
     ...requireRecord(scope, stored),
     cursor: formatCursor(requireRecord(scope, latestWrite)),
@@ -59,40 +74,38 @@ export async function readRecord(scope: RecordScope): Promise<RecordResponse> {
 }
 
 /**
- * Stores the state that `computeState` returns as the account's next version.
- * Nothing is written when it returns `current`, or when the record is deleted.
+ * Stores the state that `computeState` returns as the account's next version,
+ * and starts over when another request takes that version first. Nothing is
+ * written when `computeState` returns `current`, or when the record is deleted.
  */
-export function writeRecord(
+export async function writeRecord(
   scope: RecordScope,
   computeState: (
     current: StoredRecord | undefined,
-    transaction: RecordTransaction,
-  ) => Promise<RecordState>,
+    reader: RecordReader,
+  ) => Promise<RecordState> | RecordState,
 ): Promise<RecordResponse> {
   const { repository, accountId, cursor, resource, id } = scope;
-  return repository.runTransaction(accountId, async transaction => {
-    const latestWrite = await verifyCursor(transaction, cursor);
-    const current = await transaction.findRecord(resource, id);
-    const state = current?.record.deletedAt
-      ? current
-      : await computeState(current, transaction);
-    if (current && latestWrite && state === current) {
-      return { ...current, cursor: formatCursor(latestWrite) };
-    }
+  const reader = repository.createReader(accountId);
+  const { stored: current, latestWrite } = await reader.findRecord(
+    resource,
+    id,
+  );
+  await verifyCursor(reader, latestWrite, cursor);
+  const state: RecordState = current?.record.deletedAt
+    ? current
+    : await computeState(current, reader);
+  if (current && latestWrite && state === current) {
+    return { ...current, cursor: formatCursor(latestWrite) };
+  }
 
-    const uniqueKey = getUniqueKey(state.record);
-    if (
-      uniqueKey !== null &&
-      uniqueKey !== getUniqueKey(current?.record) &&
-      (await transaction.hasUniqueKey(uniqueKey))
-    ) {
-      const message = `name ${uniqueKey} belongs to another machine of the account`;
-      throw new HttpError(409, SyncErrorCode.duplicateName, message);
-    }
-    const version = (latestWrite?.version ?? 0) + 1;
-    const writeId = randomBytes(8).toString('hex');
-    const stored = { ...state, version };
-    await transaction.saveRecord({ resource, stored, writeId, uniqueKey });
-    return { ...stored, cursor: formatCursor({ version, writeId }) };
-  });
+  await assertUniqueName(reader, state.record);
+  const version = (latestWrite?.version ?? 0) + 1;
+  const writeId = randomBytes(8).toString('hex');
+  const { snapshot, chunks, ...stored } = { ...state, version };
+  const uniqueKey = getUniqueKey(state.record);
+  const write = { resource, stored, writeId, uniqueKey, snapshot, chunks };
+  return (await repository.commitWrite(accountId, write))
+    ? { ...stored, cursor: formatCursor({ version, writeId }) }
+    : writeRecord(scope, computeState);
 }

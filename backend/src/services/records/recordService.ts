@@ -17,10 +17,7 @@ import {
   type VersionedRecord,
 } from '@furrowline/contracts';
 import { HttpError } from '../../http/HttpError';
-import type {
-  RecordReader,
-  RecordWriter,
-} from '../../repositories/RecordRepository';
+import type { RecordReader } from '../../repositories/RecordRepository';
 import {
   requireRecord,
   writeRecord,
@@ -72,15 +69,10 @@ function applyEdits(
   return Object.keys(changes).length > 0 ? { ...current, ...merged } : current;
 }
 
-async function applyDeletion(
-  { resource, id }: RecordScope,
-  writer: RecordWriter,
+function applyDeletion(
   { record, vectors }: RecordState,
   deletedAt: string,
-): Promise<RecordState> {
-  if (resource === 'jobs') {
-    await writer.deleteJobContent(id);
-  }
+): RecordState {
   const tombstone = createTombstone(record, deletedAt);
   return { record: tombstone, vectors, snapshotRevision: 0, pointCount: 0 };
 }
@@ -113,7 +105,8 @@ export async function listChanges(
   { since, limit }: { since: number; limit: number },
 ): Promise<ChangesPage> {
   const reader = repository.createReader(accountId);
-  const latestWrite = await verifyCursor(reader, cursor);
+  const latestWrite = await reader.findLatestWrite();
+  await verifyCursor(reader, latestWrite, cursor);
   const untilVersion = latestWrite?.version ?? 0;
   const { changes, hasMore } = await reader.listChanges(resource, {
     sinceVersion: since,
@@ -134,14 +127,14 @@ export async function createRecord(
   scope: RecordScope,
   incoming: VersionedRecord<AccountRecord>,
 ): Promise<RecordResponse> {
-  const response = await writeRecord(scope, async (current, transaction) => {
-    await assertKnownReferences(transaction, incoming.record);
+  const response = await writeRecord(scope, async (current, reader) => {
+    await assertKnownReferences(reader, incoming.record);
     if (!current) {
       return { ...incoming, snapshotRevision: 0, pointCount: 0 };
     }
     return incoming.record.deletedAt === null
       ? applyEdits(scope, current, incoming)
-      : applyDeletion(scope, transaction, current, incoming.record.deletedAt);
+      : applyDeletion(current, incoming.record.deletedAt);
   });
   return omitKnownGeometry(scope.resource, response, incoming.vectors);
 }
@@ -156,9 +149,9 @@ export async function updateRecord(
     const message = `changes.id must be ${scope.id}, received ${id}`;
     throw new HttpError(400, 'invalid_request', message);
   }
-  const response = await writeRecord(scope, async (stored, transaction) => {
+  const response = await writeRecord(scope, async (stored, reader) => {
     const current = requireRecord(scope, stored);
-    await assertKnownReferences(transaction, incoming.record);
+    await assertKnownReferences(reader, incoming.record);
     return applyEdits(scope, current, incoming);
   });
   return omitKnownGeometry(scope.resource, response, incoming.vectors);
@@ -166,7 +159,7 @@ export async function updateRecord(
 
 export function deleteRecord(scope: RecordScope): Promise<RecordResponse> {
   const deletedAt = new Date().toISOString();
-  return writeRecord(scope, (stored, transaction) =>
-    applyDeletion(scope, transaction, requireRecord(scope, stored), deletedAt),
+  return writeRecord(scope, stored =>
+    applyDeletion(requireRecord(scope, stored), deletedAt),
   );
 }

@@ -9,15 +9,12 @@ export function formatCursor({ version, writeId }: WriteStamp): string {
   return `${version}.${writeId}`;
 }
 
-/**
- * Returns the account's latest write. Rejects with 410 when the log lacks the
- * write that `cursor` points at, as it does after a restore from a backup.
- */
+/** Rejects with 410 when the log lacks the write that `cursor` points at, as it does after a restore. */
 export async function verifyCursor(
   reader: RecordReader,
+  latestWrite: WriteStamp | undefined,
   cursor: string | undefined,
-): Promise<WriteStamp | undefined> {
-  const latestWrite = await reader.findLatestWrite();
+): Promise<void> {
   if (cursor !== undefined) {
     const version = Number.parseInt(cursor, 10);
     const write =
@@ -32,5 +29,4 @@ export async function verifyCursor(
       );
     }
   }
-  return latestWrite;
 }
