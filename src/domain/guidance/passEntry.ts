@@ -1,10 +1,10 @@
 import { toRadians } from '../geodesy/angles';
-import { computeDirectionRad, wrapAngleRad } from '../geometry';
+import { computeDirectionRad, movePoint, wrapAngleRad } from '../geometry';
 import { computeSpacingM } from '../planner';
 import { getPoseAt, type Pose } from './measuredLine';
 import type { RouteContext } from './nextPass';
 import { type FittedPass, toFittedStation } from './passFitting';
-import type { ChordReference } from './routeModel';
+import type { ChordReference, RouteModel } from './routeModel';
 import type { Leg } from './steeringPlan';
 
 /** How far from a pass the terminal accepts an engage command. */
@@ -35,9 +35,29 @@ const FINISHED_PASS_COST = 0.75;
 const MAX_BRANCH_COST = 0.5;
 const BRANCH_COST_PER_METRE = 0.01;
 
-const MIN_REMAINING_M = 0.5;
+const ON_LINE_TOLERANCE_M = 0.5;
+const CHORD_MARGIN_M = 0.5;
+const MIN_REMAINING_M = 0.2;
 /** Travel that the machine needs to close each metre of cross-track error. */
 const ACQUISITION_RATIO = 4;
+
+function isCandidate(
+  { model, progress: { cursor, segmentStates } }: RouteContext,
+  segmentIndex: number,
+  passNumber: number | null,
+): boolean {
+  const segment = model.segments[segmentIndex];
+  if (passNumber !== null) {
+    return segment.passNumber === passNumber;
+  }
+  // A lap ends at its own start, where Resume must not drive it again.
+  return !(
+    segment.kind === 'headland' &&
+    segmentStates[segmentIndex] &&
+    cursor?.segmentIndex === segmentIndex &&
+    cursor.hasEnded
+  );
+}
 
 function locateOnChord(
   { model, progress, fitPass }: RouteContext,
@@ -69,8 +89,8 @@ function locateOnChord(
   const alongM = x * cos + y * sin;
   // Only the end chords extend beyond their points; the margin closes the gap outside a bend.
   if (
-    (alongM < -MIN_REMAINING_M && chordIndex > 0) ||
-    (alongM > lengthM + MIN_REMAINING_M && chordIndex < points.length - 2)
+    (alongM < -CHORD_MARGIN_M && chordIndex > 0) ||
+    (alongM > lengthM + CHORD_MARGIN_M && chordIndex < points.length - 2)
   ) {
     return null;
   }
@@ -86,26 +106,34 @@ function locateOnChord(
 }
 
 function isWithinReach(
-  { model }: RouteContext,
   { pass, stationM, crossTrackM }: PassEntry,
   limits: EngageLimits,
 ): boolean {
-  const { line, segment } = pass;
   const distanceM = Math.abs(crossTrackM);
   return (
     distanceM <= limits.engageCrossTrackM &&
     stationM >= -limits.engageLeadInM &&
-    line.lengthM - stationM >=
-      MIN_REMAINING_M + distanceM * ACQUISITION_RATIO &&
-    // The lead-in is steered too, so the ground that the front will cross must be clear.
-    (stationM >= -model.vehicle.rearOverhangM - MIN_REMAINING_M ||
-      model.containment.containsPolyline(
-        [
-          getPoseAt(line, stationM + model.vehicle.rearOverhangM),
-          line.points[0],
-        ],
-        segment.reverse,
-      ))
+    pass.line.lengthM - stationM >=
+      MIN_REMAINING_M + distanceM * ACQUISITION_RATIO
+  );
+}
+
+/** The way onto the pass is steered too: the lead-in to its start, and the run beside it before the error closes. */
+function isWayClear(
+  { containment, vehicle }: RouteModel,
+  { pass: { line, segment }, stationM, crossTrackM }: PassEntry,
+): boolean {
+  const isBeside = Math.abs(crossTrackM) > ON_LINE_TOLERANCE_M;
+  const rightM = isBeside ? crossTrackM * (segment.reverse ? -1 : 1) : 0;
+  // The ground under the implement is where the machine already stands.
+  const startM = stationM + vehicle.rearOverhangM + ON_LINE_TOLERANCE_M;
+  const endM = Math.max(0, startM + Math.abs(rightM));
+  const points = [startM, endM].map(wayStationM => {
+    const pose = getPoseAt(line, wayStationM);
+    return movePoint(pose, pose.directionRad - Math.PI / 2, rightM);
+  });
+  return (
+    endM === startM || containment.containsPolyline(points, segment.reverse)
   );
 }
 
@@ -155,12 +183,11 @@ export function findPassEntry(
   let minCost = Infinity;
   for (const chord of model.findChords(pose, radiusM)) {
     const entry =
-      (passNumber === null ||
-        passNumber === model.segments[chord.segmentIndex].passNumber) &&
+      isCandidate(context, chord.segmentIndex, passNumber) &&
       locateOnChord(context, chord, pose, limits);
-    if (entry && isWithinReach(context, entry, limits)) {
+    if (entry && isWithinReach(entry, limits)) {
       const cost = computeCost(context, entry, pose);
-      if (cost < minCost) {
+      if (cost < minCost && isWayClear(model, entry)) {
         bestEntry = entry;
         minCost = cost;
       }

@@ -7,6 +7,9 @@ import {
   type WorkProgress,
 } from './workProgress';
 
+/** A machine that is paused this near the end of a pass rolls past it. */
+const STOPPING_DISTANCE_M = 1.5;
+
 /** Records the ground steered from the start of a plan to `position`. Repeating it changes nothing. */
 export function recordPlanProgress(
   model: RouteModel,
@@ -31,7 +34,10 @@ export function recordPlanProgress(
         segmentIndex,
         isOpposite,
         stationM: toM,
-        hasEnded: isBehind || hasPassEnded,
+        hasEnded:
+          isBehind ||
+          hasPassEnded ||
+          leg.line.lengthM - stationM < STOPPING_DISTANCE_M,
       },
     };
   }, initialProgress);

@@ -1,10 +1,6 @@
 import type { Point, RouteSegment } from '@furrowline/contracts';
-import { computeDistance } from '../geometry';
-import {
-  type MeasuredLine,
-  measureLine,
-  translatePoints,
-} from './measuredLine';
+import { computeDistance, interpolatePoint } from '../geometry';
+import { type MeasuredLine, measureLine } from './measuredLine';
 import {
   findNextPass,
   isPlannedSuccessor,
@@ -43,6 +39,8 @@ export interface PlanPosition {
 const LOOK_AHEAD_M = 60;
 /** The largest step between two segments that the terminal steers across smoothly. */
 const MAX_JOINT_STEP_M = 0.15;
+/** The largest change of shift per metre of a connection, which bounds its change of curvature. */
+const MAX_SHIFT_GRADIENT = 0.03;
 
 function isContinuous(polylines: Point[][]): boolean {
   return polylines.slice(1).every((points, index) => {
@@ -54,17 +52,43 @@ function isContinuous(polylines: Point[][]): boolean {
   });
 }
 
-/** Shifts a planned connection as far along with its passes as the field allows. */
+/** Shifts a planned connection by a vector that changes linearly from `startShift` to `endShift`. */
 function shiftConnection(
+  connection: RouteSegment[],
+  startShift: Point,
+  endShift: Point,
+): RouteSegment[] {
+  const { stationsM, lengthM } = measureLine(
+    connection.flatMap(({ points }) => points),
+  );
+  const blendLengthM = Math.max(
+    lengthM,
+    computeDistance(startShift, endShift) / MAX_SHIFT_GRADIENT,
+  );
+  let pointIndex = 0;
+  return connection.map(segment => ({
+    ...segment,
+    points: segment.points.map(({ x, y }) => {
+      const fraction = stationsM[pointIndex++] / blendLengthM;
+      const shift = interpolatePoint(startShift, endShift, fraction);
+      return { x: x + shift.x, y: y + shift.y };
+    }),
+  }));
+}
+
+/** Moves a planned connection as far along with its two passes as the field allows. */
+function fitConnection(
   { containment }: RouteModel,
   connection: RouteSegment[],
-  shift: Point,
+  from: FittedPass,
+  to: FittedPass,
 ): RouteSegment[] {
   const applyShift = (fraction: number): RouteSegment[] =>
-    connection.map(segment => ({
-      ...segment,
-      points: translatePoints(segment.points, scaleVector(shift, fraction)),
-    }));
+    shiftConnection(
+      connection,
+      scaleVector(from.shift, fraction),
+      scaleVector(to.shift, fraction),
+    );
   return applyShift(
     findLargestFraction(fraction =>
       applyShift(fraction).every(({ points, reverse }) =>
@@ -88,7 +112,7 @@ function connectPasses(
     if (planned.some(segment => segment.kind === 'manual')) {
       return null;
     }
-    const shifted = shiftConnection(model, planned, to.shift);
+    const shifted = fitConnection(model, planned, from, to);
     if (
       isContinuous(
         [from.segment, ...shifted, to.segment].map(({ points }) => points),

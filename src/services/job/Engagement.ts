@@ -93,7 +93,7 @@ export class Engagement {
   private async sendCommands(): Promise<JobBlocker | null> {
     const { terminal, database } = this.dependencies;
     const { machine, configurationHash } = this.session.current;
-    if (!machine || !this.tapStatus) {
+    if (!machine || this.tapStatus?.terminalId !== machine.terminalId) {
       return 'terminalDisconnected';
     }
     if (

@@ -1,3 +1,4 @@
+import type { Machine } from '@furrowline/contracts';
 import type { Clock, Unsubscribe } from '../../platform/ports/common';
 import type { Permissions } from '../../platform/ports/device';
 import { ignoreTerminalError } from '../terminal/TerminalError';
@@ -21,10 +22,10 @@ export interface TerminalMonitorDependencies {
 
 /** What a job knows about its own terminal, while the service may be connected to another. */
 export class TerminalMonitor {
-  terminalId: string | null = null;
   isBluetoothPermitted = true;
   isDisengageUnconfirmed = false;
 
+  private terminalId: string | null = null;
   private degradedFixTimeMs = -Infinity;
   private lostFixTimeMs = -Infinity;
   private isAwaitingDisengagement = false;
@@ -34,6 +35,10 @@ export class TerminalMonitor {
     private readonly dependencies: TerminalMonitorDependencies,
     private readonly onChange: () => void,
   ) {}
+
+  selectMachine(machine: Machine | null): void {
+    this.terminalId = machine && machine.terminalId;
+  }
 
   getStatus(): TerminalStatus | null {
     const { status } = this.dependencies.terminal.store.getState();

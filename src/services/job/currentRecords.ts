@@ -40,7 +40,7 @@ function getVehicle(job: ActiveJob, machine: Machine | null): VehicleProfile {
     : { ...job.snapshot.vehicle, turnRadiusM, frontOverhangM, maxSpeedKmh };
 }
 
-export interface JobInputs {
+interface JobInputs {
   machine: Machine | null;
   isTerminalShared: boolean;
   field: FieldGeometry;
@@ -67,8 +67,14 @@ export async function readJobInputs(
   };
 }
 
-export function applyJobInputs(session: JobSession, inputs: JobInputs): void {
-  const { machine, isTerminalShared, field, vehicle } = inputs;
+export async function refreshCurrentRecords(
+  database: AccountDatabase,
+  session: JobSession,
+): Promise<void> {
+  const { machine, isTerminalShared, field, vehicle } = await readJobInputs(
+    database,
+    session.job,
+  );
   const { navigator, job } = session;
   if (!isSameJson(field, session.current.field)) {
     navigator.setField(field);

@@ -137,6 +137,25 @@ describe('a job with manual turns', () => {
     ]);
   });
 
+  it('does not cut across the boundary to reach a pass', async () => {
+    const boundary = [
+      buildPosition(0, 0),
+      buildPosition(11.6, 0),
+      buildPosition(11.6, 90),
+      buildPosition(0, 30),
+    ];
+    const fixture = await JobFixture.createReady({
+      ...SMALL_PADDY,
+      field: { boundary },
+    });
+    await fixture.moveTo(2.2, 4, 0);
+    await fixture.engage();
+    await fixture.waitForDisengagement();
+    await fixture.clock.advance(1000);
+
+    expect(await fixture.tapStart()).toBe('tooFarFromRoute');
+  });
+
   it('does not count a pass that was only half driven', async () => {
     const fixture = await JobFixture.createReady(SMALL_PADDY);
     await fixture.moveTo(2.2, 30, 0);
@@ -275,6 +294,26 @@ describe('nudge', () => {
 
     expect(fixture.state.lateralOffsetM).toBeCloseTo(-0.7, 1);
     expect(fixture.state.guidance.crossTrackCm).toBeCloseTo(0, 3);
+  });
+
+  it('shortens a pass that meets the boundary at an angle', async () => {
+    const boundary = [
+      buildPosition(0, 0),
+      buildPosition(11.6, 10),
+      buildPosition(11.6, 50),
+      buildPosition(0, 60),
+    ];
+    const fixture = await JobFixture.createReady({
+      ...SMALL_PADDY,
+      field: { boundary },
+    });
+    await fixture.moveTo(4.6, 20, 0);
+    const [start, end] = fixture.state.activeSegment.points;
+    fixture.controller.nudgeRoute(0.5);
+
+    const [nudgedStart, nudgedEnd] = fixture.state.activeSegment.points;
+    expect(nudgedStart.x - start.x).toBeCloseTo(0.5, 3);
+    expect(nudgedEnd.y - end.y).toBeCloseTo(-0.4, 1);
   });
 
   it('is clamped on the outer pass alone', async () => {

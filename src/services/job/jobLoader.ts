@@ -4,7 +4,6 @@ import {
   type JobSnapshot,
   type JobState,
   pathDefinitionSchema,
-  type Track,
 } from '@furrowline/contracts';
 import { v4 as generateUuid } from 'uuid';
 import { simplifyOutline } from '../../domain/boundary/outline';
@@ -20,7 +19,8 @@ import type { CrashReporter } from '../../platform/ports/device';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { RecordNotFoundError } from '../database/errors';
 import { getGeometry, isLive, readJobInputs } from './currentRecords';
-import type { JobSelection, JobTrack } from './JobController';
+import { readInheritedTracks, readJobChain } from './jobChain';
+import type { JobSelection } from './JobController';
 import type { JobData, JobRecord, JobSession } from './jobSession';
 import {
   getKeyPrefix,
@@ -66,49 +66,6 @@ async function planSnapshot(
   return { ...request, route };
 }
 
-/** Reads the snapshot and track of `job`, downloading them first when they are incomplete. */
-async function readJobContent(
-  { database, deviceId, downloadJob }: LoadContext,
-  job: Job,
-): Promise<Pick<JobData, 'snapshot' | 'track'>> {
-  const readContent = (): Promise<[JobSnapshot | null, Track]> =>
-    Promise.all([
-      database.jobs.getSnapshot(job.id),
-      database.tracks.readTrack(job.id),
-    ]);
-  let [snapshot, track] = await readContent();
-  if (
-    !snapshot ||
-    (job.deviceId !== deviceId && track.pointCount < job.trackPointCount)
-  ) {
-    await downloadJob(job.id);
-    [snapshot, track] = await readContent();
-  }
-  if (!snapshot) {
-    throw new RecordNotFoundError('jobs', job.id);
-  }
-  return { snapshot, track };
-}
-
-/** Reads the tracks that this device holds of the chain of jobs that ends at `jobId`. */
-async function readInheritedTracks(
-  { database }: LoadContext,
-  jobId: string | null,
-): Promise<JobTrack[]> {
-  const inherited: JobTrack[] = [];
-  const visitedIds = new Set<string>();
-  for (let id = jobId; id !== null && !visitedIds.has(id); ) {
-    visitedIds.add(id);
-    const job: Job | null = await database.jobs.get(id);
-    if (isLive(job)) {
-      const track = await database.tracks.readTrack(id);
-      inherited.unshift({ ...track, implementWidthM: job.implementWidthM });
-    }
-    id = job?.continuedJobId ?? null;
-  }
-  return inherited;
-}
-
 async function createReadyJob(
   context: LoadContext,
   origin: JobOrigin,
@@ -143,7 +100,10 @@ async function createReadyJob(
     status: { state: 'ready', pauseCause: null },
     snapshot,
     track: createTrack(0),
-    inheritedTracks: await readInheritedTracks(context, origin.continuedJobId),
+    inheritedTracks: await readInheritedTracks(
+      context.database,
+      origin.continuedJobId,
+    ),
     progress: null,
     checkpoint: null,
   };
@@ -197,13 +157,23 @@ export async function loadStoredJob(
   context: LoadContext,
   jobId: string,
 ): Promise<JobData> {
-  const { jobs, localValues } = context.database;
+  const { jobs, tracks, localValues } = context.database;
   const job = await jobs.get(jobId);
   if (!isLive(job)) {
     throw new RecordNotFoundError('jobs', jobId);
   }
-  const { snapshot, track } = await readJobContent(context, job);
-  if (job.deviceId !== context.deviceId || !isUnfinished(job.state)) {
+  const isResumable =
+    job.deviceId === context.deviceId && isUnfinished(job.state);
+  if (!isResumable) {
+    for (const { id } of await readJobChain(context.database, jobId)) {
+      await context.downloadJob(id);
+    }
+  }
+  const snapshot = await jobs.getSnapshot(jobId);
+  if (!snapshot) {
+    throw new RecordNotFoundError('jobs', jobId);
+  }
+  if (!isResumable) {
     return createReadyJob(context, { ...job, continuedJobId: jobId }, snapshot);
   }
   const state = job.state === 'running' ? 'interrupted' : job.state;
@@ -211,8 +181,11 @@ export async function loadStoredJob(
     record: job,
     status: { state, pauseCause: RESTORED_CAUSES[state] ?? null },
     snapshot,
-    track,
-    inheritedTracks: await readInheritedTracks(context, job.continuedJobId),
+    track: await tracks.readTrack(jobId),
+    inheritedTracks: await readInheritedTracks(
+      context.database,
+      job.continuedJobId,
+    ),
     progress: await readProgress(localValues, jobId),
     checkpoint: await readCheckpoint(localValues, jobId),
   };

@@ -138,6 +138,15 @@ export function* createJobSession(
   };
 }
 
+export function listTracks({
+  inheritedTracks,
+  recorder,
+  record,
+}: JobSession): JobTrack[] {
+  const { implementWidthM } = record;
+  return [...inheritedTracks, { implementWidthM, ...recorder.getTrack() }];
+}
+
 export function computeJobProgress(session: JobSession): JobProgress {
   const { recorder, coverage, navigator, fieldAreaHa } = session;
   const { distanceWorkedM, areaHa, avgErrorCm, durationMs } =

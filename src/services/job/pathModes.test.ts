@@ -172,6 +172,24 @@ describe('automatic turns', () => {
     },
   );
 
+  it('do not repeat a headland lap after a pause at its end', async () => {
+    const { fixture } = await createObservedJob({ mode: 'auto' });
+    const { passNumber } = fixture.state.route.segments.find(
+      ({ kind }) => kind === 'headland',
+    );
+    fixture.controller.selectPass(passNumber);
+    await fixture.moveTo(-20, -20, 0);
+    await fixture.moveToApproach();
+    await fixture.engage();
+    await fixture.waitUntil(
+      state => state.guidance.distanceToSegmentEndM < 0.5,
+    );
+    fixture.controller.pause();
+    await fixture.clock.waitFor(fixture.terminal.driveStraight(4));
+
+    expect(fixture.state.passNumber).not.toBe(passNumber);
+  });
+
   it.each([0, 180])(
     'work every pass after a start on a middle pass at heading %d',
     async headingDeg => {

@@ -1,11 +1,11 @@
-import type { AccountDatabase } from '../database/AccountDatabase';
+import type { AccountDatabase, TableName } from '../database/AccountDatabase';
 import { RecordNotFoundError } from '../database/errors';
-import { applyJobInputs, isSameJson, readJobInputs } from './currentRecords';
+import { isSameJson, refreshCurrentRecords } from './currentRecords';
 import { readSelection } from './jobLoader';
 import type { JobSession } from './jobSession';
 
 /** `stale`: a `ready` job would now be planned or named differently. */
-export type RecordOutcome = 'valid' | 'stale' | 'deleted';
+type RecordOutcome = 'valid' | 'stale' | 'deleted';
 
 async function checkSelection(
   database: AccountDatabase,
@@ -30,11 +30,14 @@ async function checkSelection(
 export async function checkJobRecords(
   database: AccountDatabase,
   session: JobSession,
+  changedTable: TableName,
 ): Promise<RecordOutcome> {
-  const { job, record } = session;
-  applyJobInputs(session, await readJobInputs(database, job));
-  if (session.status.state !== 'ready') {
-    return (await database.jobs.get(job.id))?.deletedAt ? 'deleted' : 'valid';
+  if (changedTable === 'jobs') {
+    const job = await database.jobs.get(session.job.id);
+    return job?.deletedAt ? 'deleted' : 'valid';
   }
-  return record.continuedJobId ? 'valid' : checkSelection(database, session);
+  await refreshCurrentRecords(database, session);
+  return session.status.state === 'ready' && !session.record.continuedJobId
+    ? checkSelection(database, session)
+    : 'valid';
 }

@@ -1,0 +1,232 @@
+import type { TrackPoint } from '@furrowline/contracts';
+import EventEmitter from 'eventemitter3';
+import { createStore } from 'zustand/vanilla';
+import type { JobBlocker } from '../../domain/job/blockers';
+import { PlanningError } from '../../domain/planner';
+import { runTask } from '../../domain/tasks';
+import type { BatteryMonitor } from '../battery/BatteryMonitor';
+import type { TableName } from '../database/AccountDatabase';
+import { refreshCurrentRecords } from './currentRecords';
+import { type DeviceConditions, findBlocker } from './findBlocker';
+import type { EngageOptions } from './JobController';
+import {
+  type JobLoaderDependencies,
+  type LoadContext,
+  loadNewJob,
+  loadReplannedJob,
+} from './jobLoader';
+import { JobRunner } from './JobRunner';
+import { createJobSession, type JobData, type JobSession } from './jobSession';
+import { buildJobState, EMPTY_JOB_STATE } from './jobState';
+import { createJobWriter, type JobWriter } from './jobStorage';
+import { checkJobRecords } from './recordChanges';
+import {
+  TerminalMonitor,
+  type TerminalMonitorDependencies,
+} from './TerminalMonitor';
+import { createWriteQueue, type WriteQueue } from './writeQueue';
+
+export interface JobHostDependencies
+  extends JobLoaderDependencies,
+    TerminalMonitorDependencies {
+  batteryMonitor: BatteryMonitor;
+}
+
+/** Loads and holds one job at a time, and publishes its state. Queued writes outlive the job that made them. */
+export class JobHost {
+  readonly store = createStore(() => EMPTY_JOB_STATE);
+  readonly events = new EventEmitter<{ point: [TrackPoint] }>();
+  readonly monitor: TerminalMonitor;
+  readonly queue: WriteQueue;
+  readonly writer: JobWriter;
+  runner: JobRunner | null = null;
+  private loading: { controller: AbortController; progress: number } | null =
+    null;
+
+  constructor(private readonly dependencies: JobHostDependencies) {
+    const { clock, database, crashReporter } = dependencies;
+    this.monitor = new TerminalMonitor(dependencies, this.publishState);
+    this.queue = createWriteQueue(
+      clock,
+      error => {
+        this.runner?.pause('storageFailed');
+        this.publishState();
+        crashReporter.captureError(error);
+      },
+      this.publishState,
+    );
+    this.writer = createJobWriter(database, this.queue);
+  }
+
+  readonly publishState = (): void => {
+    const { store, runner, loading } = this;
+    if (runner) {
+      this.writer.saveProgress(runner.session);
+    }
+    store.setState(
+      buildJobState(
+        store.getState(),
+        runner,
+        this.getConditions(),
+        loading && loading.progress,
+      ),
+      true,
+    );
+  };
+
+  /** Pauses and releases the job, and cancels any loading. */
+  releaseJob(loadController?: AbortController): void {
+    this.runner?.pause('operator');
+    this.runner = null;
+    this.loading?.controller.abort();
+    this.loading = loadController
+      ? { controller: loadController, progress: 0 }
+      : null;
+    this.publishState();
+  }
+
+  async loadJob(
+    readData: (context: LoadContext) => Promise<JobData | null>,
+  ): Promise<void> {
+    if (this.runner?.isRunning) {
+      throw new Error('A job cannot be loaded while state is running');
+    }
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = (progress: number): void => {
+      if (this.loading && progress > this.loading.progress) {
+        this.loading.progress = progress;
+        this.publishState();
+      }
+    };
+    this.releaseJob(controller);
+    try {
+      const context = { ...this.dependencies, signal, onProgress };
+      const data = await readData(context);
+      const session = data && (await this.openSession(context, data));
+      if (!signal.aborted) {
+        this.holdSession(session);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        this.releaseJob();
+        throw error;
+      }
+    }
+  }
+
+  /** Keeps the nudge, and keeps the job as it was when no route fits. */
+  async replanRoute(): Promise<void> {
+    const session = this.runner?.session;
+    if (!session) {
+      return;
+    }
+    try {
+      await this.loadJob(async context => {
+        await this.requireFlush();
+        return loadReplannedJob(context, session);
+      });
+    } catch (error) {
+      if (error instanceof PlanningError) {
+        this.holdSession(session);
+      }
+      throw error;
+    }
+    if (this.runner?.session.job.id === session.job.id) {
+      this.runner.session.navigator.setOffset(
+        session.navigator.progress.offset,
+      );
+      this.publishState();
+    }
+  }
+
+  /** A job that is read back while writes are outstanding would lack them. */
+  async requireFlush(): Promise<void> {
+    if (!(await this.queue.flush())) {
+      throw new Error('A job cannot be opened while its writes are failing');
+    }
+  }
+
+  async handleTap(options?: EngageOptions): Promise<JobBlocker | null> {
+    const { runner } = this;
+    return (
+      runner &&
+      runner.handleTap(async () => {
+        await refreshCurrentRecords(this.dependencies.database, runner.session);
+        await this.connectTerminal(runner.session);
+        if (this.queue.isFailing()) {
+          await this.queue.flush();
+        }
+        return findBlocker(runner.session, this.getConditions(), options);
+      })
+    );
+  }
+
+  /** Follows edits of the job's records. A `ready` job is planned again, or closed, without a question. */
+  async handleRecordChange(table: TableName): Promise<void> {
+    const { runner } = this;
+    const { database } = this.dependencies;
+    const outcome =
+      runner && (await checkJobRecords(database, runner.session, table));
+    if (!runner || runner !== this.runner) {
+      return;
+    }
+    const { job, status } = runner.session;
+    if (outcome === 'deleted') {
+      this.releaseJob();
+    } else if (outcome === 'stale' && status.state === 'ready') {
+      await this.loadJob(context => loadNewJob(context, job));
+    } else if (!runner.isRunning) {
+      this.monitor.selectMachine(runner.session.current.machine);
+      runner.handleTerminalChange();
+    }
+  }
+
+  private getConditions(): DeviceConditions {
+    return {
+      monitor: this.monitor,
+      isBatteryCritical:
+        this.dependencies.batteryMonitor.store.getState().isCritical,
+      isStorageFailing: this.queue.isFailing(),
+    };
+  }
+
+  private async connectTerminal(session: JobSession): Promise<void> {
+    if (this.runner?.session === session) {
+      this.monitor.selectMachine(session.current.machine);
+      await this.monitor.connect();
+    }
+  }
+
+  private async openSession(
+    context: LoadContext,
+    data: JobData,
+  ): Promise<JobSession> {
+    const session: JobSession = await runTask(
+      createJobSession(data, (point, metrics) => {
+        this.writer.savePoint(session, point, metrics);
+        this.events.emit('point', point);
+      }),
+      context,
+    );
+    await refreshCurrentRecords(context.database, session);
+    return session;
+  }
+
+  private holdSession(session: JobSession | null): void {
+    if (!session) {
+      this.releaseJob();
+      return;
+    }
+    const { dependencies, monitor, writer, publishState: onChange } = this;
+    this.loading = null;
+    this.runner = new JobRunner(
+      { ...dependencies, monitor, writer, onChange },
+      session,
+    );
+    this.connectTerminal(session).catch(error =>
+      dependencies.crashReporter.captureError(error),
+    );
+    this.runner.handleTerminalChange();
+  }
+}
