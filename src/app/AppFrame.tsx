@@ -35,10 +35,16 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDark = useTheme().name === 'dark';
-  const { crashReporter } = usePlatform();
+  const { crashReporter, sound } = usePlatform();
 
   function handleError(error: Error): void {
-    session.store.getState().account?.services.jobController.pause();
+    const { jobController } = session.store.getState().account?.services ?? {};
+    const isRunning = jobController?.store.getState().state === 'running';
+    // Also cancels a Start or Resume that is still pending.
+    jobController?.pause();
+    if (isRunning) {
+      sound.playSound('alarm');
+    }
     crashReporter.captureError(error);
   }
 
