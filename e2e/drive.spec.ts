@@ -1,4 +1,4 @@
-import { buildField, buildPath } from '../dev/testing/records';
+import { buildField, buildMachine, buildPath } from '../dev/testing/records';
 import {
   buildFarm,
   completeJob,
@@ -9,6 +9,7 @@ import {
   selectJob,
   startFarmJob,
 } from './support/drive';
+import { openField } from './support/fields';
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { callTerminal } from './support/machines';
 import { expectMapSource, getMapCamera } from './support/map';
@@ -85,6 +86,12 @@ test('a double tap on Pause leaves steering off, and a stopped job can be contin
   await expectMapSource(page, 'inherited');
   await engageSteering(page);
   await expectJobState(page, 'Running');
+
+  // "Next job" is where Start appears.
+  await getButton(page, 'Stop').click();
+  await getButton(page, 'Next job').dblclick();
+  await expect(getButton(page, 'Start')).toBeEnabled();
+  expect(await getJobValue(page, 'state')).toBe('ready');
 });
 
 test('Pause is one tap away on another tab, and the job can be left for later', async ({
@@ -161,4 +168,32 @@ test('the camera follows heading up or north up, and reversing does not flip it'
   await page.mouse.move(200, 200, { steps: 6 });
   await page.mouse.up();
   await expect(getButton(page, 'Follow the machine')).toBeVisible();
+});
+
+test('a path opened from its field overrides the suggestion, and a planning error is explained', async ({
+  page,
+}) => {
+  const field = buildField({ name: 'Distant paddy' });
+  await seedRecords(page, buildFarm());
+  await seedRecords(page, {
+    machines: [
+      buildMachine({
+        name: 'Sprayer',
+        implementWidthM: 40,
+        createdAt: '2026-05-01T00:00:00.000Z',
+      }),
+    ],
+    fields: [field],
+    paths: [buildPath({ fieldId: field.id })],
+  });
+  await openField(page, 'Distant paddy');
+  await page.getByRole('button', { name: 'Drive path' }).click();
+  await expect(page.getByText(/km to the start/)).toBeVisible();
+  await expect(getButton(page, 'Field: Distant paddy')).toBeVisible();
+
+  await selectJob(page, { Machine: 'Sprayer' });
+  await expect(page.getByRole('alert')).toContainText(/implement/);
+  await expect(getButton(page, 'Start')).toBeDisabled();
+  await selectJob(page, { Machine: 'Test tractor' });
+  await expectJobState(page, 'Ready');
 });

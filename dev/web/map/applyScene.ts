@@ -6,6 +6,7 @@ import type {
 import {
   getLayerFilter,
   getLayerId,
+  SIMPLIFICATION_TOLERANCE,
   type MapScene,
   type MapSource,
 } from '../../../src/platform/ports/map';
@@ -48,7 +49,11 @@ export function applyScene(
     const previous = staleSources.get(source.id);
     staleSources.delete(source.id);
     if (!previous) {
-      map.addSource(source.id, { type: 'geojson', data: source.data });
+      map.addSource(source.id, {
+        type: 'geojson',
+        data: source.data,
+        tolerance: SIMPLIFICATION_TOLERANCE,
+      });
       addLayers(map, source);
     } else if (previous !== source) {
       map.getSource<GeoJSONSource>(source.id)?.setData(source.data);

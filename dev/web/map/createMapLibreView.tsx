@@ -147,7 +147,12 @@ export function createMapLibreView(accessToken?: string): MapView {
     useImperativeHandle(
       ref,
       () => ({
-        setCamera: camera => mapRef.current?.jumpTo(toCameraOptions(camera)),
+        setCamera(camera, durationMs) {
+          // A jump cancels the drag that a pressed pointer is about to begin.
+          if (durationMs === 0 || !containerRef.current?.matches(':active')) {
+            mapRef.current?.jumpTo(toCameraOptions(camera));
+          }
+        },
       }),
       [],
     );

@@ -13,6 +13,7 @@ import {
   getLayerId,
   MAX_ZOOM,
   MIN_ZOOM,
+  SIMPLIFICATION_TOLERANCE,
   type MapCamera,
   type MapLayer,
   type MapSource,
@@ -79,14 +80,20 @@ export function createMapboxView(
   mapbox: MapboxViewLibrary,
   accessToken: string,
 ): MapView {
+  let isInitialized = false;
   // On Android, setTelemetryEnabled builds a map, which needs the token first.
-  const initialization = mapbox
-    .setAccessToken(accessToken)
-    .then(() => mapbox.setTelemetryEnabled(false));
+  const initialization = mapbox.setAccessToken(accessToken).then(() => {
+    mapbox.setTelemetryEnabled(false);
+    isInitialized = true;
+  });
 
   // Each render of a ShapeSource serialises its whole shape.
   const SceneSource = memo(({ source }: { source: MapSource }) => (
-    <mapbox.ShapeSource id={source.id} shape={source.data}>
+    <mapbox.ShapeSource
+      id={source.id}
+      shape={source.data}
+      tolerance={SIMPLIFICATION_TOLERANCE}
+    >
       {source.layers.map(layer => renderLayer(mapbox, source, layer))}
     </mapbox.ShapeSource>
   ));
@@ -102,7 +109,9 @@ export function createMapboxView(
   }: MapViewProps): ReactElement | null {
     const cameraRef = useRef<Mapbox.Camera>(null);
     const requestedCamera = useRef(initialCamera);
-    const [defaultStop, setDefaultStop] = useState<Mapbox.CameraStop>();
+    const [defaultStop, setDefaultStop] = useState(
+      isInitialized ? toCameraStop(initialCamera, 0) : null,
+    );
 
     function setCamera(camera: MapCamera, durationMs: number): void {
       requestedCamera.current = camera;
@@ -112,7 +121,9 @@ export function createMapboxView(
     useImperativeHandle(ref, () => ({ setCamera }), []);
     useEffect(() => {
       void initialization.then(() =>
-        setDefaultStop(toCameraStop(requestedCamera.current, 0)),
+        setDefaultStop(
+          stop => stop ?? toCameraStop(requestedCamera.current, 0),
+        ),
       );
     }, []);
 

@@ -5,6 +5,9 @@ import type { ComponentType, Ref } from 'react';
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 22;
 
+/** In points. The renderers' default of 0.375 opens false gaps between thin swaths. */
+export const SIMPLIFICATION_TOLERANCE = 0.05;
+
 /** Drawing order, bottom first. */
 export const MAP_SLOTS = [
   'grid',

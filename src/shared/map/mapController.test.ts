@@ -45,9 +45,12 @@ test('zooming keeps the centre of the uncovered area, up to MAX_ZOOM', () => {
   expect(projectToScreen(getViewport(), position).y).toBeCloseTo(200, 2);
 });
 
-test('zooming does not end following', () => {
-  const { map } = createFittedMap();
+test('a following camera keeps a new zoom against a stale report', () => {
+  const { map, getViewport } = createFittedMap();
+  const staleCamera = getViewport();
   map.setCameraMode('follow');
   map.zoomBy(1);
+  map.handleCameraChange(staleCamera, false);
+  expect(getViewport().zoom).toBe(staleCamera.zoom + 1);
   expect(map.store.getState().cameraMode).toBe('follow');
 });

@@ -159,7 +159,11 @@ export function createMapController(): MapController {
       if (isGesture) {
         setCameraMode('free');
       }
-      storeCamera(camera);
+      // Reports lag behind commands, and a following camera would adopt a stale zoom.
+      const { cameraMode, viewport } = store.getState();
+      storeCamera(
+        cameraMode === 'follow' ? { ...camera, zoom: viewport.zoom } : camera,
+      );
     },
   };
 }

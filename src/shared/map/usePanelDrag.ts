@@ -12,14 +12,21 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** The largest share of the screen that the body and footer take at each detent. */
-const DETENT_RATIOS = { collapsed: 0, half: 0.5, expanded: 0.86 };
-type Detent = keyof typeof DETENT_RATIOS;
+type Detent = 'collapsed' | 'resting' | 'expanded';
 
+const EXPANDED_RATIO = 0.86;
 const MIN_OPEN_BODY_HEIGHT = 140;
 const SNAP_DURATION_MS = 180;
 /** A release snaps to the detent nearest to where its velocity leads after this time. */
 const FLING_PROJECTION_S = 0.15;
+
+interface PanelDragOptions {
+  screenHeight: number;
+  restingRatio: number;
+  /** The body takes all of its limit, whatever its content. */
+  isFilling: boolean;
+  isEnabled: boolean;
+}
 
 interface PanelDrag {
   gesture: ReturnType<typeof useCompetingGestures>;
@@ -33,21 +40,28 @@ interface PanelDrag {
 }
 
 /** Limits the height of a panel's body to a detent that the user drags or taps to. */
-export function usePanelDrag(
-  screenHeight: number,
-  isFilling: boolean,
-  isEnabled: boolean,
-): PanelDrag {
-  const [detent, setDetent] = useState<Detent>('half');
+export function usePanelDrag({
+  screenHeight,
+  restingRatio,
+  isFilling,
+  isEnabled,
+}: PanelDragOptions): PanelDrag {
+  const [detent, setDetent] = useState<Detent>('resting');
   const [contentHeight, setContentHeight] = useState(Infinity);
   const [footerHeight, setFooterHeight] = useState(0);
   // Overrides the detent's limit during a drag and its snap animation.
   const dragHeight = useSharedValue<number | null>(null);
 
+  // The largest share of the screen that the body and footer take.
+  const ratios = {
+    collapsed: 0,
+    resting: restingRatio,
+    expanded: EXPANDED_RATIO,
+  };
   const getLimit = (name: Detent): number =>
     Math.max(
       name === 'collapsed' ? 0 : MIN_OPEN_BODY_HEIGHT,
-      screenHeight * DETENT_RATIOS[name] - footerHeight,
+      screenHeight * ratios[name] - footerHeight,
     );
   const getHeight = (name: Detent): number =>
     isFilling ? getLimit(name) : Math.min(contentHeight, getLimit(name));
@@ -59,7 +73,7 @@ export function usePanelDrag(
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', () => setDetent('expanded')),
-      Keyboard.addListener('keyboardDidHide', () => setDetent('half')),
+      Keyboard.addListener('keyboardDidHide', () => setDetent('resting')),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
@@ -79,7 +93,7 @@ export function usePanelDrag(
   function snapToNearest(releaseHeight: number): void {
     const getDistance = (name: Detent): number =>
       Math.abs(getHeight(name) - releaseHeight);
-    const detents: Detent[] = ['half', 'collapsed', 'expanded'];
+    const detents: Detent[] = ['resting', 'collapsed', 'expanded'];
     snapToDetent(
       detents.reduce((nearest, name) =>
         getDistance(name) < getDistance(nearest) ? name : nearest,
@@ -88,10 +102,10 @@ export function usePanelDrag(
   }
 
   function togglePanel(): void {
-    if (detent === 'half') {
+    if (detent === 'resting') {
       snapToDetent(isFullyOpen ? 'collapsed' : 'expanded');
     } else {
-      snapToDetent('half');
+      snapToDetent('resting');
     }
   }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../shared/components/Chip';
-import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { JOB_STATE_CHIPS } from '../../../shared/jobs/jobStateChips';
 import { ConnectionChip, FixChip } from '../../../shared/machines/MachineChips';
 import { useDriveState } from '../hooks/useDriveState';
 import { useNudgeLabel } from '../hooks/useNudgeLabel';
+import { isFinished } from '../utils/isFinished';
+import { ApproachPill } from './ApproachGuide';
 
 interface DrivePillsProps {
   terminalId: string | undefined;
@@ -18,17 +19,11 @@ export function DrivePills({
   hasApproachPill,
 }: DrivePillsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
   const formatNudge = useNudgeLabel();
   const state = useDriveState(drive => drive.state);
   const isReversing = useDriveState(drive => drive.status?.reverse);
   const offsetCm = useDriveState(drive =>
     Math.round(drive.lateralOffsetM * 100),
-  );
-  const distance = useDriveState(({ guidance }) =>
-    hasApproachPill && guidance?.approach
-      ? formatQuantity('distance', guidance.approach.distanceM)
-      : null,
   );
   return (
     <>
@@ -44,16 +39,10 @@ export function DrivePills({
       {isReversing && (
         <Chip tone="warning" icon="alpha-r-box" label={t('drive.reverse')} />
       )}
-      {offsetCm !== 0 && (
+      {offsetCm !== 0 && !isFinished(state) && (
         <Chip tone="info" label={formatNudge(offsetCm)} testID="nudge" />
       )}
-      {distance !== null && (
-        <Chip
-          tone="info"
-          icon="flag-variant"
-          label={t('drive.approachPill', { distance })}
-        />
-      )}
+      {hasApproachPill && <ApproachPill />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { isFaultCause, isUnfinished } from '../../../domain/job/jobStatus';
 import { Banner, type BannerProps } from '../../../shared/components/Banner';
 import { useDriveState, useIsSteering } from '../hooks/useDriveState';
@@ -94,7 +95,7 @@ export function JobBanners({
       !isFaultCause(drive.pauseCause),
   );
   return (
-    <>
+    <View style={styles.stack}>
       {!isDriveVisible && isSteering && (
         <RunningJobBar onOpenDrive={onOpenDrive} />
       )}
@@ -116,6 +117,8 @@ export function JobBanners({
           testID="fix-banner"
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: 1 } });

@@ -6,6 +6,7 @@ import { Row } from '../../../shared/components/Stack';
 import { useServices } from '../../../shared/context/services';
 import { useDriveState } from '../hooks/useDriveState';
 import { useEngageAction } from '../hooks/useEngageAction';
+import { useIsArmed } from '../hooks/useIsArmed';
 import { ControlButton } from './ControlButton';
 
 /**
@@ -28,6 +29,7 @@ export function JobControls({
       isConnected: drive.status !== null,
     }));
   const engagement = useEngageAction(machineId ?? selectedMachine?.id);
+  const isArmed = useIsArmed();
   const canEngage =
     state === null
       ? selectedMachine?.calibrated === false
@@ -40,7 +42,7 @@ export function JobControls({
         tone="success"
         icon="play"
         label={t(isUnfinished(state) ? 'drive.resume' : 'drive.start')}
-        isEnabled={canEngage}
+        isEnabled={canEngage && isArmed}
         isLoading={isEngaging}
         onPress={engagement.run}
       />

@@ -34,6 +34,16 @@ export function JobNotice(): ReactElement | null {
     useServices().terminal.store,
     state => state.connectionError,
   );
+  const fault = useDriveState(state => state.status?.fault);
+  if (fault && blocker === 'terminalFault' && pauseCause !== blocker) {
+    return (
+      <Banner
+        tone="danger"
+        title={t('job.blocker.terminalFault.title')}
+        message={t(`terminal.fault.${fault}`)}
+      />
+    );
+  }
   if (blocker === 'bluetoothDenied') {
     return <ConnectionBanner problem={blocker} />;
   }

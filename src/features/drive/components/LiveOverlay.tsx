@@ -7,6 +7,7 @@ import { useDriveState } from '../hooks/useDriveState';
 import { useFollowCamera } from '../hooks/useFollowCamera';
 import { useLiveTrack } from '../hooks/useLiveTrack';
 import type { MapOrientation } from '../utils/followCamera';
+import { isFinished } from '../utils/isFinished';
 
 interface LiveOverlayProps {
   orientation: MapOrientation;
@@ -36,7 +37,9 @@ function FollowedVehicle({
 function LiveMarkers({ orientation }: LiveOverlayProps): ReactElement {
   const { t } = useTranslation();
   const pose = useDriveState(state => state.pose);
-  const passStart = useDriveState(state => state.guidance?.approach?.position);
+  const passStart = useDriveState(({ state, guidance }) =>
+    isFinished(state) ? null : guidance?.approach?.position,
+  );
   return (
     <>
       {passStart && (

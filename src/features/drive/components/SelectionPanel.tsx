@@ -3,8 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanningError } from '../../../domain/planner';
 import { Banner } from '../../../shared/components/Banner';
-import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { Column, Row } from '../../../shared/components/Stack';
 import { FieldPicker } from '../../../shared/fields/FieldPicker';
 import { PathPicker } from '../../../shared/fields/PathPicker';
 import { FieldRow } from '../../../shared/forms/FieldRow';
@@ -95,12 +96,23 @@ export function SelectionPanel({
       {preparation.error && <PreparationError {...preparation} />}
       <UnfinishedJobs />
       {machine && (
-        <MachinePicker
-          machines={machines}
-          machineId={machine.id}
-          presetId={preset?.id}
-          onChange={onChange}
-        />
+        <Row align="flex-end">
+          <Column isFlexible>
+            <MachinePicker
+              machines={machines}
+              machineId={machine.id}
+              presetId={preset?.id}
+              onChange={onChange}
+            />
+          </Column>
+          <IconButton
+            variant="outlined"
+            icon="tune-variant"
+            label={t('drive.adjust')}
+            isDisabled={!isReady}
+            onPress={() => setIsAdjusting(true)}
+          />
+        </Row>
       )}
       {machine && field && (
         <FieldRow>
@@ -117,14 +129,6 @@ export function SelectionPanel({
       )}
       <LoadProgress />
       <JobNotice />
-      {isReady && (
-        <Button
-          variant="link"
-          icon="tune-variant"
-          label={t('drive.adjust')}
-          onPress={() => setIsAdjusting(true)}
-        />
-      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { isUnfinished } from '../../../domain/job/jobStatus';
 import { useServices } from '../../../shared/context/services';
+import { isFinished } from '../utils/isFinished';
 import { useDriveState } from './useDriveState';
 
 export type DrivePhase = 'selection' | 'loading' | 'active' | 'summary';
@@ -12,7 +13,7 @@ export function useDrivePhase(): DrivePhase {
     if (loadProgress !== null) {
       return 'loading';
     }
-    if (state === 'stopped' || state === 'completed') {
+    if (isFinished(state)) {
       return 'summary';
     }
     // A continued job is `ready` too, but its machine and path are settled.

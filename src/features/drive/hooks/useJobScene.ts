@@ -8,6 +8,7 @@ import {
   buildRouteSource,
   type MapScreenProps,
 } from '../../../shared/map';
+import { isFinished } from '../utils/isFinished';
 import { useDriveState } from './useDriveState';
 
 /** Builds the parts of the Drive map that do not change with each status. */
@@ -15,7 +16,9 @@ export function useJobScene(
   field: FieldGeometry | null,
 ): MapScreenProps['scene'] {
   const route = useDriveState(state => state.route);
-  const activeSegment = useDriveState(state => state.activeSegment);
+  const activeSegment = useDriveState(drive =>
+    isFinished(drive.state) ? null : drive.activeSegment,
+  );
   const spacingM = useDriveState(
     ({ job }) => job && computeSpacingM(job.snapshot.vehicle),
   );

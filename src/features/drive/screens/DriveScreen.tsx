@@ -22,6 +22,9 @@ import { useJobSelection } from '../hooks/useJobSelection';
 import { useMachineTerminal } from '../hooks/useMachineTerminal';
 import type { MapOrientation } from '../utils/followCamera';
 
+/** Fits the pickers and a blocker above the controls on a small phone. */
+const PANEL_RESTING_RATIO = 0.57;
+
 export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
   const { jobController } = useServices();
   const { isTablet } = useTheme();
@@ -87,6 +90,7 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
         />
       }
       footer={footer}
+      restingRatio={PANEL_RESTING_RATIO}
     >
       {phase === 'selection' && !isPending && (
         <SelectionPanel

@@ -96,7 +96,7 @@ export function OfflineEntryCard({
               variant="filled"
               icon="download"
               label={t('offlineMaps.download', { name })}
-              isDisabled={packs.isDownloading}
+              isDisabled={packs.isDownloading || !packs.isOnline}
               onPress={() => packs.downloadPacks([createFieldRegion(field)])}
             />
           )}

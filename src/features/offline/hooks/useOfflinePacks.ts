@@ -12,6 +12,7 @@ import type {
   OfflineRegion,
 } from '../../../platform/ports/offlineMaps';
 import { usePlatform } from '../../../shared/context/platform';
+import { useIsOnline } from './useIsOnline';
 
 const PACKS_KEY = ['offlinePacks'];
 const DOWNLOAD_KEY = ['offlineDownload'];
@@ -22,6 +23,8 @@ export interface OfflinePacks {
   /** Status of the latest download of each pack id. */
   downloadStatuses: ReadonlyMap<string, MutationStatus>;
   isDownloading: boolean;
+  /** A download replaces its pack, so none may begin without a connection. */
+  isOnline: boolean;
   /** Downloads `regions` in order, until one fails or is cancelled. */
   downloadPacks: (regions: OfflineRegion[]) => void;
   deletePack: (id: string) => Promise<void>;
@@ -78,6 +81,7 @@ export function useOfflinePacks(): OfflinePacks {
     query,
     downloadStatuses: new Map(downloadStatuses),
     isDownloading: useIsMutating({ mutationKey: BATCH_KEY }) > 0,
+    isOnline: useIsOnline(),
     downloadPacks: batch.mutate,
     async deletePack(id) {
       await offlineMaps.deletePack(id);

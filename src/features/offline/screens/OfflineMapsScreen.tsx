@@ -1,6 +1,7 @@
 import type { Field } from '@furrowline/contracts';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -44,7 +45,14 @@ function PackList({ fields, firstFieldId }: PackListProps): ReactElement {
   );
 
   const header = (
-    <Column gap="xs">
+    <Column>
+      {!packs.isOnline && (
+        <Banner
+          tone="info"
+          icon="wifi-off"
+          message={t('offlineMaps.noConnection')}
+        />
+      )}
       <Text color="secondaryText">{t('offlineMaps.introduction')}</Text>
       <Text variant="bodyStrong">
         {t('offlineMaps.storage', {
@@ -57,6 +65,7 @@ function PackList({ fields, firstFieldId }: PackListProps): ReactElement {
     <Button
       icon="download-multiple"
       label={t('offlineMaps.downloadAll', { fieldCount: missingFields.length })}
+      isDisabled={!packs.isOnline}
       isLoading={packs.isDownloading}
       onPress={() => packs.downloadPacks(missingFields.map(createFieldRegion))}
     />

@@ -14,6 +14,8 @@ export interface MapPanelProps extends PropsWithChildren {
   footer?: ReactNode;
   /** `children` scroll by themselves, as a `CardList` does, and fill the panel. */
   hasOwnScroll?: boolean;
+  /** The largest share of the screen that the sheet takes until it is dragged. */
+  restingRatio?: number;
 }
 
 /** The values and actions of a map screen: a draggable sheet, or a side panel in landscape. */
@@ -21,12 +23,18 @@ export function MapPanel({
   screenHeight,
   footer,
   hasOwnScroll = false,
+  restingRatio = 0.5,
   children,
 }: MapPanelProps & { screenHeight: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLandscape } = useTheme();
-  const drag = usePanelDrag(screenHeight, hasOwnScroll, !isLandscape);
+  const drag = usePanelDrag({
+    screenHeight,
+    restingRatio,
+    isFilling: hasOwnScroll,
+    isEnabled: !isLandscape,
+  });
   return (
     <View style={isLandscape ? styles.sideFrame : styles.bottomFrame}>
       <View style={[styles.panel, isLandscape ? styles.side : styles.bottom]}>
@@ -91,6 +99,8 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   },
   panel: {
     flexShrink: 1,
+    // Where even the footer does not fit, its last row stays in view.
+    justifyContent: 'flex-end',
     overflow: 'hidden',
     borderTopWidth: 2,
     borderColor: colors.mapAccent,

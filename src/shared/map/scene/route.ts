@@ -7,7 +7,7 @@ import type {
   MapSource,
 } from '../../../platform/ports/map';
 import { MAP_COLORS } from '../../constants/theme';
-import { computeMetresPerPoint } from '../projection';
+import { createDensityScale, type DensityScale } from './density';
 import {
   createCircleLayer,
   createLineLayer,
@@ -45,20 +45,7 @@ function getLineKind({
   return kind === 'pass' || kind === 'headland' ? 'work' : 'connection';
 }
 
-/** `unitZoom` is the zoom at which adjacent passes are one point apart. */
-function createLayers(unitZoom: number, opacity: number): MapLayer[] {
-  const interpolateByZoom = (
-    denseValue: number,
-    sparseValue: number,
-  ): LineStyle['lineWidth'] => [
-    'interpolate',
-    ['linear'],
-    ['zoom'],
-    unitZoom + 1,
-    denseValue,
-    unitZoom + 4,
-    sparseValue,
-  ];
+function createLayers(scale: DensityScale, opacity: number): MapLayer[] {
   const createLayer = (
     kind: string,
     lineColor: string,
@@ -66,7 +53,7 @@ function createLayers(unitZoom: number, opacity: number): MapLayer[] {
   ): MapLayer =>
     createLineLayer('route', kind, {
       lineColor,
-      lineWidth: interpolateByZoom(0.5, 1.6),
+      lineWidth: scale(0.5, 1.6),
       lineOpacity: opacity,
       ...overrides,
     });
@@ -76,7 +63,7 @@ function createLayers(unitZoom: number, opacity: number): MapLayer[] {
     createLayer('reverse', MAP_COLORS.reverse),
     createLayer('work', MAP_COLORS.pass),
     createLayer('arrow', MAP_COLORS.pass, {
-      lineOpacity: interpolateByZoom(0, opacity),
+      lineOpacity: scale(0, opacity),
     }),
     createCircleLayer('start', MAP_COLORS.coverage, 6),
   ];
@@ -133,8 +120,8 @@ export function buildRouteSource(
   const arrows = getPolylines('work').flatMap(points =>
     createArrows(points, spacingM),
   );
-  const unitZoom = Math.log2(computeMetresPerPoint(origin.lat, 0) / spacingM);
-  return createSource(id, createLayers(unitZoom, isFaint ? 0.45 : 0.9), [
+  const scale = createDensityScale(origin.lat, spacingM);
+  return createSource(id, createLayers(scale, isFaint ? 0.45 : 0.9), [
     ...LINE_KINDS.map(kind =>
       createLines(kind, getPolylines(kind).map(toLine)),
     ),

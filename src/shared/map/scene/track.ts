@@ -1,9 +1,10 @@
 import { TrackFlag, type Point, type Track } from '@furrowline/contracts';
 import type { Position } from 'geojson';
-import simplify from 'simplify-js';
 import { createLocalPlane } from '../../../domain/geodesy/localPlane';
+import { simplifyPolyline } from '../../../domain/geometry';
 import type { MapScene, MapSource } from '../../../platform/ports/map';
 import { MAP_COLORS } from '../../constants/theme';
+import { createDensityScale } from './density';
 import {
   createFillLayer,
   createLineLayer,
@@ -14,7 +15,7 @@ import {
 } from './features';
 import { buildSwathRings } from './swath';
 
-const SIMPLIFY_TOLERANCE_M = 0.04;
+const SIMPLIFY_TOLERANCE_M = 0.06;
 /** The direction of a shorter edge is position noise, which would swing the swath. */
 const MIN_EDGE_M = 0.3;
 /** Points that are simplified together, and the most that an update rebuilds. */
@@ -23,17 +24,10 @@ const CHUNK_POINT_COUNT = 128;
 const BLOCK_POINT_COUNT = 64 * CHUNK_POINT_COUNT;
 const SCALE_STEP_DEG = 1e-5;
 
-const LAYERS = [
-  createFillLayer('coverage', 'swath', MAP_COLORS.coverage, 0.45),
-  createLineLayer('track', 'track', {
-    lineColor: MAP_COLORS.track,
-    lineWidth: ['interpolate', ['linear'], ['zoom'], 15, 0.3, 20, 2],
-  }),
-];
-
 type TrackColumns = Pick<Track, 'pointCount' | 'lat' | 'lon' | 'flags'>;
 
 interface TrackShapes {
+  widthM: number;
   lines: Position[][];
   swaths: Position[][][];
 }
@@ -44,7 +38,6 @@ function appendRun(
   { lat, lon, flags }: TrackColumns,
   firstIndex: number,
   lastIndex: number,
-  widthM: number,
 ): void {
   // A run is short, so a linear projection is exact enough and needs no trigonometry per point.
   const origin = { lat: lat[firstIndex], lon: lon[firstIndex] };
@@ -71,10 +64,10 @@ function appendRun(
   if (points.length < 2) {
     return;
   }
-  const line = simplify(points, SIMPLIFY_TOLERANCE_M, true);
+  const line = simplifyPolyline(points, SIMPLIFY_TOLERANCE_M);
   shapes.lines.push(line.map(unproject));
   if (flags[lastIndex] & TrackFlag.working) {
-    for (const ring of buildSwathRings(line, widthM)) {
+    for (const ring of buildSwathRings(line, shapes.widthM)) {
       shapes.swaths.push([ring.map(unproject)]);
     }
   }
@@ -86,7 +79,6 @@ function appendRange(
   track: TrackColumns,
   startIndex: number,
   endIndex: number,
-  widthM: number,
 ): TrackShapes {
   const { flags } = track;
   let index = Math.max(1, startIndex);
@@ -98,18 +90,29 @@ function appendRange(
       index++;
     }
     if (!(runFlags & TrackFlag.gap)) {
-      appendRun(shapes, track, firstIndex, index - 1, widthM);
+      appendRun(shapes, track, firstIndex, index - 1);
     }
   }
   return shapes;
 }
 
-function createShapes(): TrackShapes {
-  return { lines: [], swaths: [] };
+function createShapes(widthM: number): TrackShapes {
+  return { widthM, lines: [], swaths: [] };
 }
 
 function createTrackSource(id: string, shapes: TrackShapes): MapSource {
-  return createSource(id, LAYERS, [
+  // Whole degrees keep the layers equal from one update to the next.
+  const latDeg = Math.round(shapes.lines[0]?.[0][1] ?? 0);
+  const scale = createDensityScale(latDeg, shapes.widthM);
+  const layers = [
+    createFillLayer('coverage', 'swath', MAP_COLORS.coverage, 0.45),
+    createLineLayer('track', 'track', {
+      lineColor: MAP_COLORS.track,
+      lineWidth: scale(0.5, 1.6),
+      lineOpacity: scale(0.15, 1),
+    }),
+  ];
+  return createSource(id, layers, [
     // One feature each: renderers limit the rings of a single polygon feature.
     ...shapes.swaths.map(swath => createPolygons('swath', [swath])),
     createLines('track', shapes.lines),
@@ -124,7 +127,7 @@ export function buildTrackSource(
 ): MapSource {
   return createTrackSource(
     id,
-    appendRange(createShapes(), track, 0, track.pointCount, implementWidthM),
+    appendRange(createShapes(implementWidthM), track, 0, track.pointCount),
   );
 }
 
@@ -137,7 +140,7 @@ export function createLiveTrackBuilder(
   implementWidthM: number,
 ): (track: TrackColumns) => MapScene {
   const blocks: MapSource[] = [];
-  let openBlockShapes = createShapes();
+  let openBlockShapes = createShapes(implementWidthM);
   let chunkedCount = 0;
 
   return function buildLiveTrack(track) {
@@ -149,28 +152,16 @@ export function createLiveTrackBuilder(
       const endIndex = Math.min(tailIndex, blockEndIndex);
       blocks[blockIndex] = createTrackSource(
         `track${blockIndex}`,
-        appendRange(
-          openBlockShapes,
-          track,
-          chunkedCount,
-          endIndex,
-          implementWidthM,
-        ),
+        appendRange(openBlockShapes, track, chunkedCount, endIndex),
       );
       chunkedCount = endIndex;
       if (endIndex === blockEndIndex) {
-        openBlockShapes = createShapes();
+        openBlockShapes = createShapes(implementWidthM);
       }
     }
     const tail = createTrackSource(
       'track',
-      appendRange(
-        createShapes(),
-        track,
-        tailIndex,
-        pointCount,
-        implementWidthM,
-      ),
+      appendRange(createShapes(implementWidthM), track, tailIndex, pointCount),
     );
     return [...blocks, tail];
   };
