@@ -63,6 +63,19 @@ test.each([
   },
 );
 
+test('an interruption that iOS reports as resumable rejects', async () => {
+  const storage = createPdfStorage({
+    ...createFileSystem(async () => 200),
+    downloadFile({ resumable }) {
+      resumable?.({ jobId: 1 });
+      return { jobId: 1, promise: new Promise(() => {}) };
+    },
+  });
+  await expect(
+    storage.downloadFile(MANUAL_URL, 'a.pdf', () => {}),
+  ).rejects.toThrow('interrupted');
+});
+
 test("the view maps its props to the library's, with certificate checks on", () => {
   const [onPageChange, onLinkPress, onError] = [
     jest.fn(),

@@ -22,6 +22,28 @@ export function createPdfStorage(fileSystem: PdfFileSystem): PdfStorage {
     return fileSystem.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
   }
 
+  function transferFile(
+    fromUrl: string,
+    toFile: string,
+    onProgress: (ratio: number) => void,
+  ): Promise<{ statusCode: number }> {
+    return new Promise((resolve, reject) => {
+      const { promise } = fileSystem.downloadFile({
+        fromUrl,
+        toFile,
+        progressInterval: PROGRESS_INTERVAL_MS,
+        progress({ bytesWritten, contentLength }) {
+          if (contentLength > 0) {
+            onProgress(bytesWritten / contentLength);
+          }
+        },
+        // iOS reports a resumable interruption only here, and never settles `promise`.
+        resumable: () => reject(new Error('Download was interrupted')),
+      });
+      promise.then(resolve, reject);
+    });
+  }
+
   return {
     async listFileNames() {
       await ensureDirectory();
@@ -30,16 +52,7 @@ export function createPdfStorage(fileSystem: PdfFileSystem): PdfStorage {
 
     async downloadFile(url, fileName, onProgress) {
       const partialPath = `${fileSystem.CachesDirectoryPath}/${fileName}.partial`;
-      const { statusCode } = await fileSystem.downloadFile({
-        fromUrl: url,
-        toFile: partialPath,
-        progressInterval: PROGRESS_INTERVAL_MS,
-        progress({ bytesWritten, contentLength }) {
-          if (contentLength > 0) {
-            onProgress(bytesWritten / contentLength);
-          }
-        },
-      }).promise;
+      const { statusCode } = await transferFile(url, partialPath, onProgress);
       if (statusCode !== 200) {
         throw new Error(`Download failed with statusCode ${statusCode}`);
       }

@@ -1,8 +1,20 @@
 import type { Dealer, LatLon } from '@furrowline/contracts';
-import { computeDistanceM } from '../../domain/geodesy/geodesic';
+import { toRadians } from '../../domain/geodesy/angles';
+
+const MEAN_EARTH_RADIUS_M = 6_371_009;
 
 export interface ListedDealer extends Dealer {
   distanceM: number | null;
+}
+
+/** The haversine distance, within 0.6% of the geodesic one, which is too slow for thousands of dealers. */
+function estimateDistanceM(start: LatLon, end: LatLon): number {
+  const haversine =
+    Math.sin(toRadians(end.lat - start.lat) / 2) ** 2 +
+    Math.sin(toRadians(end.lon - start.lon) / 2) ** 2 *
+      Math.cos(toRadians(start.lat)) *
+      Math.cos(toRadians(end.lat));
+  return 2 * MEAN_EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
 /** Sorts by distance from `origin`, or without one by region and then by name. */
@@ -15,7 +27,7 @@ export function sortDealers(
     return dealers
       .map(dealer => ({
         ...dealer,
-        distanceM: computeDistanceM(origin, dealer),
+        distanceM: estimateDistanceM(origin, dealer),
       }))
       .sort((first, second) => first.distanceM - second.distanceM);
   }
