@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latLonSchema, MAX_POINT_COUNT } from './common';
+import { createPointListSchema, latLonSchema } from './common';
 
 /** A position on a local tangent plane: x is metres east, y is metres north. */
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -20,7 +20,11 @@ export const routeSegmentSchema = z.object({
   /** 1-based number of the pass or headland lap; 0 on a connection. */
   passNumber: z.int().min(0),
   /** Positions of the rear axle's centre, in travel order. */
-  points: z.array(pointSchema).min(2).max(MAX_POINT_COUNT),
+  points: createPointListSchema(pointSchema, ({ x, y }) =>
+    typeof x === 'number' && typeof y === 'number' && Number.isFinite(x + y)
+      ? { x, y }
+      : null,
+  ).min(2),
 });
 export type RouteSegment = z.infer<typeof routeSegmentSchema>;
 

@@ -72,3 +72,13 @@ export function computeBounds(points: readonly Point[]): Bounds {
   }
   return { minX, minY, maxX, maxY };
 }
+
+/** Returns the corners of `bounds`, counter-clockwise. */
+export function listBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ];
+}

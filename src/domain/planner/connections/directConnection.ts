@@ -1,4 +1,5 @@
 import type { Point } from '@furrowline/contracts';
+import { wrapAngleRad } from '../../geometry';
 import {
   advancePose,
   computeCurveLength,
@@ -7,7 +8,10 @@ import {
   splitByGear,
 } from '../curves/curve';
 import type { FreeSpace } from '../footprint/freeSpace';
-import { computeCrossingCostM } from '../objectives/connectionCost';
+import {
+  computeCrossingCostM,
+  computeUTurnLengthM,
+} from '../objectives/connectionCost';
 import { findMinimum } from '../selection';
 import {
   expandManoeuvre,
@@ -33,16 +37,18 @@ const CROSSING_SAMPLE_COUNT = 8;
 const MIN_GEAR_RUN_M = 0.6;
 
 function measureCrossingLength(curve: Curve, space: ConnectionSpace): number {
-  const line = curve.find(arc => arc.curvature === 0);
-  if (!line || line.lengthM < 2 * space.turnRadiusM) {
-    return 0;
-  }
-  const stepM = line.lengthM / CROSSING_SAMPLE_COUNT;
   let lengthM = 0;
-  for (let index = 0; index < CROSSING_SAMPLE_COUNT; index++) {
-    lengthM += space.isInInnerField(advancePose(line, (index + 0.5) * stepM))
-      ? stepM
-      : 0;
+  for (let arcIndex = 0; arcIndex < curve.length; arcIndex++) {
+    const arc = curve[arcIndex];
+    // Shorter lines and arcs are the parts of an ordinary turn, which stays in the headland.
+    if (arc.lengthM > (arc.curvature === 0 ? 2 : 3.5) * space.turnRadiusM) {
+      const stepM = arc.lengthM / CROSSING_SAMPLE_COUNT;
+      for (let index = 0; index < CROSSING_SAMPLE_COUNT; index++) {
+        lengthM += space.isInInnerField(advancePose(arc, (index + 0.5) * stepM))
+          ? stepM
+          : 0;
+      }
+    }
   }
   return lengthM;
 }
@@ -91,5 +97,18 @@ export function estimateConnectionCostM(
   end: Pose,
   steering: Steering,
 ): number {
+  if (Math.abs(wrapAngleRad(end.angleRad - start.angleRad - Math.PI)) < 1e-9) {
+    const cos = Math.cos(start.angleRad);
+    const sin = Math.sin(start.angleRad);
+    const lateralM = Math.abs(
+      (end.y - start.y) * cos - (end.x - start.x) * sin,
+    );
+    const staggerM = Math.abs(
+      (end.x - start.x) * cos + (end.y - start.y) * sin,
+    );
+    if (!steering.allowReverse || lateralM >= 2 * steering.turnRadiusM) {
+      return computeUTurnLengthM(lateralM, staggerM, steering.turnRadiusM);
+    }
+  }
   return findMinimum(listManoeuvres(start, end, steering), getCostM)!.costM;
 }

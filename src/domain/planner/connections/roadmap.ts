@@ -1,5 +1,5 @@
 import type { Task } from '../../tasks';
-import { invertCurve, type Pose } from '../curves/curve';
+import { type Curve, invertCurve, type Pose } from '../curves/curve';
 import {
   createLoopPair,
   findNearestStation,
@@ -35,6 +35,7 @@ interface Arrival {
   lane: Lane;
   ramp: Ramp;
   costM: number;
+  crossingLengthM: number;
   previous: Arrival | null;
 }
 
@@ -48,8 +49,9 @@ export type TransitPlanner = (
 const RAMP_STATION_OFFSETS = [1, 2, 3, 0, 5, -1, 8, -3, 12];
 const PREFERRED_OFFSET_COUNT = 3;
 const DEPARTURE_STATION_OFFSETS = [-2, -4, 0, -7];
-const NEAR_LANE_COUNT = 8;
-const LONGEST_LANE_COUNT = 6;
+const NEAR_LANE_COUNT = 6;
+const LONGEST_LANE_COUNT = 4;
+const MAX_LANE_CHANGE_COUNT = 2;
 /** Distance that a transit keeps from the edge, for tracking error. */
 const EDGE_MARGIN_M = 0.2;
 
@@ -119,24 +121,35 @@ function extendArrival(arrival: Arrival, ramp: Ramp, lane: Lane): Arrival {
     lane,
     ramp,
     costM: arrival.costM + travelM + ramp.costM,
+    crossingLengthM: arrival.crossingLengthM + ramp.crossingLengthM,
     previous: arrival,
   };
 }
 
-function buildTransit({ ramp, previous, costM }: Arrival): Connection {
+function buildCurve(
+  { ramp, previous }: Arrival,
+  rampCurve = ramp.curve,
+): Curve {
   if (!previous) {
-    return ramp;
+    return rampCurve;
   }
-  const approach = buildTransit(previous);
   const travel = sliceLoop(
     previous.lane,
     previous.ramp.stationIndex,
     countSteps(previous, ramp.departureIndex),
   );
+  return buildCurve(previous).concat(travel, rampCurve);
+}
+
+/** `finish` ends with a ramp that is driven backward, off its lane. */
+function createTransit(finish: Arrival): Connection {
   return {
-    curve: approach.curve.concat(travel, ramp.curve),
-    costM,
-    crossingLengthM: approach.crossingLengthM + ramp.crossingLengthM,
+    costM: finish.costM,
+    crossingLengthM: finish.crossingLengthM,
+    // Most transits are only compared by cost, so the curve is built on demand.
+    get curve() {
+      return buildCurve(finish, invertCurve(finish.ramp.curve));
+    },
   };
 }
 
@@ -190,7 +203,13 @@ export function* createTransitPlanner(
         yield 0;
         const ramp = findRamp(pose, lane, space);
         if (ramp) {
-          arrivals.push({ lane, ramp, costM: ramp.costM, previous: null });
+          arrivals.push({
+            lane,
+            ramp,
+            costM: ramp.costM,
+            crossingLengthM: ramp.crossingLengthM,
+            previous: null,
+          });
         }
       }
       arrivalsByPose.set(pose, arrivals);
@@ -220,12 +239,7 @@ export function* createTransitPlanner(
       }
     }
     const best = findMinimum(finishes, finish => finish.costM);
-    return best
-      ? buildTransit({
-          ...best,
-          ramp: { ...best.ramp, curve: invertCurve(best.ramp.curve) },
-        })
-      : null;
+    return best ? createTransit(best) : null;
   }
 
   /** Returns the cheapest arrival on each of `targets` with one more lane change. */
@@ -233,7 +247,7 @@ export function* createTransitPlanner(
     const nextArrivals: Arrival[] = [];
     for (const target of targets) {
       const candidates: Arrival[] = [];
-      for (const arrival of arrivals) {
+      for (const arrival of arrivals.filter(({ lane }) => lane !== target)) {
         if (!target.ramps.has(arrival.lane)) {
           target.ramps.set(
             arrival.lane,
@@ -252,22 +266,24 @@ export function* createTransitPlanner(
     return nextArrivals;
   }
 
-  // A breadth-first search, so that a transit changes lanes as rarely as possible.
+  // Each round allows one more lane change, until a transit stays in the headland.
   return function* planTransit(exit, otherExit) {
     const targetArrivals = yield* listArrivals(otherExit);
     let arrivals = targetArrivals.length > 0 ? yield* listArrivals(exit) : [];
-    const unvisitedLanes = new Set([
-      ...targetArrivals.map(({ lane }) => lane),
-      ...longestLanes,
-    ]);
-    while (arrivals.length > 0) {
+    const targets = [
+      ...new Set([...targetArrivals.map(({ lane }) => lane), ...longestLanes]),
+    ];
+    let best = finishTransit(arrivals, targetArrivals);
+    for (
+      let round = 0;
+      round < MAX_LANE_CHANGE_COUNT &&
+      (!best || best.crossingLengthM > 2 * space.turnRadiusM);
+      round++
+    ) {
+      arrivals = yield* changeLanes(arrivals, targets);
       const transit = finishTransit(arrivals, targetArrivals);
-      if (transit) {
-        return transit;
-      }
-      arrivals.forEach(({ lane }) => unvisitedLanes.delete(lane));
-      arrivals = yield* changeLanes(arrivals, [...unvisitedLanes]);
+      best = transit && (!best || transit.costM < best.costM) ? transit : best;
     }
-    return null;
+    return best;
   };
 }

@@ -1,15 +1,6 @@
 import type { Point } from '@furrowline/contracts';
-import Flatbush from 'flatbush';
-import {
-  type Bounds,
-  computeSegmentDistance,
-  type Region,
-} from '../../geometry';
-
-export interface Edge extends Bounds {
-  start: Point;
-  end: Point;
-}
+import { computeSegmentDistance, type Region } from '../../geometry';
+import { createEdgeSearch, type Edge, type EdgeSearch } from './edgeSearch';
 
 /** A rectangle around the axis that runs through `x, y` along the unit vector `cos, sin`. */
 export interface OrientedBox extends Point {
@@ -22,59 +13,16 @@ export interface OrientedBox extends Point {
 
 /** Spatial queries on the edges of a region. */
 export interface EdgeIndex {
-  findEdges: (minX: number, minY: number, maxX: number, maxY: number) => Edge[];
+  findEdges: EdgeSearch['findEdges'];
   containsPoint: (point: Point) => boolean;
   /** Returns the distance from `point` to the nearest edge, capped at `maxDistanceM`. */
   measureClearance: (point: Point, maxDistanceM: number) => number;
   intersectsBox: (box: OrientedBox) => boolean;
 }
 
-/** Up to this edge count a linear scan is faster than an R-tree search. */
-const MAX_LINEAR_SCAN_EDGE_COUNT = 40;
 /** Among many edges a longer box is split, because its bounds would match most of them. */
 const MAX_BOX_LENGTH_M = 150;
 const MIN_SPLIT_EDGE_COUNT = 400;
-
-function listEdges(region: Region): Edge[] {
-  return region.flatMap(ring =>
-    ring.map((start, index) => {
-      const end = ring[(index + 1) % ring.length];
-      return {
-        start,
-        end,
-        minX: Math.min(start.x, end.x),
-        minY: Math.min(start.y, end.y),
-        maxX: Math.max(start.x, end.x),
-        maxY: Math.max(start.y, end.y),
-      };
-    }),
-  );
-}
-
-function createEdgeSearch(edges: Edge[]): EdgeIndex['findEdges'] {
-  if (edges.length <= MAX_LINEAR_SCAN_EDGE_COUNT) {
-    return (minX, minY, maxX, maxY) => {
-      const found: Edge[] = [];
-      for (let index = 0; index < edges.length; index++) {
-        const edge = edges[index];
-        if (
-          edge.minX <= maxX &&
-          edge.maxX >= minX &&
-          edge.minY <= maxY &&
-          edge.maxY >= minY
-        ) {
-          found.push(edge);
-        }
-      }
-      return found;
-    };
-  }
-  const tree = new Flatbush(edges.length, 8);
-  edges.forEach(edge => tree.add(edge.minX, edge.minY, edge.maxX, edge.maxY));
-  tree.finish();
-  return (minX, minY, maxX, maxY) =>
-    tree.search(minX, minY, maxX, maxY).map(index => edges[index]);
-}
 
 /** Separating-axis test in the frame of `box`. */
 export function intersectsEdge(
@@ -109,12 +57,13 @@ export function intersectsEdge(
 }
 
 export function createEdgeIndex(region: Region): EdgeIndex {
-  const allEdges = listEdges(region);
-  const findEdges = createEdgeSearch(allEdges);
+  const { edgeCount, findEdges, findRowEdges } = createEdgeSearch(region);
 
   function containsPoint({ x, y }: Point): boolean {
     let windingNumber = 0;
-    for (const { start, end } of findEdges(x, y, Infinity, y)) {
+    const edges = findRowEdges(y);
+    for (let index = 0; index < edges.length; index++) {
+      const { start, end } = edges[index];
       if (
         start.y > y !== end.y > y &&
         x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)
@@ -149,7 +98,7 @@ export function createEdgeIndex(region: Region): EdgeIndex {
     const halfLengthM = (aheadM + behindM) / 2;
     if (
       2 * halfLengthM > MAX_BOX_LENGTH_M &&
-      allEdges.length >= MIN_SPLIT_EDGE_COUNT
+      edgeCount >= MIN_SPLIT_EDGE_COUNT
     ) {
       return (
         intersectsBox({ ...box, aheadM: aheadM - halfLengthM }) ||

@@ -1,6 +1,6 @@
 import type { Point } from '@furrowline/contracts';
 import { wrapAngleRad } from '../../geometry';
-import type { Edge } from './edgeIndex';
+import type { Edge } from './edgeSearch';
 
 /** A rectangle, centred on a circle and tangent to it, that moves along an arc of that circle. */
 export interface RotationSweep {

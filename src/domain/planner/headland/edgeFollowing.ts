@@ -11,7 +11,7 @@ import {
   splitArc,
 } from '../curves/curve';
 import { type Fillet, filletVertices, joinFillets } from '../curves/fillet';
-import type { Edge } from '../footprint/edgeIndex';
+import type { Edge } from '../footprint/edgeSearch';
 import type { Workspace } from '../workspace';
 import { computeShifts, type ShiftCell } from './shiftProfile';
 

@@ -1,12 +1,15 @@
-import { computeDistance } from '../../geometry';
 import type { Task } from '../../tasks';
-import { computeEndPose } from '../curves/curve';
+import { estimateConnectionCostM } from '../connections/directConnection';
+import { computeCurveLength, computeEndPose } from '../curves/curve';
 import { countManualLegs, type Itinerary, type Leg } from '../route/leg';
 import type { Workspace } from '../workspace';
 
 /** Room between a turning footprint and the edge, for tracking error. */
 const TURN_MARGIN_M = 0.3;
-const MANUAL_TURN_PENALTY = 1000;
+const MANUAL_TURN_PENALTY = 10_000;
+const MIN_DETOUR_RADII = 1;
+/** Corners and obstacles force a few detours at any headland width. */
+const TOLERATED_DETOUR_RATIO = 0.08;
 
 /** Returns the depth that a half-circle turn needs beyond the end of a pass that meets the edge squarely. */
 export function computeTurnDepthM({
@@ -17,18 +20,32 @@ export function computeTurnDepthM({
   return turnRadiusM + halfWidthM + swingM + TURN_MARGIN_M;
 }
 
-/** Counts the turns that do not fit: manual ones, and transits between ends that a turn could join. */
+/** Counts the turns that do not fit: manual ones, and those that the edge forces into a detour. */
 function computePenalty(
-  legs: readonly Leg[],
-  { turnRadiusM }: Workspace,
+  allLegs: readonly Leg[],
+  { turnRadiusM, vehicle }: Workspace,
 ): number {
-  const detours = legs.filter(
-    ({ kind, curve }, index) =>
-      kind === 'transit' &&
-      legs[index + 1].kind === 'pass' &&
-      computeDistance(curve[0], computeEndPose(curve)) < 3 * turnRadiusM,
+  // The connections between laps do not depend on the headland's width.
+  const firstLapIndex = allLegs.findIndex(({ kind }) => kind === 'headland');
+  const legs =
+    firstLapIndex < 0 ? allLegs : allLegs.slice(0, firstLapIndex + 1);
+  const steering = { turnRadiusM, allowReverse: vehicle.allowReverse };
+  const turns = legs.filter(
+    ({ curve }, index) => curve.length > 0 && legs[index + 1]?.kind === 'pass',
   );
-  return MANUAL_TURN_PENALTY * countManualLegs(legs) + detours.length;
+  const detours = turns.filter(
+    ({ curve }) =>
+      computeCurveLength(curve) >
+      estimateConnectionCostM(curve[0], computeEndPose(curve), steering) +
+        MIN_DETOUR_RADII * turnRadiusM,
+  );
+  return (
+    MANUAL_TURN_PENALTY * countManualLegs(legs) +
+    Math.max(
+      0,
+      detours.length - Math.floor(TOLERATED_DETOUR_RATIO * turns.length),
+    )
+  );
 }
 
 /** Plans with `fixedLapCount`, or else with the fewest laps in which the turns fit as well as they can. */

@@ -15,6 +15,7 @@ import {
 } from '../curves/curve';
 import { clipCurve } from '../footprint/clipCurve';
 import { createEdgeIndex } from '../footprint/edgeIndex';
+import { listSides } from '../passes/edgeDirections';
 import { fitPassEnds } from '../passes/passEnds';
 import type { Workspace } from '../workspace';
 import { simplifyRing } from './outline';
@@ -65,15 +66,9 @@ export function* planInfillPasses(
     );
   }
 
-  const sides = rings
-    .flatMap(ring =>
-      ring.map((point, index) =>
-        createLine(point, ring[(index + 1) % ring.length]),
-      ),
-    )
-    .filter(side => side.lengthM >= minLengthM)
-    .sort((first, second) => second.lengthM - first.lengthM);
-  for (const side of sides) {
+  for (const side of listSides(rings).filter(
+    ({ lengthM }) => lengthM >= minLengthM,
+  )) {
     yield 0;
     const inwardRad = side.angleRad + Math.PI / 2;
     const stepCount = Math.ceil((2 * side.lengthM) / turnRadiusM);

@@ -1,19 +1,16 @@
-import { computeDistance, type Region, splitRegion } from '../../geometry';
+import { computeDistance } from '../../geometry';
 import { scaleProgress, type Task } from '../../tasks';
 import { createConnector } from '../connections/connector';
 import { computeEndPose, type Curve, type Pose } from '../curves/curve';
-import { clipCurve } from '../footprint/clipCurve';
 import { selectHeadland } from '../headland/headlandWidth';
 import { type HeadlandLevel, planHeadlandLevel } from '../headland/laps';
 import { erodeOutline } from '../headland/outline';
 import { computeManualCostM } from '../objectives/connectionCost';
-import { computePassCostM } from '../objectives/directionCost';
 import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
-import { type PassLayout, proposeLayouts } from '../passes/innerPasses';
+import { selectLayout } from '../passes/layoutSelection';
 import { canLeavePass, makeRoomForTurns } from '../passes/passEnds';
 import type { Itinerary, Leg } from '../route/leg';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 
 export interface HeadlandOptions {
@@ -23,54 +20,7 @@ export interface HeadlandOptions {
   workHeadland: boolean;
 }
 
-const MAX_LAYOUT_COUNT = 4;
-/** Layouts are compared by their true cost until this many passes have been ordered. */
-const ORDERED_PASS_BUDGET = 100;
-
-/** Orders the most promising layouts of `innerRegion`, each part at its own angle, and returns the cheapest. */
-function* selectLayout(
-  innerRegion: Region,
-  directionRad: number | null,
-  workspace: Workspace,
-  orderLayout: (passes: Curve[]) => Task<OrderedPasses>,
-): Task<{ legs: Leg[]; passDirectionRad: number | null }> {
-  const proposals: PassLayout[][] = [];
-  for (const part of splitRegion(innerRegion).reverse()) {
-    proposals.push(
-      yield* proposeLayouts(part, workspace, directionRad, MAX_LAYOUT_COUNT),
-    );
-  }
-  const lineCount = proposals.reduce(
-    (count, [first]) => count + first.lines.length,
-    0,
-  );
-  const layoutCount = Math.min(
-    proposals[0]?.length ?? 1,
-    Math.ceil(ORDERED_PASS_BUDGET / lineCount),
-  );
-  const candidates = [];
-  for (let rank = 0; rank < layoutCount; rank++) {
-    const layouts = proposals.map(
-      ranked => ranked[Math.min(rank, ranked.length - 1)],
-    );
-    const lines = layouts.flatMap(layout => layout.lines);
-    const passes: Curve[] = [];
-    for (const line of lines) {
-      passes.push(...(yield* clipCurve([line], workspace.freeSpace)));
-    }
-    const { legs, costM } = yield* scaleProgress(
-      orderLayout(passes),
-      rank / layoutCount,
-      (rank + 1) / layoutCount,
-    );
-    candidates.push({
-      legs,
-      passDirectionRad: layouts[0]?.directionRad ?? null,
-      costM: costM + computePassCostM(lines),
-    });
-  }
-  return findMinimum(candidates, candidate => candidate.costM)!;
-}
+const MAX_GAP_BESIDE_LAP_M = 0.04;
 
 /** Plans the passes inside `levels`, with their ends `lapCount` laps from the edge, and then the laps of `levels`. */
 function* planInsideLevels(
@@ -90,6 +40,9 @@ function* planInsideLevels(
     : coreRegion;
   const connector = createConnector(workspace, coreRegion, headlandWidthM);
 
+  // A sliver beside an unworked headland is worked with it later; beside a planned lap it would remain.
+  const maxSliverWidthM = hasLaps ? MAX_GAP_BESIDE_LAP_M : workspace.halfWidthM;
+
   function computeFinishCostM(exit: Pose): number {
     const distanceM = entrance ? computeDistance(exit, entrance) : 0;
     return hasLaps && !canLeavePass(exit, workspace)
@@ -97,12 +50,19 @@ function* planInsideLevels(
       : distanceM;
   }
 
-  function* orderLayout(fullPasses: Curve[]): Task<OrderedPasses> {
-    const passes = isNarrow
-      ? yield* makeRoomForTurns(fullPasses, headlandWidthM, workspace)
-      : fullPasses;
-    const infillPasses = levels.flatMap(level => level.infillPasses);
-    return yield* orderPasses([...passes, ...infillPasses], workspace, {
+  function* orderStages(fullStages: Curve[][]): Task<OrderedPasses> {
+    const stages: Curve[][] = [];
+    for (const passes of fullStages) {
+      stages.push(
+        isNarrow
+          ? yield* makeRoomForTurns(passes, headlandWidthM, workspace)
+          : passes,
+      );
+    }
+    stages[stages.length - 1].push(
+      ...levels.flatMap(level => level.infillPasses),
+    );
+    return yield* orderPasses(stages, workspace, {
       connector,
       isStartFixed: false,
       computeFinishCostM,
@@ -110,10 +70,16 @@ function* planInsideLevels(
   }
 
   const { legs, passDirectionRad } = yield* scaleProgress(
-    selectLayout(innerRegion, directionRad, workspace, orderLayout),
+    selectLayout(
+      innerRegion,
+      { directionRad, maxSliverWidthM },
+      workspace,
+      orderStages,
+    ),
     0,
     0.9,
   );
+
   const laps = levels.flatMap(level => level.laps);
   const lastExit =
     legs.length > 0 ? computeEndPose(legs[legs.length - 1].curve) : null;

@@ -37,7 +37,7 @@ export function* planFixedPasses(
           headlandWidthM,
         )
       : null;
-    const { legs } = yield* orderPasses(passes, workspace, {
+    const { legs } = yield* orderPasses([passes], workspace, {
       connector,
       isStartFixed: true,
     });

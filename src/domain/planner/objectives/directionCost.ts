@@ -1,6 +1,8 @@
-import type { Region } from '../../geometry';
+import { type Region, rotatePoints } from '../../geometry';
 import { computeCurveLength, type Curve } from '../curves/curve';
+import { selectLowest } from '../selection';
 import type { Workspace } from '../workspace';
+import { computeUTurnLengthM } from './connectionCost';
 
 /** Returns how many spacings the cheapest turn spans. */
 function computeSkipCount({
@@ -40,45 +42,78 @@ export function estimateDirectionCostM(
   return costM;
 }
 
-/** A metre of pass is driven faster than a metre of turn, and works the ground. */
-const PASS_LENGTH_COST_FACTOR = 0.3;
+/** Between layouts with similar turning, prefers the one that overlaps the headland less. */
+const PASS_LENGTH_COST_FACTOR = 0.05;
 
 export function computePassCostM(lines: Curve): number {
   return PASS_LENGTH_COST_FACTOR * computeCurveLength(lines);
 }
 
-/** Estimates the cost of parallel `lines`, listed from side to side, without ordering them. */
+/** Returns, for pass ends at `alongs` and `laterals`, the likely length of the turn at each. */
+function estimateTurnLengthsM(
+  alongs: readonly number[],
+  laterals: readonly number[],
+  workspace: Workspace,
+): number[] {
+  const { turnRadiusM, vehicle } = workspace;
+  const count = alongs.length;
+  const maxLateralM = (computeSkipCount(workspace) + 0.5) * workspace.spacingM;
+  const backwardM = new Array<number>(count).fill(Infinity);
+  const lengthsM: number[] = [];
+  for (let index = 0; index < count; index++) {
+    let forwardM = Infinity;
+    for (
+      let other = index + 1;
+      other < count && laterals[other] - laterals[index] < maxLateralM;
+      other++
+    ) {
+      const lateralM = Math.max(
+        laterals[other] - laterals[index],
+        vehicle.allowReverse ? 2 * turnRadiusM : 0,
+      );
+      const lengthM = computeUTurnLengthM(
+        lateralM,
+        Math.abs(alongs[other] - alongs[index]),
+        turnRadiusM,
+      );
+      forwardM = lengthM < forwardM ? lengthM : forwardM;
+      backwardM[other] =
+        lengthM < backwardM[other] ? lengthM : backwardM[other];
+    }
+    // Not every end can turn to its cheaper side.
+    const cheaperM = Math.min(forwardM, backwardM[index]);
+    const surchargeM = Math.min(
+      Math.abs(forwardM - backwardM[index]) / 2,
+      turnRadiusM,
+    );
+    lengthsM.push(cheaperM < Infinity ? cheaperM + surchargeM : 0);
+  }
+  return lengthsM;
+}
+
+/** Estimates the cost of parallel `lines`, listed from right to left, without ordering them. */
 export function estimateLayoutCostM(
   lines: Curve,
   workspace: Workspace,
 ): number {
-  const { turnRadiusM } = workspace;
-  const skipCount = computeSkipCount(workspace);
-  const cos = Math.cos(lines[0]?.angleRad);
-  const sin = Math.sin(lines[0]?.angleRad);
-  const starts = lines.map(line => line.x * cos + line.y * sin);
-  // An end with no neighbour nearby needs one transit, however many passes each turn skips.
-  const computeStaggerCostM = (staggerM: number): number =>
-    Math.min(
-      (skipCount * staggerM) / 2,
-      2 * skipCount * turnRadiusM + staggerM / 2,
-    );
-  let costM = computePassCostM(lines);
-  for (let index = 1; index < lines.length; index++) {
-    let startStaggerM = Infinity;
-    let endStaggerM = Infinity;
-    for (let other = Math.max(0, index - 3); other < index; other++) {
-      const offsetM = starts[index] - starts[other];
-      startStaggerM = Math.min(startStaggerM, Math.abs(offsetM));
-      endStaggerM = Math.min(
-        endStaggerM,
-        Math.abs(offsetM + lines[index].lengthM - lines[other].lengthM),
-      );
-    }
-    costM +=
-      Math.PI * turnRadiusM +
-      computeStaggerCostM(startStaggerM) +
-      computeStaggerCostM(endStaggerM);
-  }
-  return costM;
+  const starts = rotatePoints(lines, -lines[0]?.angleRad);
+  const laterals = starts.map(({ y }) => y);
+  const turnLengthsM = [
+    starts.map(({ x }) => x),
+    starts.map(({ x }, index) => x + lines[index].lengthM),
+  ].flatMap(alongs => estimateTurnLengthsM(alongs, laterals, workspace));
+  // The route's first and last end need no turn.
+  const [longestM = 0, secondLongestM = 0] = selectLowest(
+    turnLengthsM,
+    2,
+    lengthM => -lengthM,
+  );
+  return (
+    computePassCostM(lines) +
+    turnLengthsM.reduce(
+      (sumM, lengthM) => sumM + lengthM,
+      -longestM - secondLongestM,
+    ) /
+      2
+  );
 }

@@ -2,7 +2,11 @@ import Flatbush from 'flatbush';
 import { computeDistance } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Connector } from '../connections/connector';
-import { estimateConnectionCostM } from '../connections/directConnection';
+import {
+  type Connection,
+  estimateConnectionCostM,
+  findDirectConnection,
+} from '../connections/directConnection';
 import {
   computeEndPose,
   type Curve,
@@ -21,8 +25,10 @@ export interface Link {
   highEnd: number;
   costM: number;
   isResolved: boolean;
+  /** No direct connection is good, so the next resolution plans a transit. */
+  needsTransit: boolean;
   /** From `lowEnd` to `highEnd`; null on a resolved link means a manual connection. */
-  curve: Curve | null;
+  connection: Connection | null;
 }
 
 /** Pass `index` has the ends `2 * index` (its start) and `2 * index + 1`, so `end ^ 1` is the other end. */
@@ -32,18 +38,29 @@ export interface LinkGraph {
   /** The cheapest links of each end. */
   neighbourLinks: Link[][];
   getLink: (firstEnd: number, secondEnd: number) => Link;
-  resolveLink: (link: Link) => Task<void>;
+  /** Raises the link's cost toward its true value; two calls resolve any link. */
+  refineLink: (link: Link) => Task<void>;
+  /** Work done on this graph so far, in units of one trial exchange. */
+  effort: { count: number };
 }
 
 const NEIGHBOUR_COUNT = 10;
+const MIN_TRANSIT_DETOUR_RADII = 4;
+const TURN_EFFORT = 15;
+const TRANSIT_EFFORT = 300;
+export const ENDS_PER_STEP = 16;
 
 export function getOppositeEnd(link: Link, end: number): number {
   return link.lowEnd + link.highEnd - end;
 }
 
-/** Considers the `nearEndCount` nearest ends of each end. Without a `connector`, every link is manual. */
+/**
+ * Considers the `nearEndCount` nearest ends of each end. Without a `connector`, every link is manual.
+ * A link also costs the difference between the `stageCostsM` of its two passes.
+ */
 export function* createLinkGraph(
   passes: readonly Curve[],
+  stageCostsM: readonly number[],
   connector: Connector | null,
   nearEndCount: number,
 ): Task<LinkGraph> {
@@ -52,7 +69,16 @@ export function* createLinkGraph(
     computeEndPose(pass),
   ]);
   const entries = exits.map(flipPose);
+  const effort = { count: 0 };
   const links = new Map<number, Link>();
+
+  function computeSurchargeM(firstEnd: number, secondEnd: number): number {
+    return (
+      computeSeparationCostM(
+        computeDistance(exits[firstEnd], exits[secondEnd]),
+      ) + Math.abs(stageCostsM[firstEnd >> 1] - stageCostsM[secondEnd >> 1])
+    );
+  }
 
   function getLink(firstEnd: number, secondEnd: number): Link {
     const lowEnd = firstEnd < secondEnd ? firstEnd : secondEnd;
@@ -60,34 +86,42 @@ export function* createLinkGraph(
     const key = lowEnd * exits.length + highEnd;
     let link = links.get(key);
     if (!link) {
-      const separationM = computeDistance(exits[lowEnd], exits[highEnd]);
       const costM = connector
         ? estimateConnectionCostM(exits[lowEnd], entries[highEnd], connector) +
-          computeSeparationCostM(separationM)
-        : separationM;
-      link = { lowEnd, highEnd, costM, isResolved: !connector, curve: null };
+          computeSurchargeM(lowEnd, highEnd)
+        : computeDistance(exits[lowEnd], exits[highEnd]);
+      link = {
+        lowEnd,
+        highEnd,
+        costM,
+        isResolved: !connector,
+        needsTransit: false,
+        connection: null,
+      };
       links.set(key, link);
     }
     return link;
   }
 
-  function* resolveLink(link: Link): Task<void> {
+  function* refineLink(link: Link): Task<void> {
     if (link.isResolved || !connector) {
       return;
     }
-    const connection = yield* connector.connectExits(
-      exits[link.lowEnd],
-      exits[link.highEnd],
-    );
-    const separationM = computeDistance(
-      exits[link.lowEnd],
-      exits[link.highEnd],
-    );
-    link.costM = connection
-      ? connection.costM + computeSeparationCostM(separationM)
-      : computeManualCostM(separationM);
-    link.curve = connection?.curve ?? null;
-    link.isResolved = true;
+    const { lowEnd, highEnd, needsTransit } = link;
+    effort.count += needsTransit ? TRANSIT_EFFORT : TURN_EFFORT;
+    const connection = needsTransit
+      ? yield* connector.connectExits(exits[lowEnd], exits[highEnd])
+      : findDirectConnection(exits[lowEnd], entries[highEnd], connector);
+    const costM =
+      (connection?.costM ??
+        computeManualCostM(computeDistance(exits[lowEnd], exits[highEnd]))) +
+      computeSurchargeM(lowEnd, highEnd);
+    const minTransitCostM =
+      link.costM + MIN_TRANSIT_DETOUR_RADII * connector.turnRadiusM;
+    link.isResolved = needsTransit || costM <= minTransitCostM;
+    link.needsTransit = !link.isResolved;
+    link.costM = link.isResolved ? costM : minTransitCostM;
+    link.connection = connection;
   }
 
   const tree = new Flatbush(exits.length);
@@ -95,7 +129,9 @@ export function* createLinkGraph(
   tree.finish();
   const neighbourLinks: Link[][] = [];
   for (let end = 0; end < exits.length; end++) {
-    yield end / exits.length;
+    if (end % ENDS_PER_STEP === 0) {
+      yield end / exits.length;
+    }
     const nearLinks = tree
       .neighbors(exits[end].x, exits[end].y, nearEndCount)
       .filter(other => other >> 1 !== end >> 1)
@@ -104,5 +140,5 @@ export function* createLinkGraph(
       selectLowest(nearLinks, NEIGHBOUR_COUNT, link => link.costM),
     );
   }
-  return { exits, neighbourLinks, getLink, resolveLink };
+  return { exits, neighbourLinks, getLink, refineLink, effort };
 }

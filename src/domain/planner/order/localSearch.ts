@@ -1,6 +1,6 @@
 import { computeDistance } from '../../geometry';
 import type { Task } from '../../tasks';
-import { getOppositeEnd, type LinkGraph } from './linkGraph';
+import { getOppositeEnd, type Link, type LinkGraph } from './linkGraph';
 import {
   applyExchange,
   createTour,
@@ -17,20 +17,22 @@ export interface TerminalCosts {
 /** Links tried at each depth of an exchange; it replaces at most one more link than there are depths. */
 const BREADTH_BY_DEPTH = [10, 6, 3, 2];
 const MIN_GAIN_M = 0.05;
+const EFFORT_PER_STEP = 500;
 
 /**
  * Improves a tour by sequential exchanges of up to five links, as in Lin-Kernighan.
- * Moves are found with lower bounds, and only their links are resolved.
+ * Moves are found with lower bounds, and only their links are refined.
  */
 export function* improveTour(
   graph: LinkGraph,
   initialEntries: readonly number[],
   { startCostsM, finishCostsM }: TerminalCosts,
 ): Task<{ entries: number[]; costM: number }> {
-  const { exits, neighbourLinks, getLink } = graph;
+  const { exits, neighbourLinks, getLink, effort } = graph;
   const endCount = exits.length;
   const tour = createTour(initialEntries);
   const { mates } = tour;
+  let nextYieldEffort = 0;
 
   function getCostM(first: number, second: number): number {
     if (first < endCount && second < endCount) {
@@ -57,6 +59,7 @@ export function* improveTour(
 
   /** Links the last of `ends` to `next`, which frees the mate of `next`. */
   function tryLink(ends: number[], next: number, gainM: number): boolean {
+    effort.count++;
     ends.push(next, mates[next]);
     if (
       canClose(ends, gainM + mateCostsM[next]) ||
@@ -102,25 +105,47 @@ export function* improveTour(
     return false;
   }
 
+  /** Refines the new links of an exchange for as long as it still gains. */
+  function* verifyExchange(ends: number[]): Task<boolean> {
+    const links: Link[] = [];
+    let gainM = 0;
+    for (let index = 1; index < ends.length; index += 2) {
+      const next = ends[(index + 1) % ends.length];
+      gainM += mateCostsM[ends[index]] - getCostM(ends[index], next);
+      if (ends[index] < endCount && next < endCount) {
+        links.push(getLink(ends[index], next));
+      }
+    }
+    for (const link of [
+      ...links.filter(({ needsTransit }) => !needsTransit),
+      ...links,
+    ]) {
+      if (!link.isResolved) {
+        gainM += link.costM;
+        yield* graph.refineLink(link);
+        gainM -= link.costM;
+        if (gainM < MIN_GAIN_M) {
+          return false;
+        }
+      }
+    }
+    return true;
+  }
+
   // A Set iterates over the ends that are added during the iteration, so it serves as the queue.
   const pendingEnds = new Set(mates.keys());
   for (const end of pendingEnds) {
-    yield 1 - pendingEnds.size / mates.length;
+    if (effort.count > nextYieldEffort) {
+      nextYieldEffort = effort.count + EFFORT_PER_STEP;
+      yield 1 - pendingEnds.size / mates.length;
+    }
     pendingEnds.delete(end);
     const ends = [mates[end], end];
     if (!extendExchange(ends, mateCostsM[end])) {
       continue;
     }
-    let gainM = 0;
-    for (let index = 1; index < ends.length; index += 2) {
-      const next = ends[(index + 1) % ends.length];
-      if (ends[index] < endCount && next < endCount) {
-        yield* graph.resolveLink(getLink(ends[index], next));
-      }
-      gainM += mateCostsM[ends[index]] - getCostM(ends[index], next);
-    }
     pendingEnds.add(end);
-    if (gainM > MIN_GAIN_M / 2) {
+    if (yield* verifyExchange(ends)) {
       applyExchange(tour, ends);
       for (const changedEnd of ends) {
         mateCostsM[changedEnd] = getCostM(changedEnd, mates[changedEnd]);

@@ -1,18 +1,23 @@
 import { computeDistance } from '../../geometry';
 import type { Task } from '../../tasks';
 import { findMinimum, selectLowest } from '../selection';
-import { getOppositeEnd, type Link, type LinkGraph } from './linkGraph';
+import {
+  ENDS_PER_STEP,
+  getOppositeEnd,
+  type Link,
+  type LinkGraph,
+} from './linkGraph';
 
 const DISTANT_CANDIDATE_COUNT = 6;
 
-/** Resolves `links` in order of their lower bounds until the cheapest one is known. */
+/** Refines `links` in order of their lower bounds until the cheapest one is known. */
 function* findCheapestLink(
   graph: LinkGraph,
   links: Link[],
 ): Task<Link | undefined> {
   let cheapest = findMinimum(links, link => link.costM);
   while (cheapest && !cheapest.isResolved) {
-    yield* graph.resolveLink(cheapest);
+    yield* graph.refineLink(cheapest);
     cheapest = findMinimum(links, link => link.costM);
   }
   return cheapest;
@@ -27,7 +32,9 @@ export function* buildNearestNeighbourTour(
   const unworkedEnds = new Set(exits.keys());
   const entries = [firstEntry];
   while (entries.length < exits.length / 2) {
-    yield (2 * entries.length) / exits.length;
+    if (entries.length % ENDS_PER_STEP === 0) {
+      yield (2 * entries.length) / exits.length;
+    }
     const exit = entries[entries.length - 1] ^ 1;
     unworkedEnds.delete(exit);
     unworkedEnds.delete(exit ^ 1);

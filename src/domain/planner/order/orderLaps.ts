@@ -26,6 +26,8 @@ interface PendingLap extends Lap {
 }
 
 const STATION_STEP_RADII = 0.6;
+/** A lap that the machine cannot steer to is left out if it is this short relative to the longest. */
+const MAX_POCKET_LENGTH_RATIO = 0.1;
 
 function measureDistance(lap: PendingLap, point: Point): number {
   return findNearestStation(lap.loops[0], point).distanceM;
@@ -63,6 +65,9 @@ export function* orderLaps(
     lap =>
       entrance ? measureDistance(lap, entrance) : -lap.loops[0].stations.length,
   );
+  const maxStationCount = Math.max(
+    ...pending.map(lap => lap.loops[0].stations.length),
+  );
   const legs: Leg[] = [];
   let departures: Departure[] = start ? [{ pose: start, approach: [] }] : [];
   while (pending.length > 0) {
@@ -87,7 +92,14 @@ export function* orderLaps(
       workspace,
       connector,
     );
+    pending = pending.filter(lap => lap !== next);
     if (departures.length > 0) {
+      if (
+        !curve &&
+        loop.stations.length < MAX_POCKET_LENGTH_RATIO * maxStationCount
+      ) {
+        continue;
+      }
       legs.push(createConnectionLeg(curve, workspace));
     }
     legs.push({
@@ -95,7 +107,6 @@ export function* orderLaps(
       curve: sliceLoop(loop, stationIndex, loop.stations.length),
     });
     departures = listDepartures(loop, stationIndex);
-    pending = pending.filter(lap => lap !== next);
   }
   return legs;
 }

@@ -24,9 +24,10 @@ export interface OrderedPasses {
 }
 
 const MOVED_START_COST_M = 1000;
+const STAGE_CHANGE_COST_M = 300;
 const MAX_NEAR_END_COUNT = 96;
-/** With more passes, the end that a tour is built from hardly affects its cost. */
-const MAX_MULTI_START_PASS_COUNT = 40;
+/** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */
+const MULTI_START_EFFORT_BUDGET = 9000;
 
 function buildLegs(
   passes: readonly Curve[],
@@ -44,43 +45,51 @@ function buildLegs(
       return [pass];
     }
     const link = graph.getLink(entries[index - 1] ^ 1, entry);
+    const linkCurve = link.connection?.curve ?? null;
     const connection =
-      link.curve && link.lowEnd === entry
-        ? invertCurve(link.curve)
-        : link.curve;
+      linkCurve && link.lowEnd === entry ? invertCurve(linkCurve) : linkCurve;
     return [createConnectionLeg(connection, workspace), pass];
   });
 }
 
-/** Orders and connects `passes`, which are listed from one side of the field to the other. */
+/** Orders and connects passes, one stage after another. Each stage lists its passes from one side to the other. */
 export function* orderPasses(
-  passes: readonly Curve[],
+  stages: readonly (readonly Curve[])[],
   workspace: Workspace,
   { connector, isStartFixed, computeFinishCostM = () => 0 }: OrderOptions,
 ): Task<OrderedPasses> {
+  const passes = stages.flat();
+  const stageCostsM = stages.flatMap((stage, index) =>
+    stage.map(() => index * STAGE_CHANGE_COST_M),
+  );
   if (passes.length === 0) {
     return { legs: [], costM: 0 };
   }
   const skipCount = Math.ceil((2 * workspace.turnRadiusM) / workspace.spacingM);
   const nearEndCount = Math.min(MAX_NEAR_END_COUNT, 2 * skipCount + 8);
   const graph = yield* scaleProgress(
-    createLinkGraph(passes, connector, nearEndCount),
+    createLinkGraph(passes, stageCostsM, connector, nearEndCount),
     0,
     0.3,
   );
   const terminalCosts = {
     startCostsM: graph.exits.map((_, end) =>
-      isStartFixed && end !== 0 ? MOVED_START_COST_M : 0,
+      isStartFixed && end !== 0 ? MOVED_START_COST_M : stageCostsM[end >> 1],
     ),
-    finishCostsM: graph.exits.map(computeFinishCostM),
+    finishCostsM: graph.exits.map(
+      (exit, end) =>
+        computeFinishCostM(exit) +
+        stageCostsM[passes.length - 1] -
+        stageCostsM[end >> 1],
+    ),
   };
   const lastEnd = graph.exits.length - 1;
-  const isMultiStart =
-    !isStartFixed &&
-    (workspace.entrance !== null ||
-      passes.length <= MAX_MULTI_START_PASS_COUNT);
+
   const tours = [];
-  for (const firstEntry of isMultiStart ? [0, 1, lastEnd - 1, lastEnd] : [0]) {
+  for (const firstEntry of isStartFixed ? [0] : [0, lastEnd, 1, lastEnd - 1]) {
+    if (graph.effort.count > MULTI_START_EFFORT_BUDGET) {
+      break;
+    }
     const entries = yield* scaleProgress(
       buildNearestNeighbourTour(graph, firstEntry),
       0.3,

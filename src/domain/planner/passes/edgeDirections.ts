@@ -1,27 +1,29 @@
-import {
-  computeDirectionRad,
-  computeDistance,
-  type Region,
-  simplifyPolyline,
-} from '../../geometry';
+import type { Region } from '../../geometry';
+import { type Arc, createLine } from '../curves/curve';
+import { simplifyRing } from '../headland/outline';
 
 /** Survey noise below this size does not split a side of the field. */
 const SIDE_TOLERANCE_M = 0.3;
 const MIN_SEPARATION_RAD = 0.001;
 
+/** Returns the edges of `region` as lines, longest first. */
+export function listSides(region: Region): Arc[] {
+  return region
+    .flatMap(ring =>
+      ring.map((point, index) =>
+        createLine(point, ring[(index + 1) % ring.length]),
+      ),
+    )
+    .sort((first, second) => second.lengthM - first.lengthM);
+}
+
 /** Returns the distinct directions, within [0, π), of up to `maxCount` sides of `region`, longest first. */
 export function listEdgeDirections(region: Region, maxCount: number): number[] {
-  const sides = region.flatMap(ring => {
-    const points = simplifyPolyline([...ring, ring[0]], SIDE_TOLERANCE_M);
-    return points.slice(1).map((end, index) => ({
-      directionRad:
-        (computeDirectionRad(points[index], end) + Math.PI) % Math.PI,
-      lengthM: computeDistance(points[index], end),
-    }));
-  });
-  sides.sort((first, second) => second.lengthM - first.lengthM);
   const directions: number[] = [];
-  for (const { directionRad } of sides) {
+  for (const { angleRad } of listSides(
+    region.map(ring => simplifyRing(ring, SIDE_TOLERANCE_M)),
+  )) {
+    const directionRad = (angleRad + Math.PI) % Math.PI;
     if (
       directions.length < maxCount &&
       directions.every(

@@ -27,23 +27,27 @@ export interface PassLayout {
   lines: Arc[];
 }
 
-const EDGE_DIRECTION_COUNT = 10;
-const UNIFORM_DIRECTION_COUNT = 90;
-const SHORTLIST_DIRECTION_COUNT = 6;
-/** A sliver at either side gets no pass of its own up to this share of the region's area... */
-const MAX_SLIVER_AREA_RATIO = 0.001;
-/** ...and this share of the implement width. */
-const MAX_SLIVER_WIDTH_RATIO = 0.25;
-const SLIVER_STEP_COUNT = 10;
+const EDGE_DIRECTION_COUNT = 16;
+const UNIFORM_DIRECTION_COUNT = 180;
+const SHORTLIST_DIRECTION_COUNT = 12;
+/** A sliver at either side gets no pass of its own if it has at most this share of the region's area. */
+const MAX_SLIVER_AREA_RATIO = 0.002;
+const SLIVER_STEP_COUNT = 8;
+
+export interface LayoutOptions {
+  /** Direction of the passes; null lets the planner choose. */
+  directionRad: number | null;
+  maxSliverWidthM: number;
+}
 
 /** Returns how far the passes may stay from the region's extreme at `edgeY`; `sign` points into the region. */
 function measureSliverWidth(
   region: Region,
   edgeY: number,
   sign: number,
-  widthM: number,
+  maxWidthM: number,
 ): number {
-  const stepM = (MAX_SLIVER_WIDTH_RATIO * widthM) / SLIVER_STEP_COUNT;
+  const stepM = maxWidthM / SLIVER_STEP_COUNT;
   const bands = scanBands(region, {
     firstY:
       sign > 0 ? edgeY + stepM / 2 : edgeY - stepM * (SLIVER_STEP_COUNT - 0.5),
@@ -63,13 +67,14 @@ function measureSliverWidth(
 function listLayouts(
   source: Region,
   directionRad: number,
+  maxSliverWidthM: number,
   workspace: Workspace,
 ): PassLayout[] {
   const { halfWidthM, spacingM, turnRadiusM } = workspace;
   const region = alignRegion(source, directionRad);
   const { minY, maxY } = computeBounds(region[0]);
-  const lowSliverM = measureSliverWidth(region, minY, 1, 2 * halfWidthM);
-  const highSliverM = measureSliverWidth(region, maxY, -1, 2 * halfWidthM);
+  const lowSliverM = measureSliverWidth(region, minY, 1, maxSliverWidthM);
+  const highSliverM = measureSliverWidth(region, maxY, -1, maxSliverWidthM);
   const spanM = maxY - minY - 2 * halfWidthM;
   const count =
     1 + Math.max(0, Math.ceil((spanM - lowSliverM - highSliverM) / spacingM));
@@ -105,7 +110,7 @@ function listLayouts(
 export function* proposeLayouts(
   region: Region,
   workspace: Workspace,
-  fixedDirectionRad: number | null,
+  { directionRad: fixedDirectionRad, maxSliverWidthM }: LayoutOptions,
   maxCount: number,
 ): Task<PassLayout[]> {
   const coarseRegion = region.map(ring =>
@@ -127,7 +132,9 @@ export function* proposeLayouts(
   const layouts: PassLayout[] = [];
   for (const directionRad of directions) {
     yield 0;
-    layouts.push(...listLayouts(region, directionRad, workspace));
+    layouts.push(
+      ...listLayouts(region, directionRad, maxSliverWidthM, workspace),
+    );
   }
   return selectLowest(layouts, maxCount, layout =>
     estimateLayoutCostM(layout.lines, workspace),

@@ -5,6 +5,7 @@ import {
   computeBounds,
   findInsideIntervals,
   intersectIntervals,
+  listBoundsCorners,
   type Region,
   rotatePoints,
   scanBands,
@@ -133,12 +134,7 @@ export function* findLargestRectangle(field: FieldOutline): Task<LatLon[]> {
       best = { directionRad, bounds: expanded };
     }
   }
-  const { minX, minY, maxX, maxY } = best.bounds;
-  const corners = [
-    { x: minX, y: minY },
-    { x: maxX, y: minY },
-    { x: maxX, y: maxY },
-    { x: minX, y: maxY },
-  ];
-  return rotatePoints(corners, best.directionRad).map(plane.toLatLon);
+  return rotatePoints(listBoundsCorners(best.bounds), best.directionRad).map(
+    plane.toLatLon,
+  );
 }
