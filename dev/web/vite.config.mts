@@ -15,6 +15,7 @@ const reactNativeLibraryOptions = {
   moduleTypes: { '.js': 'jsx' },
   shimMissingExports: true,
 } as const;
+const checks = { bundlerTimings: false };
 
 /** Compiles Reanimated's worklets. Babel is slow, so it sees only files that can hold one. */
 const workletsPlugin: Plugin = {
@@ -69,12 +70,12 @@ export default defineConfig(({ mode }) => {
     },
     worker: {
       format: 'es',
-      rolldownOptions: { external: [/opsqlite-web-wasm-asset/] },
+      rolldownOptions: { external: [/opsqlite-web-wasm-asset/], checks },
     },
     build: {
       chunkSizeWarningLimit: 5000,
       reportCompressedSize: false,
-      rolldownOptions: reactNativeLibraryOptions,
+      rolldownOptions: { ...reactNativeLibraryOptions, checks },
     },
   };
 });

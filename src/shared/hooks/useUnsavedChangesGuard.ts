@@ -9,7 +9,7 @@ import { useFeedback } from '../context/feedback';
  */
 export function useUnsavedChangesGuard(
   hasChanges: boolean,
-  onDiscard?: () => void,
+  onDiscard?: () => Promise<void> | void,
 ): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,7 +29,7 @@ export function useUnsavedChangesGuard(
       isDestructive: true,
     });
     if (isConfirmed) {
-      onDiscard?.();
+      await onDiscard?.();
       navigation.dispatch(data.action);
     }
   });
