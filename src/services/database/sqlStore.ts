@@ -29,10 +29,12 @@ export interface Transaction extends SqlReader {
   stampEdit(vectors: RecordVectors, groups: string[]): RecordVectors;
 }
 
+export type LocalEditKind = 'record' | 'trackPoint';
+
 interface SqlStoreEvents {
   change: [resource: Resource];
   /** This device has committed something that the backend lacks. */
-  localEdit: [];
+  localEdit: [kind: LocalEditKind];
 }
 
 export interface SqlStore extends SqlReader {
@@ -89,7 +91,7 @@ export function createSqlStore(
     if (!transaction.isSilent) {
       changedResources.forEach(resource => events.emit('change', resource));
       if (hasLocalEdit) {
-        events.emit('localEdit');
+        events.emit('localEdit', 'record');
       }
     }
     return result;

@@ -21,38 +21,49 @@ function quantize(value: number, scale: number): number {
   return Math.round(value * scale) / scale;
 }
 
-async function assertNextSequenceNumber(
+interface TrackEnd {
+  pointCount: number;
+  hasUnsealedPoints: 0 | 1;
+}
+
+async function readTrackEnd(
   transaction: Transaction,
   jobId: string,
-  sequenceNumber: number,
-): Promise<void> {
-  const [job] = await transaction.select<{ pointCount: number }>(
+): Promise<TrackEnd> {
+  const [trackEnd] = await transaction.select<TrackEnd>(
     `SELECT coalesce(
        (SELECT max(sequence_number) + 1 FROM track_points WHERE job_id = jobs.id),
        (SELECT sum(point_count) FROM track_chunks WHERE job_id = jobs.id),
        0
-     ) AS pointCount FROM jobs WHERE id = ? AND deleted_at IS NULL`,
+     ) AS pointCount,
+     EXISTS (SELECT 1 FROM track_points WHERE job_id = jobs.id) AS hasUnsealedPoints
+     FROM jobs WHERE id = ? AND deleted_at IS NULL`,
     [jobId],
   );
-  if (!job) {
+  if (!trackEnd) {
     throw new RecordNotFoundError('jobs', jobId);
   }
-  if (sequenceNumber !== job.pointCount) {
-    throw new RangeError(
-      `sequenceNumber must be ${job.pointCount}, received ${sequenceNumber}`,
-    );
-  }
+  return trackEnd;
 }
 
+/** Returns whether `point` is the job's only unsealed one. */
 async function insertPoint(
   transaction: Transaction,
   jobId: string,
   point: TrackPoint,
   metrics: JobMetrics,
-): Promise<void> {
+): Promise<boolean> {
   const { sequenceNumber } = point;
-  await assertNextSequenceNumber(transaction, jobId, sequenceNumber);
-  if (sequenceNumber > 0 && sequenceNumber % MAX_CHUNK_POINT_COUNT === 0) {
+  const { pointCount, hasUnsealedPoints } = await readTrackEnd(
+    transaction,
+    jobId,
+  );
+  if (sequenceNumber !== pointCount) {
+    throw new RangeError(
+      `sequenceNumber must be ${pointCount}, received ${sequenceNumber}`,
+    );
+  }
+  if (hasUnsealedPoints && sequenceNumber % MAX_CHUNK_POINT_COUNT === 0) {
     await sealJob(transaction, jobId);
     transaction.isSilent = true;
   }
@@ -71,6 +82,7 @@ async function insertPoint(
       JSON.stringify({ ...metrics, trackPointCount: sequenceNumber + 1 }),
     ],
   );
+  return !hasUnsealedPoints;
 }
 
 export function createTrackRepository(store: SqlStore): TrackRepository {
@@ -78,10 +90,13 @@ export function createTrackRepository(store: SqlStore): TrackRepository {
     async appendPoint(jobId, point, metrics) {
       assertValidTrackPoint(point);
       metricsSchema.parse(metrics);
-      await store.runTransaction(
+      const isFirstUnsealed = await store.runTransaction(
         transaction => insertPoint(transaction, jobId, point, metrics),
         'high',
       );
+      if (isFirstUnsealed) {
+        store.events.emit('localEdit', 'trackPoint');
+      }
     },
     async readTrack(jobId) {
       const [chunks, points] = await store.runTransaction(transaction =>

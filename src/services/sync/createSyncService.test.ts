@@ -1,10 +1,17 @@
 // When cycles run, and how failures are reported.
 import { createNodeDatabaseOpener } from '../../../dev/testing/database';
-import { buildField, buildPath } from '../../../dev/testing/records';
+import {
+  buildField,
+  buildJob,
+  buildJobSnapshot,
+  buildPath,
+} from '../../../dev/testing/records';
 import { injectStorageFault } from '../../../dev/testing/storageFault';
 import {
+  buildJobParents,
   createInjectedClient,
   openSyncDevice,
+  recordTrackPoints,
 } from '../../../dev/testing/syncDevice';
 import { createTestBackend } from '../../../dev/testing/testBackend';
 import { createVirtualClock } from '../../../dev/testing/virtualClock';
@@ -199,6 +206,21 @@ describe('failures', () => {
       failure: 'backend',
       unsentCount: 3,
     });
+  });
+
+  test('a track point recorded after a cycle counts as unsent', async () => {
+    const { database, sync } = device;
+    const { batch, ids } = buildJobParents();
+    await database.insertBatch(batch);
+    const { id } = await database.jobs.create(
+      buildJob(ids),
+      buildJobSnapshot(),
+    );
+    await device.synchronize();
+    expect(sync.store.getState().unsentCount).toBe(0);
+    const nextState = new Promise(resolve => sync.store.subscribe(resolve));
+    await recordTrackPoints(database, id, 1);
+    expect(await nextState).toMatchObject({ unsentCount: 1 });
   });
 
   test('full storage is reported, and loses nothing', async () => {

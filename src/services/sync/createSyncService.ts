@@ -111,9 +111,12 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
 
   void refreshStatus();
   const subscriptions = [
-    replica.subscribeToLocalEdits(() => {
+    replica.subscribeToLocalEdits(kind => {
       void refreshStatus();
-      scheduler.runSoon();
+      // Track points go with the next regular cycle.
+      if (kind === 'record') {
+        scheduler.runSoon();
+      }
     }),
     connectivity.subscribe(isNowConnected => {
       store.setState({ isConnected: isNowConnected });

@@ -9,6 +9,7 @@ import type {
 } from '@furrowline/contracts';
 import type { Unsubscribe } from '../../../platform/ports/common';
 import type { LocalRecord } from '../recordRows';
+import type { LocalEditKind } from '../sqlStore';
 
 export interface RecordKey {
   resource: Resource;
@@ -85,5 +86,6 @@ export interface Replica {
   readStatus(): Promise<ReplicaStatus>;
   markSynced(): Promise<void>;
   dismissConflict(id: string): Promise<void>;
-  subscribeToLocalEdits(listener: () => void): Unsubscribe;
+  /** Of a job's unsealed points, only the first is reported. */
+  subscribeToLocalEdits(listener: (kind: LocalEditKind) => void): Unsubscribe;
 }
