@@ -1,8 +1,11 @@
+import { buildMachine } from '../dev/testing/records';
 import {
   buildFarm,
   engageSteering,
   expectJobState,
+  getFarmPosition,
   getSavedPointCount,
+  moveToNextPass,
   startFarmJob,
 } from './support/drive';
 import {
@@ -91,4 +94,44 @@ test('denied Bluetooth blocks Start, with a link to the settings', async ({
   await getButton(page.getByRole('dialog'), 'Open settings').click();
   expect(await getDeviceEvents(page, 'settings')).toHaveLength(1);
   await expectJobState(page, 'Ready');
+});
+
+test('a shared terminal is confirmed before Start, and an edited field is planned again before Resume', async ({
+  page,
+}) => {
+  const farm = buildFarm();
+  const [machine] = farm.machines;
+  await seedRecords(page, {
+    ...farm,
+    machines: [
+      machine,
+      buildMachine({
+        name: 'Planter',
+        terminalId: machine.terminalId,
+        createdAt: '2026-05-01T00:00:00.000Z',
+      }),
+    ],
+  });
+  await openTab(page, 'Drive');
+  await moveToNextPass(page);
+  await getButton(page, 'Start').click();
+  await getButton(page, 'Send and start steering').click();
+  await expectMapSource(page, 'track');
+  await getButton(page, 'Pause').click();
+
+  const obstacle = [
+    getFarmPosition(6, 50),
+    getFarmPosition(10, 50),
+    getFarmPosition(8, 55),
+  ];
+  await page.evaluate(
+    ([id, obstacles]) =>
+      window.furrowlineDev.services.database.fields.update(id, { obstacles }),
+    [farm.fields[0].id, [obstacle]],
+  );
+  await getButton(page, 'Plan again').click();
+  await expect(page.getByTestId('drive-pass')).toHaveText(/\/ (9|1\d)$/);
+  await expectMapSource(page, 'track');
+  await engageSteering(page, 'Resume');
+  await expectJobState(page, 'Running');
 });

@@ -6,7 +6,7 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 22;
 
 /** In points. The renderers' default of 0.375 opens false gaps between thin swaths. */
-export const SIMPLIFICATION_TOLERANCE = 0.05;
+export const SIMPLIFICATION_TOLERANCE = 0.125;
 
 /** Drawing order, bottom first. */
 export const MAP_SLOTS = [

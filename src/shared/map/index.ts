@@ -1,15 +1,12 @@
 export { DeviceMarker } from './components/DeviceMarker';
-export { MapAnchor } from './components/MapAnchor';
 export { MapHandle } from './components/MapHandle';
 export { MapMarker } from './components/MapMarker';
 export { MapScreen, type MapScreenProps } from './components/MapScreen';
 export { VehicleMarker } from './components/VehicleMarker';
 export { useMapController, useMapViewport, useParentMap } from './mapContext';
-export type { MapController } from './mapController';
 export {
   findNearestOnScreen,
   projectToScreen,
-  unprojectFromScreen,
   type MapViewport,
 } from './projection';
 export { buildFieldSource, buildParcelsSource } from './scene/field';

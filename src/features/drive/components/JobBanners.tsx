@@ -20,7 +20,9 @@ function DismissibleBanner(props: BannerProps): ReactElement | null {
 }
 
 /** Shows the most urgent fault only, so that banners never crowd out the controls. */
-function FaultBanner(): ReactElement | null {
+function FaultBanner({
+  action,
+}: Pick<BannerProps, 'action'>): ReactElement | null {
   const { t } = useTranslation();
   const isUnconfirmed = useDriveState(state => state.isDisengageUnconfirmed);
   const cause = useDriveState(state =>
@@ -45,6 +47,7 @@ function FaultBanner(): ReactElement | null {
   return (
     <DismissibleBanner
       key={cause}
+      action={action}
       tone="danger"
       title={t(
         hasFault ? 'drive.banner.terminalFault' : `job.cause.${cause}.title`,
@@ -106,7 +109,13 @@ export function JobBanners({
           title={t(`job.crossing.${crossing}`)}
         />
       )}
-      <FaultBanner />
+      <FaultBanner
+        action={
+          isDriveVisible
+            ? undefined
+            : { label: t('drive.banner.open'), onPress: onOpenDrive }
+        }
+      />
       <BatteryBanner />
       {isFixDegraded && (
         <Banner

@@ -36,6 +36,7 @@ function FollowedVehicle({
 
 function LiveMarkers({ orientation }: LiveOverlayProps): ReactElement {
   const { t } = useTranslation();
+  const jobId = useDriveState(({ job }) => job?.id);
   const pose = useDriveState(state => state.pose);
   const passStart = useDriveState(({ state, guidance }) =>
     isFinished(state) ? null : guidance?.approach?.position,
@@ -50,7 +51,9 @@ function LiveMarkers({ orientation }: LiveOverlayProps): ReactElement {
           label={t('drive.passStart')}
         />
       )}
-      {pose && <FollowedVehicle pose={pose} orientation={orientation} />}
+      {pose && (
+        <FollowedVehicle key={jobId} pose={pose} orientation={orientation} />
+      )}
     </>
   );
 }

@@ -115,10 +115,7 @@ export function SvgMapView({
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        testID="svg-map"
-        style={[StyleSheet.absoluteFill, { backgroundColor }]}
-      >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
         <Svg width={viewport.width} height={viewport.height}>
           <G
             transform={`translate(${x} ${y}) rotate(${-viewport.bearingDeg}) scale(${scale})`}
