@@ -77,4 +77,15 @@ test('a walk survives a crash, and its gap is joined only after a question', asy
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('field-card')).toContainText('0.10 ha');
   await expect(getButton(page, 'Continue')).toBeHidden();
+
+  await test.step('a discarded recording is not offered', async () => {
+    await getButton(page, 'Add field').click();
+    await getButton(page, 'Walk or drive').click();
+    await startRecording(page);
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Discard').click();
+    await expect(page.getByTestId('field-card')).toBeVisible();
+    expect(await readFields(page)).toHaveLength(1);
+    await expect(getButton(page, 'Continue')).toBeHidden();
+  });
 });

@@ -7,6 +7,7 @@ import {
 } from '../src/domain/geodesy/geodesic';
 import { expectJobState, startFarmJob } from './support/drive';
 import {
+  addStraightPath,
   driveThrough,
   farmPlane,
   finishRecording,
@@ -114,18 +115,24 @@ test('a straight line is set from the tractor, edited, renamed and deleted', asy
   await expect(page.getByText('No paths yet')).toBeVisible();
 });
 
-test('a generated path takes its angle from an edge or the user, and follows a boundary edit', async ({
+test('a generated path takes its angle from an edge, a line or the user, and follows a boundary edit', async ({
   page,
 }) => {
   const passAngle = getPreviewFigure(page, 'pass-angle');
   const readMaxEastM = async () => {
-    const [{ polyline }] = await readPaths(page);
+    const { polyline } = (await readPaths(page)).at(-1)!;
     return Math.max(...polyline.map(point => farmPlane.toPoint(point).x));
   };
   await openSeededField(page, '0,0 50,0 50,100 0,100', {
     boundarySource: 'tapped',
     isAccuracyAcknowledged: false,
   });
+  await addStraightPath(
+    page,
+    'Diagonal',
+    getFarmPosition(5, 30),
+    getFarmPosition(45, 70),
+  );
   await openPathEditor(page, 'Auto-generate');
   await expect(passAngle).toHaveText('0.0°');
   await expect(getPreviewFigure(page, 'coverage-ratio')).toHaveText(
@@ -134,6 +141,8 @@ test('a generated path takes its angle from an edge or the user, and follows a b
   await page.getByRole('radio', { name: 'Edge' }).click();
   await tapPositions(page, [getFarmPosition(25, 95)]);
   await expect(passAngle).toHaveText('90.0°');
+  await page.getByRole('radio', { name: 'Line' }).click();
+  await expect(passAngle).toHaveText(/^4[45]\./);
   await page.getByRole('radio', { name: 'Angle' }).click();
   await page.getByRole('textbox', { name: 'Heading' }).fill('30');
   await expect(passAngle).toHaveText('30.0°');

@@ -31,7 +31,7 @@ const MIN_OBSTACLE_AREA_MM2 = 20_000;
 /** A boundary whose largest loop holds less of its area is ambiguous, and is refused. */
 const MIN_RETAINED_AREA_RATIO = 0.95;
 
-export type RepairResult =
+type RepairResult =
   | (FieldRings & {
       problem: null;
       isBoundaryRepaired: boolean;

@@ -6,7 +6,7 @@ import type { RecordingHeader } from './recordingStorage';
 
 export type PauseCause = 'user' | 'restored' | 'writeFailed' | 'pointLimit';
 
-export interface RecordedLine {
+interface RecordedLine {
   /** Committed runs of points. A gap lies between each run and the next. */
   segments: LatLon[][];
   pointCount: number;

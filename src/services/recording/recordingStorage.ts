@@ -35,7 +35,7 @@ export interface RecordingHeader<EditorState = unknown> {
   editorState: EditorState;
 }
 
-export function getTargetKey(target: RecordingTarget): string {
+function getTargetKey(target: RecordingTarget): string {
   return target.kind === 'field'
     ? `field/${target.fieldId ?? ''}`
     : `path/${target.fieldId}/${target.pathId ?? target.mode}`;

@@ -5,56 +5,67 @@ import { Column, Row } from '../components/Stack';
 import { Statistic } from '../components/Statistic';
 import { useFormatter } from '../hooks/useFormatter';
 
+const COLUMN_WEIGHTS = [10, 8, 10];
+
 export function RouteSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatDuration } = useFormatter();
   const { summary, spacingM, passHeadingDeg } = plan;
   // Passes run both ways, so 180° reads as 0°.
   const passAngleDeg = Number((passHeadingDeg ?? 0).toFixed(1)) % 180;
+  const rows = [
+    [
+      summary.referenceLengthM === null
+        ? [
+            'pass-angle',
+            t('paths.summary.passAngle'),
+            formatQuantity('angle', passAngleDeg),
+          ]
+        : [
+            'line-length',
+            t('paths.summary.lineLength'),
+            formatQuantity('length', summary.referenceLengthM),
+          ],
+      [
+        'pass-count',
+        t('paths.summary.passes'),
+        formatQuantity('scalar', summary.passCount),
+      ],
+      [
+        'pass-spacing',
+        t('paths.summary.spacing'),
+        formatQuantity('dimension', spacingM),
+      ],
+    ],
+    [
+      [
+        'total-length',
+        t('paths.summary.totalLength'),
+        formatQuantity('distance', summary.totalLengthM),
+      ],
+      [
+        'coverage-ratio',
+        t('paths.summary.covered'),
+        formatQuantity('ratio', summary.coverageRatio),
+      ],
+      [
+        'estimated-time',
+        t('paths.summary.time'),
+        formatDuration(summary.estimatedDurationMs),
+      ],
+    ],
+  ];
   return (
     <Column>
-      <Row align="flex-end">
-        {summary.referenceLengthM === null ? (
-          <Statistic
-            label={t('paths.summary.passAngle')}
-            value={formatQuantity('angle', passAngleDeg)}
-            testID="pass-angle"
-          />
-        ) : (
-          <Statistic
-            label={t('paths.summary.lineLength')}
-            value={formatQuantity('length', summary.referenceLengthM)}
-            testID="line-length"
-          />
-        )}
-        <Statistic
-          label={t('paths.summary.passes')}
-          value={formatQuantity('scalar', summary.passCount)}
-          testID="pass-count"
-        />
-        <Statistic
-          label={t('paths.summary.spacing')}
-          value={formatQuantity('dimension', spacingM)}
-          testID="pass-spacing"
-        />
-      </Row>
-      <Row align="flex-end">
-        <Statistic
-          label={t('paths.summary.totalLength')}
-          value={formatQuantity('distance', summary.totalLengthM)}
-          testID="total-length"
-        />
-        <Statistic
-          label={t('paths.summary.covered')}
-          value={formatQuantity('ratio', summary.coverageRatio)}
-          testID="coverage-ratio"
-        />
-        <Statistic
-          label={t('paths.summary.time')}
-          value={formatDuration(summary.estimatedDurationMs)}
-          testID="estimated-time"
-        />
-      </Row>
+      {rows.map((cells, rowIndex) => (
+        <Row key={rowIndex} align="flex-start">
+          {cells.map(([testID, label, value], columnIndex) => (
+            <Row key={testID} style={{ flex: COLUMN_WEIGHTS[columnIndex] }}>
+              <Statistic testID={testID} label={label} value={value} />
+            </Row>
+          ))}
+        </Row>
+      ))}
     </Column>
   );
 }

@@ -20,6 +20,8 @@ import type { FieldEditor } from './useFieldEditor';
 /** Farther out, a tap zooms in: the map has no place search. */
 const MIN_DRAWING_ZOOM = 13;
 const TAP_ZOOM_STEP = 3;
+/** More dots would hide the outline. */
+const MAX_VERTEX_DOT_COUNT = 150;
 /** In screen points. */
 const TAP_TOLERANCE = 20;
 
@@ -42,7 +44,10 @@ export function useFieldEditorMap(
     ({ viewport }) => viewport.zoom < MIN_DRAWING_ZOOM && boundary.length === 0,
   );
   const ring = getActiveRing(state);
-  const hasVertexDots = ring.length > MAX_HANDLE_COUNT && !recording.isActive;
+  const hasVertexDots =
+    ring.length > MAX_HANDLE_COUNT &&
+    ring.length <= MAX_VERTEX_DOT_COUNT &&
+    !recording.isActive;
 
   const scene = [
     useMemo(() => buildParcelsSource(otherFields), [otherFields]),

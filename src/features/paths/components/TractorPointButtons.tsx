@@ -25,7 +25,7 @@ export function TractorPointButtons({
       return;
     }
     const { lat, lon, headingDeg } = status;
-    headingForm.suggestHeading(roundHeadingDeg(headingDeg));
+    headingForm.suggestValues({ headingDeg: roundHeadingDeg(headingDeg) });
     dispatch({ type: 'setPoint', index, position: { lat, lon } });
   }
 

@@ -21,8 +21,8 @@ export interface HeadingForm {
   /** Null while an input is invalid. */
   values: APlusValues | null;
   isDirty: boolean;
-  /** Has no effect once the user has typed a heading. */
-  suggestHeading: (headingDeg: number) => void;
+  /** Leaves saved values, and those that the user has typed, unchanged. */
+  suggestValues: (values: Partial<APlusValues>) => void;
 }
 
 /** The typed heading and length of an A+ line, or the typed pass angle of a generated path. */
@@ -39,7 +39,7 @@ export function useHeadingForm(field: Field, path: Path | null): HeadingForm {
     },
   );
   const { headingDeg, lengthM } = useWatch({ control });
-  const { isDirty, dirtyFields } = formState;
+  const { isDirty, dirtyFields, touchedFields } = formState;
 
   // The preview follows each keystroke, so the errors do too.
   useEffect(() => {
@@ -53,9 +53,11 @@ export function useHeadingForm(field: Field, path: Path | null): HeadingForm {
       [headingDeg, lengthM],
     ),
     isDirty,
-    suggestHeading(defaultValue) {
-      if (!path && !dirtyFields.headingDeg) {
-        resetField('headingDeg', { defaultValue });
+    suggestValues(values) {
+      for (const name of ['headingDeg', 'lengthM'] as const) {
+        if (!path && !dirtyFields[name] && !touchedFields[name]) {
+          resetField(name, { defaultValue: values[name] });
+        }
       }
     },
   };

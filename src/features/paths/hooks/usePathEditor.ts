@@ -95,9 +95,7 @@ export function usePathEditor(input: PathEditorInput): PathEditor {
       passAngle.selectSide(position);
     }
     if (mode === 'aplus' && draft.controlPoints.length === 0) {
-      headingForm.suggestHeading(
-        suggestAPlusValues(field.boundary, position).headingDeg,
-      );
+      headingForm.suggestValues(suggestAPlusValues(field.boundary, position));
     }
     dispatch({ type: 'addPoint', position });
   }

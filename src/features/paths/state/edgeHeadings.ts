@@ -46,19 +46,21 @@ export function roundHeadingDeg(headingDeg: number): number {
   return (Math.round(headingDeg * 10) % 3600) / 10;
 }
 
-/** Returns the heading and length of the longest side, directed away from the end nearer to `pointA`. */
+/** Returns a line from `pointA`, parallel to the longest side and as far as that side's farther end. */
 export function suggestAPlusValues(
   boundary: readonly LatLon[],
   pointA = boundary[0],
 ): APlusValues {
-  const side = findLongestSide(boundary).sort(
+  const [nearEnd, farEnd] = findLongestSide(boundary).sort(
     (first, second) =>
       computeDistanceM(pointA, first) - computeDistanceM(pointA, second),
   );
+  const { position } = findNearestEdge([nearEnd, farEnd], pointA);
+  const lengthM = Math.round(computeDistanceM(position, farEnd));
   return {
-    headingDeg: roundHeadingDeg(computeHeadingDeg(...side)),
+    headingDeg: roundHeadingDeg(computeHeadingDeg(nearEnd, farEnd)),
     lengthM: Math.min(
-      Math.round(computeDistanceM(...side)),
+      Math.max(lengthM, aPlusLengthSchema.minValue!),
       aPlusLengthSchema.maxValue!,
     ),
   };

@@ -100,7 +100,7 @@ describe('a densely recorded boundary', () => {
   ])('suggests an A+ line from %s into the field', (pointA, headingDeg) => {
     expect(suggestAPlusValues(boundary, toPositions(pointA)[0])).toEqual({
       headingDeg,
-      lengthM: 100,
+      lengthM: 95,
     });
   });
 });
