@@ -8,7 +8,7 @@ import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import { computeBounds, simplifyPolyline } from '../../src/domain/geometry';
 import type { PlanRequest } from '../../src/domain/planner';
 import { projectField } from '../../src/domain/planner/projectField';
-import { isWorkingKind } from '../../src/domain/planner/route/segments';
+import { isWorkingKind } from '../../src/domain/planner/route/leg';
 
 const SIZE_PX = 640;
 const MARGIN_PX = 10;

@@ -11,7 +11,7 @@ export interface RunTaskOptions {
 }
 
 /** Leaves room for one more step within the 50 ms that the UI may be blocked. */
-const TIME_SLICE_MS = 20;
+export const TIME_SLICE_MS = 16;
 
 export class TaskAbortedError extends Error {
   constructor() {

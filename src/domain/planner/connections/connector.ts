@@ -2,6 +2,7 @@ import type { Region } from '../../geometry';
 import type { Task } from '../../tasks';
 import { flipPose, type Pose } from '../curves/curve';
 import { createEdgeIndex } from '../footprint/edgeIndex';
+import { simplifyRing } from '../headland/outline';
 import type { Workspace } from '../workspace';
 import {
   type Connection,
@@ -25,6 +26,8 @@ export interface Connector extends ConnectionSpace {
   ) => Task<Connection | null>;
 }
 
+const INNER_FIELD_TOLERANCE_M = 1;
+
 /** `innerRegion` is the ground that connections avoid; the headland around it is `headlandWidthM` wide. */
 export function createConnector(
   workspace: Workspace,
@@ -36,7 +39,9 @@ export function createConnector(
     turnRadiusM,
     allowReverse: vehicle.allowReverse,
     freeSpace,
-    isInInnerField: createEdgeIndex(innerRegion).containsPoint,
+    isInInnerField: createEdgeIndex(
+      innerRegion.map(ring => simplifyRing(ring, INNER_FIELD_TOLERANCE_M)),
+    ).containsPoint,
   };
   // Most fields need no transit, so the lanes are laid on first use.
   let planTransit: TransitPlanner | undefined;

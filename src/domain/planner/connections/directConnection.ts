@@ -60,6 +60,13 @@ function hasShortGearRun(curve: Curve): boolean {
   );
 }
 
+/** Tests the middle part last, because it can be a long line. */
+function isManoeuvreClear(curve: Curve, { isArcClear }: FreeSpace): boolean {
+  return curve.length === 3
+    ? isArcClear(curve[0]) && isArcClear(curve[2]) && isArcClear(curve[1])
+    : curve.every(isArcClear);
+}
+
 function getCostM(manoeuvre: Manoeuvre): number {
   return manoeuvre.costM;
 }
@@ -77,7 +84,7 @@ export function findDirectConnection(
   let manoeuvre = findMinimum(manoeuvres, getCostM);
   while (manoeuvre && manoeuvre.costM < limitM) {
     const curve = expandManoeuvre(start, manoeuvre, space.turnRadiusM);
-    if (!hasShortGearRun(curve) && curve.every(space.freeSpace.isArcClear)) {
+    if (!hasShortGearRun(curve) && isManoeuvreClear(curve, space.freeSpace)) {
       const crossingLengthM = measureCrossingLength(curve, space);
       const costM = manoeuvre.costM + computeCrossingCostM(crossingLengthM);
       if (costM < limitM) {

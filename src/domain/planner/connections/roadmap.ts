@@ -1,3 +1,4 @@
+import { computeDistance } from '../../geometry';
 import type { Task } from '../../tasks';
 import { type Curve, invertCurve, type Pose } from '../curves/curve';
 import {
@@ -195,11 +196,20 @@ export function* createTransitPlanner(
     let arrivals = arrivalsByPose.get(pose);
     if (!arrivals) {
       arrivals = [];
+      const distancesM = lanes.map(
+        lane => findNearestStation(lane, pose).distanceM,
+      );
       for (const lane of selectLowest(
         lanes,
         NEAR_LANE_COUNT,
-        near => findNearestStation(near, pose).distanceM,
+        ({ index }) => distancesM[index],
       )) {
+        if (
+          arrivals.length > 0 &&
+          distancesM[lane.index] > headlandWidthM + space.turnRadiusM
+        ) {
+          break;
+        }
         yield 0;
         const ramp = findRamp(pose, lane, space);
         if (ramp) {
@@ -270,8 +280,14 @@ export function* createTransitPlanner(
   return function* planTransit(exit, otherExit) {
     const targetArrivals = yield* listArrivals(otherExit);
     let arrivals = targetArrivals.length > 0 ? yield* listArrivals(exit) : [];
+    const viaLanes = longestLanes.filter(
+      lane =>
+        findNearestStation(lane, exit).distanceM +
+          findNearestStation(lane, otherExit).distanceM <
+        computeDistance(exit, otherExit) + 2 * headlandWidthM,
+    );
     const targets = [
-      ...new Set([...targetArrivals.map(({ lane }) => lane), ...longestLanes]),
+      ...new Set([...targetArrivals.map(({ lane }) => lane), ...viaLanes]),
     ];
     let best = finishTransit(arrivals, targetArrivals);
     for (

@@ -20,6 +20,8 @@ export interface Loop {
 /** Both travel directions of a closed curve. Station `index` of one is station `-index` of the other. */
 export type LoopPair = readonly [Loop, Loop];
 
+const COARSE_SCAN_COUNT = 64;
+
 export function createLoopPair(curve: Curve, maxStepM: number): LoopPair {
   const lengthM = computeCurveLength(curve);
   const count = Math.ceil(lengthM / maxStepM);
@@ -46,16 +48,19 @@ export function findNearestStation(
   { x, y }: Point,
 ): { index: number; distanceM: number } {
   const nearest = { index: 0, distanceM: Infinity };
-  for (let index = 0; index < stations.length; index++) {
-    const dx = stations[index].x - x;
-    const dy = stations[index].y - y;
-    const distanceM = Math.sqrt(dx * dx + dy * dy);
-    if (distanceM < nearest.distanceM) {
-      nearest.index = index;
-      nearest.distanceM = distanceM;
-    } else {
-      // By the triangle inequality, none of the skipped stations is nearer.
-      index += Math.floor((distanceM - nearest.distanceM) / stepM);
+  // A coarse scan finds a near station first, which lets the full scan skip most of the others.
+  for (const stride of [Math.ceil(stations.length / COARSE_SCAN_COUNT), 1]) {
+    for (let index = 0; index < stations.length; index += stride) {
+      const dx = stations[index].x - x;
+      const dy = stations[index].y - y;
+      const distanceM = Math.sqrt(dx * dx + dy * dy);
+      if (distanceM < nearest.distanceM) {
+        nearest.index = index;
+        nearest.distanceM = distanceM;
+      } else {
+        // By the triangle inequality, none of the skipped stations is nearer.
+        index += Math.floor((distanceM - nearest.distanceM) / stepM);
+      }
     }
   }
   return nearest;

@@ -1,5 +1,6 @@
 import type { Point } from '@furrowline/contracts';
 import {
+  computeBounds,
   computeDirectionRad,
   computeDistance,
   computeSignedArea,
@@ -9,14 +10,16 @@ import {
   type Region,
   type Ring,
   subtractRegion,
+  uniteRegions,
   wrapAngleRad,
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Curve } from '../curves/curve';
+import { createEdgeSearch } from '../footprint/edgeSearch';
 import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { type ChainCircle, wrapCircleChain } from './circleChain';
-import { erodeOutline } from './outline';
+import { countVertices, erodeOutline } from './outline';
 
 /** A closed, drivable curve with the boundary or an obstacle on its right. */
 export interface Contour {
@@ -33,6 +36,14 @@ export interface ContourOptions {
   rightRadiusM: number;
 }
 
+/** The centre of the turn around a corner that points into the field. */
+interface Pivot extends Point {
+  /** How far that turn swings beyond the parallels to the corner's sides. */
+  bulgeM: number;
+}
+
+const DISCS_PER_STEP = 8;
+const CORNERS_PER_STEP = 100;
 /** Exceeds the error of the polygons that stand for circles. */
 const CIRCLE_SLACK_M = 0.025;
 const CIRCLE_TOLERANCE_M = 0.01;
@@ -64,16 +75,16 @@ function listCorners(
 }
 
 /** Returns the centre of the turn around each reflex corner: up to `setbackM` behind it, at most halfway through the obstacle. */
-function listPivots(ring: Ring, setbackM: number): Point[] {
+function listPivots(ring: Ring, setbackM: number): Pivot[] {
+  const { findEdges } = createEdgeSearch([ring]);
   return listCorners(ring)
     .filter(corner => corner.deflectionRad < 0)
     .map(({ point, incomingRad, deflectionRad }) => {
       const outwardRad = incomingRad + (deflectionRad - Math.PI) / 2;
       const rayEnd = movePoint(point, outwardRad, 2 * setbackM);
       let distanceM = setbackM;
-      for (let index = 0; index < ring.length && distanceM > 0; index++) {
-        const start = ring[index];
-        const end = ring[(index + 1) % ring.length];
+      const { minX, minY, maxX, maxY } = computeBounds([point, rayEnd]);
+      for (const { start, end } of findEdges(minX, minY, maxX, maxY)) {
         const crossing =
           start !== point &&
           end !== point &&
@@ -82,7 +93,10 @@ function listPivots(ring: Ring, setbackM: number): Point[] {
           ? Math.min(distanceM, computeDistance(point, crossing) / 2)
           : distanceM;
       }
-      return movePoint(point, outwardRad, distanceM);
+      return {
+        ...movePoint(point, outwardRad, distanceM),
+        bulgeM: distanceM * (1 - Math.cos(deflectionRad / 2)),
+      };
     });
 }
 
@@ -95,13 +109,41 @@ function createDisc(centre: Point, radiusM: number): Ring {
   );
 }
 
+function* subtractDiscs(
+  source: Region,
+  centres: readonly Point[],
+  radiusM: number,
+): Task<Region> {
+  let region = source;
+  let pending: Region = [];
+  for (let index = 0; index < centres.length; index += DISCS_PER_STEP) {
+    yield 0;
+    pending = pending.concat(
+      uniteRegions(
+        centres
+          .slice(index, index + DISCS_PER_STEP)
+          .map(centre => createDisc(centre, radiusM)),
+      ),
+    );
+    if (
+      index + DISCS_PER_STEP >= centres.length ||
+      3 * countVertices(pending) > countVertices(region)
+    ) {
+      yield 0;
+      region = subtractRegion(region, pending);
+      pending = [];
+    }
+  }
+  return region;
+}
+
 /** A convex vertex of `ring` is the centre of a left turn; a concave one lies `pivotDistanceM` from the centre of a right turn. */
-function createChain(
+function* createChain(
   ring: Ring,
   pivots: readonly Point[],
   pivotDistanceM: number,
   leftRadiusM: number,
-): ChainCircle[] {
+): Task<ChainCircle[]> {
   const chain: ChainCircle[] = [];
   function appendPivot(
     point: Point,
@@ -125,10 +167,15 @@ function createChain(
     }
   }
 
-  listCorners(ring).forEach(({ point, deflectionRad }, index, corners) => {
+  const corners = listCorners(ring);
+  for (let index = 0; index < corners.length; index++) {
+    if (index % CORNERS_PER_STEP === 0) {
+      yield 0;
+    }
+    const { point, deflectionRad } = corners[index];
     if (deflectionRad <= 0) {
       appendPivot(point, deflectionRad, pivotDistanceM + CIRCLE_SLACK_M);
-      return;
+      continue;
     }
     chain.push({ centre: point, radiusM: leftRadiusM, deflectionRad });
     const next = corners[(index + 1) % corners.length];
@@ -136,7 +183,7 @@ function createChain(
       // An edge between two convex vertices can be a single chord of a pivot's circle.
       appendPivot(interpolatePoint(point, next.point, 0.5), 0, pivotDistanceM);
     }
-  });
+  }
   if (chain.length > 1 && chain[0].centre === chain[chain.length - 1].centre) {
     chain[0].deflectionRad += chain.pop()!.deflectionRad;
   }
@@ -153,19 +200,21 @@ export function* traceContours(
 ): Task<{ contours: Contour[]; centreRegion: Region }> {
   const setbackM = Math.max(0, rightRadiusM + CIRCLE_SLACK_M - depthM);
   const pivotDistanceM = depthM + setbackM + leftRadiusM;
-  const pivots = outline.region.flatMap(ring => listPivots(ring, setbackM));
-  let centreRegion = yield* erodeOutline(outline, depthM + leftRadiusM);
-  if (setbackM > 0 && pivots.length > 0) {
-    centreRegion = subtractRegion(
-      centreRegion,
-      pivots.map(pivot => createDisc(pivot, pivotDistanceM)),
-    );
+  const pivots: Pivot[] = [];
+  for (const ring of outline.region) {
+    yield 0;
+    pivots.push(...listPivots(ring, setbackM));
   }
+  const centreRegion = yield* subtractDiscs(
+    yield* erodeOutline(outline, depthM + leftRadiusM),
+    pivots.filter(pivot => pivot.bulgeM > CIRCLE_TOLERANCE_M),
+    pivotDistanceM,
+  );
   const contours: Contour[] = [];
   for (const ring of centreRegion) {
     yield 0;
     const curve = yield* wrapCircleChain(
-      createChain(ring, pivots, pivotDistanceM, leftRadiusM),
+      yield* createChain(ring, pivots, pivotDistanceM, leftRadiusM),
     );
     if (
       curve?.every(freeSpace.isArcClear) &&

@@ -1,15 +1,23 @@
-import type { Task } from '../../tasks';
+import { scaleProgress, type Task } from '../../tasks';
 import { estimateConnectionCostM } from '../connections/directConnection';
 import { computeCurveLength, computeEndPose } from '../curves/curve';
 import { countManualLegs, type Itinerary, type Leg } from '../route/leg';
+import { measureCoverage } from '../summary/summarize';
 import type { Workspace } from '../workspace';
 
 /** Room between a turning footprint and the edge, for tracking error. */
 const TURN_MARGIN_M = 0.3;
+const MAX_WIDENING_COUNT = 5;
 const MANUAL_TURN_PENALTY = 10_000;
-const MIN_DETOUR_RADII = 1;
+/** Shares of the coverage that a wider headland may give up for what it avoids. */
+const MAX_LOSS_RATIOS = {
+  manualTurns: 0.4,
+  detours: 0.15,
+  detoursWithLaps: 0.01,
+};
+export const MIN_DETOUR_RADII = 1;
 /** Corners and obstacles force a few detours at any headland width. */
-const TOLERATED_DETOUR_RATIO = 0.08;
+const TOLERATED_DETOUR_RATIO = 0.15;
 
 /** Returns the depth that a half-circle turn needs beyond the end of a pass that meets the edge squarely. */
 export function computeTurnDepthM({
@@ -48,33 +56,71 @@ function computePenalty(
   );
 }
 
-/** Plans with `fixedLapCount`, or else with the fewest laps in which the turns fit as well as they can. */
-export function* selectHeadland<Plan extends Itinerary>(
-  workspace: Workspace,
+/** Returns the headland widths to try, in laps, narrowest first. */
+export function listLapCounts(
   fixedLapCount: number | null,
-  planWithLapCount: (lapCount: number) => Task<Plan | null>,
-): Task<Plan | null> {
+  workspace: Workspace,
+): number[] {
+  if (fixedLapCount !== null) {
+    return [fixedLapCount];
+  }
   const { spacingM, turnRadiusM, halfWidthM } = workspace;
   const turnDepthM = computeTurnDepthM(workspace);
-  const minLapCount = fixedLapCount ?? Math.ceil(turnDepthM / spacingM);
+  const minCount = Math.ceil(turnDepthM / spacingM);
   // A bulb turn, or a turn at a very oblique edge, needs up to this much more.
-  const maxLapCount =
-    fixedLapCount ??
-    Math.ceil((turnDepthM + 1.75 * turnRadiusM + halfWidthM) / spacingM);
-  const step = Math.max(1, Math.round((maxLapCount - minLapCount) / 5));
-  let best: Plan | null = null;
+  const maxCount = Math.ceil(
+    (turnDepthM + 1.75 * turnRadiusM + halfWidthM) / spacingM,
+  );
+  const step = Math.max(
+    1,
+    Math.round((maxCount - minCount) / MAX_WIDENING_COUNT),
+  );
+  return Array.from(
+    { length: 1 + Math.ceil((maxCount - minCount) / step) },
+    (_, index) => minCount + index * step,
+  );
+}
+
+/** Returns the plan of the first of `lapCounts` in which the turns fit as well as they can. */
+export function* selectHeadland(
+  lapCounts: readonly number[],
+  workspace: Workspace,
+  planWithLapCount: (lapCount: number) => Task<Itinerary | null>,
+): Task<Itinerary | null> {
+  let best: Itinerary | null = null;
   let bestPenalty = Infinity;
-  for (
-    let lapCount = minLapCount;
-    lapCount <= maxLapCount && bestPenalty > 0;
-    lapCount += step
-  ) {
-    const plan = yield* planWithLapCount(lapCount);
-    const penalty = plan ? computePenalty(plan.legs, workspace) : Infinity;
-    if (penalty < bestPenalty) {
+  let fullCoverageRatio: number | undefined;
+  for (let index = 0; index < lapCounts.length && bestPenalty > 0; index++) {
+    // The first width usually fits, so each attempt takes most of the remaining progress.
+    const plan = yield* scaleProgress(
+      planWithLapCount(lapCounts[index]),
+      1 - 0.2 ** index,
+      1 - 0.2 ** (index + 1),
+    );
+    if (!plan) {
+      break;
+    }
+    const penalty = computePenalty(plan.legs, workspace);
+    let isBetter = penalty < bestPenalty;
+    if (best && isBetter) {
+      const avoidsManualTurn = bestPenalty - penalty > MANUAL_TURN_PENALTY / 2;
+      const detourKey =
+        best.headlandLapCount > 0 ? 'detoursWithLaps' : 'detours';
+      const maxLossRatio =
+        MAX_LOSS_RATIOS[avoidsManualTurn ? 'manualTurns' : detourKey];
+      fullCoverageRatio ??= yield* scaleProgress(
+        measureCoverage(best, workspace),
+        0,
+        0,
+      );
+      isBetter =
+        (yield* scaleProgress(measureCoverage(plan, workspace), 0, 0)) >=
+        (1 - maxLossRatio) * fullCoverageRatio;
+    }
+    if (isBetter) {
       best = plan;
       bestPenalty = penalty;
-    } else if (!plan || bestPenalty < MANUAL_TURN_PENALTY) {
+    } else if (bestPenalty < MANUAL_TURN_PENALTY) {
       break;
     }
   }

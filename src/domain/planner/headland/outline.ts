@@ -5,19 +5,22 @@ import {
   simplifyPolyline,
 } from '../../geometry';
 import type { Task } from '../../tasks';
+import { simplifyInSteps } from '../route/storedPolyline';
 
 /** A region with few enough vertices to offset quickly. Containment never relies on it. */
 export interface Outline {
   region: Region;
   /** Upper bound on the distance between `region` and the rings that it approximates. */
   toleranceM: number;
+  /** Results of `erodeOutline`, by depth. */
+  erosions?: Map<number, Region>;
 }
 
 const MIN_TOLERANCE_M = 0.05;
 const MAX_TOLERANCE_M = 0.8;
-const MAX_VERTEX_COUNT = 450;
+const MAX_VERTEX_COUNT = 400;
 
-function countVertices(region: Region): number {
+export function countVertices(region: Region): number {
   return region.reduce((count, ring) => count + ring.length, 0);
 }
 
@@ -29,10 +32,20 @@ export function simplifyRing(ring: Ring, toleranceM: number): Ring {
   return simplified.length >= 3 ? simplified : ring;
 }
 
+function* simplifyLongRing(ring: Ring, toleranceM: number): Task<Ring> {
+  const simplified = (yield* simplifyInSteps(
+    [...ring, ring[0]],
+    toleranceM,
+  )).slice(0, -1);
+  return simplified.length >= 3 ? simplified : ring;
+}
+
 export function* createOutline(source: Region): Task<Outline> {
   for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
-    yield 0;
-    const region = source.map(ring => simplifyRing(ring, toleranceM));
+    const region: Ring[] = [];
+    for (const ring of source) {
+      region.push(yield* simplifyLongRing(ring, toleranceM));
+    }
     const vertexCount = countVertices(region);
     if (vertexCount <= MAX_VERTEX_COUNT || toleranceM >= MAX_TOLERANCE_M) {
       return {
@@ -45,8 +58,13 @@ export function* createOutline(source: Region): Task<Outline> {
 
 /** Returns the points of `outline` that are at least `depthM` from its edges. */
 export function* erodeOutline(outline: Outline, depthM: number): Task<Region> {
-  yield 0;
-  const region = offsetRegion(outline.region, -depthM);
-  yield 0;
+  outline.erosions ??= new Map();
+  let region = outline.erosions.get(depthM);
+  if (!region) {
+    yield 0;
+    region = offsetRegion(outline.region, -depthM);
+    outline.erosions.set(depthM, region);
+    yield 0;
+  }
   return region;
 }

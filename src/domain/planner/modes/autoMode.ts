@@ -7,15 +7,19 @@ import { coverBounds, repeatLine } from '../passes/straightPasses';
 import { PlanningError } from '../PlanningError';
 import type { Itinerary } from '../route/leg';
 import { findMinimum } from '../selection';
+import { measureCoverage } from '../summary/summarize';
 import type { Workspace } from '../workspace';
 import { type HeadlandOptions, planWithHeadland } from './headlandPlan';
 import { planFixedPasses } from './referenceMode';
+
+/** A cramped field goes without laps only if that covers this much more of it. */
+const MIN_COVERAGE_GAIN_RATIO = 0.05;
 
 /** Covers a field that is too narrow for a headland with passes from end to end. */
 function* planNarrowField(
   workspace: Workspace,
   fixedDirectionRad: number | null,
-): Task<Itinerary> {
+): Task<Itinerary | null> {
   const directionRad =
     fixedDirectionRad ?? listEdgeDirections(workspace.outline.region, 1)[0];
   const bounds = computeBounds(
@@ -33,16 +37,12 @@ function* planNarrowField(
     ],
     candidate => -computeCurveLength(candidate.flat()),
   )!;
-  if (passes.length === 0) {
-    throw new PlanningError(
-      'fieldTooNarrow',
-      `field contains no pass of implementWidthM ${2 * workspace.halfWidthM}`,
-    );
-  }
-  return yield* planFixedPasses(passes, directionRad, workspace, {
-    automaticTurns: true,
-    headlandLapCount: null,
-  });
+  return passes.length === 0
+    ? null
+    : yield* planFixedPasses(passes, directionRad, workspace, {
+        automaticTurns: true,
+        headlandLapCount: null,
+      });
 }
 
 export function* planAuto(
@@ -50,18 +50,33 @@ export function* planAuto(
   options: HeadlandOptions,
 ): Task<Itinerary> {
   const itinerary = yield* planWithHeadland(workspace, options);
-  if (itinerary) {
+  const isCramped =
+    itinerary &&
+    options.workHeadland &&
+    options.headlandLapCount === null &&
+    itinerary.headlandLapCount * workspace.spacingM < itinerary.headlandWidthM;
+  if (itinerary && !isCramped) {
     return itinerary;
   }
-  const narrowItinerary = yield* planNarrowField(
-    workspace,
-    options.directionRad,
-  );
+  const withoutLaps = yield* planNarrowField(workspace, options.directionRad);
+  if (itinerary) {
+    const gainRatio = withoutLaps
+      ? (yield* measureCoverage(withoutLaps, workspace)) -
+        (yield* measureCoverage(itinerary, workspace))
+      : 0;
+    return gainRatio > MIN_COVERAGE_GAIN_RATIO ? withoutLaps! : itinerary;
+  }
+  if (!withoutLaps) {
+    throw new PlanningError(
+      'fieldTooNarrow',
+      `field contains no pass of implementWidthM ${2 * workspace.halfWidthM}`,
+    );
+  }
   if (options.headlandLapCount !== null) {
     throw new PlanningError(
       'headlandConsumesField',
       `headlandLapCount ${options.headlandLapCount} leaves no inner field`,
     );
   }
-  return narrowItinerary;
+  return withoutLaps;
 }

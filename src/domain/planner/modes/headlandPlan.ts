@@ -2,9 +2,10 @@ import { computeDistance } from '../../geometry';
 import { scaleProgress, type Task } from '../../tasks';
 import { createConnector } from '../connections/connector';
 import { computeEndPose, type Curve, type Pose } from '../curves/curve';
-import { selectHeadland } from '../headland/headlandWidth';
+import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
 import { type HeadlandLevel, planHeadlandLevel } from '../headland/laps';
 import { erodeOutline } from '../headland/outline';
+import { skipNarrowHeadlands } from '../headland/turnProbe';
 import { computeManualCostM } from '../objectives/connectionCost';
 import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
@@ -108,9 +109,14 @@ export function* planWithHeadland(
   const { directionRad, headlandLapCount, workHeadland } = options;
   const levels: HeadlandLevel[] = [];
   let hasRoomForLevel = workHeadland;
-  return yield* selectHeadland(
+  const lapCounts = yield* skipNarrowHeadlands(
+    listLapCounts(headlandLapCount, workspace),
+    directionRad,
     workspace,
-    headlandLapCount,
+  );
+  return yield* selectHeadland(
+    lapCounts,
+    workspace,
     function* planWithLapCount(lapCount) {
       while (hasRoomForLevel && levels.length < lapCount) {
         const level = yield* planHeadlandLevel(workspace, levels.length);

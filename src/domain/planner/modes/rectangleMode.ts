@@ -10,7 +10,7 @@ import { computeCurveLength, createLine } from '../curves/curve';
 import { createOutline } from '../headland/outline';
 import { coverBounds } from '../passes/straightPasses';
 import { PlanningError } from '../PlanningError';
-import type { Itinerary } from '../route/leg';
+import { computeWorkingLength, type Itinerary } from '../route/leg';
 import type { Workspace } from '../workspace';
 import { planWithHeadland } from './headlandPlan';
 import { planFixedPasses } from './referenceMode';
@@ -53,9 +53,7 @@ export function* planRectangle(
     0,
     0.5,
   );
-  const keptLengthM = computeCurveLength(
-    itinerary.legs.flatMap(leg => (leg.kind === 'pass' ? leg.curve : [])),
-  );
+  const keptLengthM = computeWorkingLength(itinerary.legs);
   if (
     !workHeadland ||
     keptLengthM >= MIN_KEPT_LENGTH_RATIO * computeCurveLength(passes.flat())

@@ -2,7 +2,7 @@ import type { PathOptions } from '@furrowline/contracts';
 import type { Task } from '../../tasks';
 import { createConnector } from '../connections/connector';
 import type { Curve } from '../curves/curve';
-import { selectHeadland } from '../headland/headlandWidth';
+import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
 import { erodeOutline } from '../headland/outline';
 import { orderPasses } from '../order/orderPasses';
 import { makeRoomForTurns, trimPasses } from '../passes/passEnds';
@@ -45,7 +45,11 @@ export function* planFixedPasses(
   }
 
   const automatic = automaticTurns
-    ? yield* selectHeadland(workspace, headlandLapCount, planWithLapCount)
+    ? yield* selectHeadland(
+        listLapCounts(headlandLapCount, workspace),
+        workspace,
+        planWithLapCount,
+      )
     : null;
   // Where no turn fits, the passes need not leave room for one.
   const itinerary = automatic?.legs.some(

@@ -29,27 +29,36 @@ const MAX_NEAR_END_COUNT = 96;
 /** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */
 const MULTI_START_EFFORT_BUDGET = 9000;
 
-function buildLegs(
+function* buildLegs(
   passes: readonly Curve[],
   entries: number[],
   graph: LinkGraph,
   workspace: Workspace,
-): Leg[] {
-  return entries.flatMap((entry, index) => {
-    const curve = passes[entry >> 1];
-    const pass: Leg = {
-      kind: 'pass',
-      curve: entry % 2 === 0 ? curve : invertCurve(curve),
-    };
-    if (index === 0) {
-      return [pass];
+): Task<Leg[]> {
+  const legs: Leg[] = [];
+  for (let index = 0; index < entries.length; index++) {
+    yield 1;
+    const entry = entries[index];
+    if (index > 0) {
+      const { connection, lowEnd } = graph.getLink(
+        entries[index - 1] ^ 1,
+        entry,
+      );
+      const curve = connection?.curve ?? null;
+      legs.push(
+        createConnectionLeg(
+          curve && lowEnd === entry ? invertCurve(curve) : curve,
+          workspace,
+        ),
+      );
     }
-    const link = graph.getLink(entries[index - 1] ^ 1, entry);
-    const linkCurve = link.connection?.curve ?? null;
-    const connection =
-      linkCurve && link.lowEnd === entry ? invertCurve(linkCurve) : linkCurve;
-    return [createConnectionLeg(connection, workspace), pass];
-  });
+    const pass = passes[entry >> 1];
+    legs.push({
+      kind: 'pass',
+      curve: entry % 2 === 0 ? pass : invertCurve(pass),
+    });
+  }
+  return legs;
 }
 
 /** Orders and connects passes, one stage after another. Each stage lists its passes from one side to the other. */
@@ -100,5 +109,5 @@ export function* orderPasses(
     );
   }
   const { entries, costM } = findMinimum(tours, tour => tour.costM)!;
-  return { legs: buildLegs(passes, entries, graph, workspace), costM };
+  return { legs: yield* buildLegs(passes, entries, graph, workspace), costM };
 }

@@ -11,11 +11,11 @@ import {
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Arc } from '../curves/curve';
-import { simplifyRing } from '../headland/outline';
 import { estimateDirectionCostM } from '../objectives/directionCost';
 import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { listEdgeDirections, listSides } from './edgeDirections';
+import { coarsenRegion } from './innerPasses';
 
 /** A connected area that is worked in one direction; null leaves the direction open. */
 export interface Block {
@@ -75,11 +75,7 @@ function* findBestCut(
   workspace: Workspace,
 ): Task<Cut | undefined> {
   const { turnRadiusM, spacingM } = workspace;
-  const toleranceM = Math.max(
-    spacingM / 4,
-    Math.sqrt(computeRegionArea(source)) / 300,
-  );
-  const region = source.map(ring => simplifyRing(ring, toleranceM));
+  const { region, toleranceM } = coarsenRegion(source, spacingM);
   const cuts: Cut[] = [];
   for (const side of listSides([region[0]]).slice(0, CUT_SIDE_COUNT)) {
     yield 0;

@@ -6,7 +6,8 @@ import {
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Curve, Pose } from '../curves/curve';
-import { type Fillet, filletVertices, joinFillets } from '../curves/fillet';
+import { filletVertices, joinFillets } from '../curves/fillet';
+import { widenTightBends } from '../recording/tightBends';
 
 /** A pose on a reference curve, with the radius of the largest circle that touches the curve only there, on each side. */
 export interface OffsetSample extends Pose {
@@ -98,21 +99,19 @@ function listOffsetPolygons(
 }
 
 /** Returns the curve `offsetM` to the left of `samples`, in parts that have no loop and no bend tighter than `turnRadiusM`. */
-export function offsetCurve(
+export function* offsetCurve(
   samples: readonly OffsetSample[],
   offsetM: number,
   turnRadiusM: number,
-): Curve[] {
-  const parts: Fillet[][] = [];
+): Task<Curve[]> {
+  const parts: Curve[] = [];
   for (const polygon of listOffsetPolygons(samples, offsetM, turnRadiusM)) {
-    parts.push([]);
-    for (const fillet of filletVertices(polygon, false)) {
-      if (Math.abs(fillet[0].curvature) * turnRadiusM > 1) {
-        parts.push([]);
-      } else {
-        parts[parts.length - 1].push(fillet);
-      }
-    }
+    parts.push(
+      ...(yield* widenTightBends(
+        joinFillets(filletVertices(polygon, false)),
+        turnRadiusM,
+      )),
+    );
   }
-  return parts.filter(part => part.length > 0).map(joinFillets);
+  return parts;
 }

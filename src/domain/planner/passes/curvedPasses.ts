@@ -113,7 +113,7 @@ function* listRows(
   ) {
     const progress = Math.abs(offsetM) / maxOffsetM;
     yield progress;
-    const curves = offsetCurve(samples, offsetM, turnRadiusM);
+    const curves = yield* offsetCurve(samples, offsetM, turnRadiusM);
     const row: Curve[] = [];
     for (const curve of curves) {
       row.push(

@@ -10,7 +10,7 @@ import {
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Arc } from '../curves/curve';
-import { simplifyRing } from '../headland/outline';
+import { type Outline, simplifyRing } from '../headland/outline';
 import {
   estimateDirectionCostM,
   estimateLayoutCostM,
@@ -33,6 +33,7 @@ const SHORTLIST_DIRECTION_COUNT = 12;
 /** A sliver at either side gets no pass of its own if it has at most this share of the region's area. */
 const MAX_SLIVER_AREA_RATIO = 0.002;
 const SLIVER_STEP_COUNT = 8;
+const ROUNDING_ERROR_M = 0.002;
 
 export interface LayoutOptions {
   /** Direction of the passes; null lets the planner choose. */
@@ -47,7 +48,7 @@ function measureSliverWidth(
   sign: number,
   maxWidthM: number,
 ): number {
-  const stepM = maxWidthM / SLIVER_STEP_COUNT;
+  const stepM = Math.max(maxWidthM, ROUNDING_ERROR_M) / SLIVER_STEP_COUNT;
   const bands = scanBands(region, {
     firstY:
       sign > 0 ? edgeY + stepM / 2 : edgeY - stepM * (SLIVER_STEP_COUNT - 0.5),
@@ -60,11 +61,11 @@ function measureSliverWidth(
     remainingAreaM2 -= stepM * sumIntervalLengths(findCentreIntervals(band));
     return remainingAreaM2 >= 0;
   }).length;
-  return Math.max(0.002, stepCount * stepM);
+  return Math.max(ROUNDING_ERROR_M, stepCount * stepM);
 }
 
 /** Returns the layouts with the fewest lines along `directionRad`: one flush with each side of the region. */
-function listLayouts(
+export function listLayouts(
   source: Region,
   directionRad: number,
   maxSliverWidthM: number,
@@ -91,7 +92,7 @@ function listLayouts(
       firstY: minY + halfWidthM - shiftM,
       spacingM,
       count,
-      halfWidthM: halfWidthM - 0.002,
+      halfWidthM: halfWidthM - ROUNDING_ERROR_M,
     }).flatMap(band =>
       // Driving on through a short gap is cheaper than turning on both sides of it.
       mergeIntervals(findTouchingIntervals(band), 2 * turnRadiusM).map(
@@ -106,6 +107,35 @@ function listLayouts(
   }));
 }
 
+/** Removes the detail of `region` that does not affect the choice of a direction. */
+export function coarsenRegion(region: Region, spacingM: number): Outline {
+  const toleranceM = Math.max(
+    spacingM / 4,
+    Math.sqrt(computeRegionArea(region)) / 300,
+  );
+  return {
+    region: region.map(ring => simplifyRing(ring, toleranceM)),
+    toleranceM,
+  };
+}
+
+/** Returns the directions with the least estimated turning, best first. */
+export function shortlistDirections(
+  region: Region,
+  workspace: Workspace,
+): number[] {
+  const coarse = coarsenRegion(region, workspace.spacingM);
+  return selectLowest(
+    [
+      ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
+      ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
+    ],
+    SHORTLIST_DIRECTION_COUNT,
+    directionRad =>
+      estimateDirectionCostM(coarse.region, directionRad, workspace),
+  );
+}
+
 /** Returns up to `maxCount` layouts for a connected `region`, the most promising first. */
 export function* proposeLayouts(
   region: Region,
@@ -113,30 +143,26 @@ export function* proposeLayouts(
   { directionRad: fixedDirectionRad, maxSliverWidthM }: LayoutOptions,
   maxCount: number,
 ): Task<PassLayout[]> {
-  const coarseRegion = region.map(ring =>
-    simplifyRing(ring, workspace.spacingM / 4),
-  );
   yield 0;
-  const directions =
-    fixedDirectionRad === null
-      ? selectLowest(
-          [
-            ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
-            ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
-          ],
-          SHORTLIST_DIRECTION_COUNT,
-          directionRad =>
-            estimateDirectionCostM(coarseRegion, directionRad, workspace),
-        )
-      : [fixedDirectionRad];
-  const layouts: PassLayout[] = [];
-  for (const directionRad of directions) {
+  const candidates: { layout: PassLayout; costM: number }[] = [];
+  for (const directionRad of fixedDirectionRad === null
+    ? shortlistDirections(region, workspace)
+    : [fixedDirectionRad]) {
     yield 0;
-    layouts.push(
-      ...listLayouts(region, directionRad, maxSliverWidthM, workspace),
-    );
+    for (const layout of listLayouts(
+      region,
+      directionRad,
+      maxSliverWidthM,
+      workspace,
+    )) {
+      yield 0;
+      candidates.push({
+        layout,
+        costM: estimateLayoutCostM(layout.lines, workspace),
+      });
+    }
   }
-  return selectLowest(layouts, maxCount, layout =>
-    estimateLayoutCostM(layout.lines, workspace),
+  return selectLowest(candidates, maxCount, ({ costM }) => costM).map(
+    ({ layout }) => layout,
   );
 }

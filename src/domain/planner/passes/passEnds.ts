@@ -160,9 +160,18 @@ export function* makeRoomForTurns(
   workspace: Workspace,
 ): Task<Curve[]> {
   const fitted: Curve[] = [];
-  for (const pass of yield* trimPasses(passes, headlandWidthM, workspace)) {
+  for (const pass of passes) {
     yield 0;
-    fitted.push(fitPassEnds(pass, workspace).curve);
+    const trimmed = trimToHeadland(pass, headlandWidthM, workspace);
+    const curve = trimmed && fitPassEnds(trimmed, workspace).curve;
+    // The stub that the headland leaves of a pass in a corner is not worth two turns.
+    if (
+      curve &&
+      computeCurveLength(curve) >=
+        Math.min(workspace.turnRadiusM, computeCurveLength(pass) / 2)
+    ) {
+      fitted.push(curve);
+    }
   }
   return fitted;
 }

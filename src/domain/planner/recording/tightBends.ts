@@ -14,6 +14,7 @@ import { findMinimum } from '../selection';
 
 const MAX_PART_LENGTH_M = 0.6;
 const MAX_SETBACK_RADII = 5;
+const ARCS_PER_STEP = 500;
 /** A replacement may differ in length from the original by this share of its setback. */
 const LENGTH_TOLERANCE_RATIO = 0.3;
 
@@ -25,6 +26,17 @@ function appendParts(parts: Arc[], arc: Arc): void {
   splitArc(arc, Math.ceil(Math.abs(arc.lengthM) / MAX_PART_LENGTH_M)).forEach(
     part => parts.push(part),
   );
+}
+
+function* splitIntoShortArcs(curve: Curve): Task<Arc[]> {
+  const parts: Arc[] = [];
+  for (let index = 0; index < curve.length; index++) {
+    if (index % ARCS_PER_STEP === 0) {
+      yield 0;
+    }
+    appendParts(parts, curve[index]);
+  }
+  return parts;
 }
 
 /** Returns a manoeuvre between the ends of `stretch` that is about as long. It reverses only if `stretch` does. */
@@ -63,11 +75,10 @@ export function* widenTightBends(
 ): Task<Curve[]> {
   const isTight = (arc: Arc): boolean =>
     Math.abs(arc.curvature) * turnRadiusM > 1;
-  const source: Arc[] = [];
-  for (const arc of curve) {
-    yield 0;
-    appendParts(source, arc);
+  if (!curve.some(isTight)) {
+    return [curve];
   }
+  const source = yield* splitIntoShortArcs(curve);
 
   /** Returns the index that is `setbackM` past the tight arcs that begin at `startIndex`. */
   function findStretchEnd(startIndex: number, setbackM: number): number {

@@ -39,3 +39,15 @@ export function createConnectionLeg(
 export function countManualLegs(legs: readonly Leg[]): number {
   return legs.filter(leg => leg.kind === 'manual').length;
 }
+
+export function isWorkingKind(kind: SegmentKind): boolean {
+  return kind === 'pass' || kind === 'headland';
+}
+
+export function computeWorkingLength(legs: readonly Leg[]): number {
+  return legs.reduce(
+    (lengthM, { kind, curve }) =>
+      lengthM + (isWorkingKind(kind) ? computeCurveLength(curve) : 0),
+    0,
+  );
+}

@@ -1,16 +1,12 @@
-import type { Point, RouteSegment, SegmentKind } from '@furrowline/contracts';
+import type { Point, RouteSegment } from '@furrowline/contracts';
 import type { Task } from '../../tasks';
 import { computeCurveLength, splitByGear } from '../curves/curve';
 import { sampleCurve } from '../curves/sampling';
-import type { Leg } from './leg';
+import { isWorkingKind, type Leg } from './leg';
 
 /** A shorter connection joins poses that already coincide. */
 const MIN_SEGMENT_LENGTH_M = 0.001;
-const ARCS_PER_STEP = 2000;
-
-export function isWorkingKind(kind: SegmentKind): boolean {
-  return kind === 'pass' || kind === 'headland';
-}
+const ARCS_PER_STEP = 800;
 
 /** Returns one segment for each gear that `leg` is driven in. */
 export function* sampleLeg(

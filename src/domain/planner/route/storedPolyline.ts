@@ -12,6 +12,25 @@ function roundDegrees(valueDeg: number): number {
   return Math.round(valueDeg * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 }
 
+/** Like `simplifyPolyline`, for polylines too long to process in one step. */
+export function* simplifyInSteps(
+  points: readonly Point[],
+  toleranceM: number,
+): Task<Point[]> {
+  const simplified: Point[] = [];
+  for (let index = 0; index < points.length - 1; index += POINTS_PER_STEP) {
+    yield 0;
+    simplified.pop();
+    simplified.push(
+      ...simplifyPolyline(
+        points.slice(index, index + POINTS_PER_STEP + 1),
+        toleranceM,
+      ),
+    );
+  }
+  return simplified;
+}
+
 /** Joins `parts`, each starting where the previous one ends, into one compact polyline. */
 export function* createStoredPolyline(
   parts: readonly (readonly Point[])[],
@@ -19,15 +38,15 @@ export function* createStoredPolyline(
 ): Task<LatLon[]> {
   const polyline: LatLon[] = [];
   for (const part of parts) {
-    for (let index = 0; index < part.length - 1; index += POINTS_PER_STEP) {
-      yield 0;
-      polyline.pop();
-      for (const point of simplifyPolyline(
-        part.slice(index, index + POINTS_PER_STEP + 1),
-        TOLERANCE_M,
-      )) {
-        const { lat, lon } = plane.toLatLon(point);
-        polyline.push({ lat: roundDegrees(lat), lon: roundDegrees(lon) });
+    polyline.pop();
+    for (const point of yield* simplifyInSteps(part, TOLERANCE_M)) {
+      const { lat, lon } = plane.toLatLon(point);
+      if (
+        polyline.push({ lat: roundDegrees(lat), lon: roundDegrees(lon) }) %
+          POINTS_PER_STEP ===
+        0
+      ) {
+        yield 0;
       }
     }
   }
