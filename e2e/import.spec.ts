@@ -13,8 +13,8 @@ import {
   expectJobState,
   getFarmPosition,
 } from './support/drive';
-import { readFields, readPaths } from './support/fields';
-import { chooseFiles, openImport } from './support/files';
+import { openField, readFields, readPaths } from './support/fields';
+import { captureSharedFile, chooseFiles, openImport } from './support/files';
 import { expect, getButton, test } from './support/fixtures';
 import { expectMapSource, tapMap, waitForMap } from './support/map';
 import { seedRecords } from './support/seed';
@@ -173,4 +173,31 @@ test('a long import shows progress and can be cancelled', async ({ page }) => {
   await getButton(page, 'Cancel').click();
   await page.evaluate(() => window.releaseReads());
   await expect(getButton(page, 'Choose files')).toBeVisible();
+});
+
+test('an exported path is imported again', async ({ page }) => {
+  const farm = buildFarm();
+  await seedRecords(page, farm);
+  await openField(page, 'North paddy');
+  await getButton(page, 'Path options').click();
+  await page
+    .getByRole('dialog')
+    .getByText(/^Export/)
+    .click();
+  const { name, text } = await captureSharedFile(
+    page,
+    page.getByText('JSON', { exact: true }),
+  );
+  await getButton(page, 'Back').click();
+
+  await openImport(page);
+  await chooseFiles(page, { [name]: text });
+  await getButton(page, 'Import').click();
+  await expect.poll(() => readPaths(page)).toHaveLength(2);
+  const [original, copy] = await readPaths(page);
+  expect(copy).toMatchObject({
+    name: original.name,
+    fieldId: original.fieldId,
+  });
+  expect(computeDistanceM(copy.pointB, original.pointB)).toBeLessThan(0.001);
 });

@@ -37,7 +37,7 @@ export type ImportErrorCode =
   | 'unsupportedFormat'
   | 'wrongEncoding';
 
-export interface ErrorLocation {
+interface ErrorLocation {
   fileName?: string;
   itemName?: string;
   /** 1-based, as a spreadsheet or a text editor shows it. */

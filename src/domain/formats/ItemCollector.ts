@@ -16,7 +16,7 @@ type PathInput = { points: LatLon[] } & Partial<
 export type CollectedPath = PathInput & Pick<ImportedPath, 'id' | 'name'>;
 
 /** Counters that the files of one import share. */
-export interface ImportCounters {
+interface ImportCounters {
   itemCount: number;
   pointCount: number;
 }

@@ -8,7 +8,7 @@ export interface JobSource {
   sync: Pick<SyncService, 'downloadJob'>;
 }
 
-export interface JobContent {
+interface JobContent {
   snapshot: JobSnapshot | null;
   track: Track;
   /** False when a part that another device recorded could not be fetched. */

@@ -18,7 +18,7 @@ import { createPreviewVehicle } from '../paths/pathPreview';
 
 const MAX_SOURCE_LENGTH = pathSchema.shape.source.unwrap().maxLength!;
 
-export interface ImportSelection {
+interface ImportSelection {
   /** Origin of the items, such as a file name. */
   source: string;
   fields: ImportedField[];

@@ -12,7 +12,7 @@ const UTM_NORTH_BASE_CODE = 32600;
 const UTM_SOUTH_BASE_CODE = 32700;
 const MAX_ORIGIN_MISMATCH_M = 5000;
 
-export interface FieldOrigin {
+interface FieldOrigin {
   /** The name in `Field.txt`, where it is not the constant that most versions write. */
   name: string;
   toLatLon: (point: Point) => LatLon;

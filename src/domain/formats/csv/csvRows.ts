@@ -14,7 +14,7 @@ export interface CsvRow {
   cells: string[];
 }
 
-export interface CsvChunk {
+interface CsvChunk {
   /** Without blank rows. */
   rows: CsvRow[];
   progress: number;

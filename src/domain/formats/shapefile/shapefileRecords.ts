@@ -18,7 +18,7 @@ const CODE_PAGE_LABELS = new Map([
   ['65001', 'utf-8'],
 ]);
 
-export interface ShapeRecords {
+interface ShapeRecords {
   /** The lines of each geometry are rings. */
   isPolygon: boolean;
   geometries: (Geometry | null)[];
