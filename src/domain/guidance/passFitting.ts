@@ -26,6 +26,8 @@ const BISECTION_STEP_COUNT = 7;
 /** Shortening allowed per metre of shift: enough for a boundary that meets the pass at 14°. */
 const TRIM_PER_SHIFT = 4;
 const MAX_TRIM_RATIO = 0.4;
+/** A long line is tested in parts, so that a bisection repeats only the part that fails. */
+const PART_POINT_COUNT = 128;
 
 /** Returns the largest fraction in 0..1 that `isAccepted`, or 0 when none is. */
 export function findLargestFraction(
@@ -55,63 +57,98 @@ export function toFittedStation(pass: FittedPass, plannedM: number): number {
   return (plannedM - pass.plannedStartM) * (pass.isOpposite ? -1 : 1);
 }
 
+interface Fit {
+  /** Part of the offset that is applied. */
+  shiftFraction: number;
+  startM: number;
+  endM: number;
+}
+
+/** Finds the largest shift of `line` less `maxTrimM` at each end, then restores as much of each end as fits. */
+function findFit(
+  line: MeasuredLine,
+  maxTrimM: number,
+  isInside: (points: Point[], shiftFraction: number) => boolean,
+): Fit | null {
+  const { lengthM } = line;
+  const innerEndM = lengthM - maxTrimM;
+  const partCount = Math.ceil(line.points.length / PART_POINT_COUNT);
+  const partLengthM = (innerEndM - maxTrimM) / partCount;
+  let shiftFraction = 1;
+  for (let index = 0; index < partCount; index++) {
+    const startM = maxTrimM + index * partLengthM;
+    const part = sliceLine(line, startM, startM + partLengthM);
+    const limit = shiftFraction;
+    shiftFraction *= findLargestFraction(fraction =>
+      isInside(part, limit * fraction),
+    );
+    if (shiftFraction === 0 && !isInside(part, 0)) {
+      return null;
+    }
+  }
+  const startFraction = findLargestFraction(fraction =>
+    isInside(
+      sliceLine(line, maxTrimM * (1 - fraction), maxTrimM + partLengthM),
+      shiftFraction,
+    ),
+  );
+  const endFraction = findLargestFraction(fraction =>
+    isInside(
+      sliceLine(line, innerEndM - partLengthM, innerEndM + maxTrimM * fraction),
+      shiftFraction,
+    ),
+  );
+  return {
+    shiftFraction,
+    startM: maxTrimM * (1 - startFraction),
+    endM: innerEndM + maxTrimM * endFraction,
+  };
+}
+
 function fitPass(
   { segments, lines, vehicle, containment }: RouteModel,
   { segmentIndex, isOpposite }: PassReference,
   offset: Point,
 ): FittedPass | null {
-  const planned = segments[segmentIndex];
+  const segment = segments[segmentIndex];
+  const offsetM = Math.hypot(offset.x, offset.y);
+  const asPlanned: FittedPass = {
+    segmentIndex,
+    isOpposite: false,
+    segment,
+    line: lines[segmentIndex],
+    shift: { x: 0, y: 0 },
+    isClamped: offsetM > 0,
+    plannedStartM: 0,
+  };
+  if (!isOpposite && offsetM === 0) {
+    return asPlanned;
+  }
   const line = isOpposite
-    ? measureLine(planned.points.slice().reverse())
-    : lines[segmentIndex];
-  // Turning round swaps the overhangs at each end.
-  const maxTrimM = Math.min(
-    line.lengthM * MAX_TRIM_RATIO,
-    TRIM_PER_SHIFT * Math.hypot(offset.x, offset.y) +
-      (isOpposite
-        ? Math.abs(vehicle.frontOverhangM - vehicle.rearOverhangM)
-        : 0),
-  );
-  const isAsPlanned = !isOpposite && maxTrimM === 0;
-
-  /** Each argument is a fraction: of the offset, and of `maxTrimM` kept at each end. */
-  function buildPoints(shift: number, start: number, end: number): Point[] {
-    return translatePoints(
-      sliceLine(
-        line,
-        maxTrimM * (1 - start),
-        line.lengthM - maxTrimM * (1 - end),
-      ),
-      scaleVector(offset, shift),
-    );
-  }
-
-  function isInside(shift: number, start: number, end: number): boolean {
-    return (
-      isAsPlanned ||
+    ? measureLine(segment.points.slice().reverse())
+    : asPlanned.line;
+  const fit = findFit(
+    line,
+    Math.min(line.lengthM * MAX_TRIM_RATIO, TRIM_PER_SHIFT * offsetM),
+    (part, fraction) =>
       containment.containsPolyline(
-        buildPoints(shift, start, end),
-        planned.reverse,
-      )
-    );
+        translatePoints(part, scaleVector(offset, fraction)),
+        segment.reverse,
+      ),
+  );
+  if (!fit) {
+    return isOpposite ? null : asPlanned;
   }
-
-  const shift = findLargestFraction(fraction => isInside(fraction, 0, 0));
-  if (shift === 0 && isOpposite && !isInside(0, 0, 0)) {
-    return null;
-  }
-  const start = findLargestFraction(fraction => isInside(shift, fraction, 0));
-  const end = findLargestFraction(fraction => isInside(shift, start, fraction));
-  const points = buildPoints(shift, start, end);
-  const startTrimM = maxTrimM * (1 - start);
+  const shift = scaleVector(offset, fit.shiftFraction);
+  const points = translatePoints(sliceLine(line, fit.startM, fit.endM), shift);
   return {
     segmentIndex,
     isOpposite,
-    segment: { ...planned, points },
+    segment: { ...segment, points },
     line: measureLine(points),
-    shift: scaleVector(offset, shift),
-    isClamped: shift < 1,
-    plannedStartM: isOpposite ? line.lengthM - startTrimM : startTrimM,
+    shift,
+    isClamped: fit.shiftFraction < 1,
+    plannedStartM: isOpposite ? line.lengthM - fit.startM : fit.startM,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { VehicleProfile } from '@furrowline/contracts';
 import type { RouteContext } from '../guidance/nextPass';
-import { isWorkingSegment } from '../guidance/routeModel';
+import { isWorkingSegment, type RouteModel } from '../guidance/routeModel';
+import type { SteeringPlan } from '../guidance/steeringPlan';
 
 /** Returns whether `current` can drive a route that was planned for `planned`. */
 export function isVehicleCompatible(
@@ -14,6 +15,16 @@ export function isVehicleCompatible(
     current.frontOverhangM <= planned.frontOverhangM &&
     current.rearOverhangM <= planned.rearOverhangM &&
     (current.allowReverse || !planned.allowReverse)
+  );
+}
+
+/** Returns whether every leg of `plan` is inside the model's field. */
+export function isPlanInside(
+  { containment }: RouteModel,
+  plan: SteeringPlan,
+): boolean {
+  return plan.legs.every(({ segment }) =>
+    containment.containsPolyline(segment.points, segment.reverse),
   );
 }
 

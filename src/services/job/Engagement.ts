@@ -3,6 +3,7 @@ import type {
   SteeringPlan,
 } from '../../domain/guidance/steeringPlan';
 import type { JobBlocker } from '../../domain/job/blockers';
+import { isPlanInside } from '../../domain/job/routeValidity';
 import type { Clock } from '../../platform/ports/common';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { syncMachineConfiguration } from '../terminal/syncConfiguration';
@@ -92,7 +93,8 @@ export class Engagement {
 
   private async sendCommands(): Promise<JobBlocker | null> {
     const { terminal, database } = this.dependencies;
-    const { machine, configurationHash } = this.session.current;
+    const { navigator, current } = this.session;
+    const { machine, configurationHash, isFieldEdited } = current;
     if (!machine || this.tapStatus?.terminalId !== machine.terminalId) {
       return 'terminalDisconnected';
     }
@@ -103,9 +105,13 @@ export class Engagement {
       return 'settingsRejected';
     }
     this.assertTapIsValid();
-    const plan = this.session.navigator.createInitialPlan();
+    const plan = navigator.createInitialPlan();
     if (!plan) {
       return 'tooFarFromRoute';
+    }
+    // Only the remaining route has been checked, and this may be a worked pass.
+    if (isFieldEdited && !isPlanInside(navigator.model, plan)) {
+      return 'routeOutdated';
     }
     const routeRevision = await this.uploadPlan(plan);
     this.assertTapIsValid();

@@ -31,6 +31,7 @@ export class JobRunner {
   /** Exists from a tap on Start or Resume until steering ends or is refused. */
   private engagement: Engagement | null = null;
   private position: PlanPosition | null = null;
+  private hasReportedFailure = false;
 
   constructor(
     private readonly dependencies: JobRunnerDependencies,
@@ -106,7 +107,9 @@ export class JobRunner {
   /** Steering must not go on unrecorded, or on a line that the operator has changed. */
   private readonly handleFailure = (error: unknown): void => {
     this.pause('guidanceFailed');
-    if (!(error instanceof TerminalError)) {
+    // A defect in guidance would otherwise be reported with every status.
+    if (!(error instanceof TerminalError) && !this.hasReportedFailure) {
+      this.hasReportedFailure = true;
       this.dependencies.crashReporter.captureError(error);
     }
   };

@@ -79,14 +79,15 @@ export async function refreshCurrentRecords(
   if (!isSameJson(field, session.current.field)) {
     navigator.setField(field);
   }
+  const isFieldEdited = !isSameJson(field, job.snapshot.field);
   session.current = {
     machine,
     configurationHash: machine ? computeConfigurationHash(machine) : 0,
     isTerminalShared,
     field,
+    isFieldEdited,
     isRouteOutdated:
       !isVehicleCompatible(job.snapshot.vehicle, vehicle) ||
-      (!isSameJson(field, job.snapshot.field) &&
-        !isRemainingRouteInside(navigator)),
+      (isFieldEdited && !isRemainingRouteInside(navigator)),
   };
 }

@@ -49,6 +49,7 @@ export interface CurrentRecords {
   configurationHash: number;
   isTerminalShared: boolean;
   field: FieldGeometry;
+  isFieldEdited: boolean;
   isRouteOutdated: boolean;
 }
 
@@ -114,6 +115,7 @@ export function* createJobSession(
       configurationHash: 0,
       isTerminalShared: false,
       field: snapshot.field,
+      isFieldEdited: false,
       isRouteOutdated: false,
     },
     navigator,

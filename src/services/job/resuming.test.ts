@@ -1,5 +1,5 @@
 import { JobFixture } from '../../../dev/testing/JobFixture';
-import { buildRectangle } from '../../../dev/testing/records';
+import { buildPosition, buildRectangle } from '../../../dev/testing/records';
 
 const OTHER_DEVICE_ID = '00000000-0000-4000-8000-000000000003';
 
@@ -157,6 +157,22 @@ describe('a paused job whose records change', () => {
     const snapshot = await fixture.database.jobs.getSnapshot(job.id);
     expect(snapshot.field.boundary).toEqual(boundary);
     expect(await fixture.tapStart()).toBeNull();
+  });
+
+  it('does not steer a worked pass through a new obstacle', async () => {
+    const fixture = await createPausedJob();
+    const { x } = fixture.state.route.segments[0].points[0];
+    const obstacle = [
+      buildPosition(x, 50),
+      buildPosition(x + 0.5, 50),
+      buildPosition(x, 51),
+    ];
+    await fixture.database.fields.update(fixture.field.id, {
+      obstacles: [obstacle],
+    });
+    await fixture.moveTo(x, 10, 0);
+
+    expect(await fixture.tapStart()).toBe('routeOutdated');
   });
 
   it('stays open when no route fits any more', async () => {
