@@ -8,20 +8,15 @@ import {
   type Pose,
 } from '../curves/curve';
 import { createTaper } from '../footprint/taper';
+import { canSteer, SIDES } from '../passes/passEnds';
 import type { Workspace } from '../workspace';
 import type { ConnectionLimits, Connector } from './connector';
 import type { Connection } from './directConnection';
 
-const SIDES = [1, -1];
-
 /** Returns the taper that the machine needs before it can steer freely from `exit`; usually none. */
 function findLeadOut(exit: Pose, workspace: Workspace): Curve {
-  const { freeSpace, turnRadiusM, overhangM } = workspace;
-  if (
-    SIDES.some(side =>
-      freeSpace.isArcClear(createArc(exit, side / turnRadiusM, overhangM)),
-    )
-  ) {
+  const { freeSpace } = workspace;
+  if (canSteer(exit, workspace)) {
     return [];
   }
   return (

@@ -46,7 +46,7 @@ const DEPARTURE_STEP_COUNTS = [0, 3, 7, 12, 20];
 /** Cost of each metre between a lap's start and the station that leads to the finish. */
 const FINISH_COST_FACTOR = 2;
 /** Transits, which are slow to plan, are tried only when no direct connection is this cheap. */
-const MAX_DIRECT_COST_RADII = 40;
+const MAX_DIRECT_COST_RADII = 50;
 
 interface Candidate extends Omit<LapEntry, 'curve'> {
   departure: Departure;
@@ -143,6 +143,7 @@ export function* joinLap(
     curve: null,
   };
   let bestCostM = Infinity;
+  let isCrossing = false;
   for (const allowTransit of [false, true]) {
     for (const {
       departure,
@@ -181,9 +182,13 @@ export function* joinLap(
           curve: departure.approach.concat(connection.curve),
         };
         bestCostM = costM;
+        isCrossing = connection.crossingLengthM > workspace.turnRadiusM;
       }
     }
-    if (bestCostM < MAX_DIRECT_COST_RADII * workspace.turnRadiusM) {
+    if (
+      !isCrossing &&
+      bestCostM < MAX_DIRECT_COST_RADII * workspace.turnRadiusM
+    ) {
       break;
     }
   }

@@ -8,12 +8,14 @@ import type { Workspace } from '../workspace';
 /** Room between a turning footprint and the edge, for tracking error. */
 const TURN_MARGIN_M = 0.3;
 const MAX_WIDENING_COUNT = 5;
+/** A small plan is widened even after a step that did not help, because bulb turns fit only all at once. */
+const MAX_EXHAUSTIVE_LEG_COUNT = 40;
 const MANUAL_TURN_PENALTY = 10_000;
 /** Shares of the coverage that a wider headland may give up for what it avoids. */
 const MAX_LOSS_RATIOS = {
   manualTurns: 0.4,
   detours: 0.15,
-  detoursWithLaps: 0.01,
+  detoursWithLaps: 0.02,
 };
 export const MIN_DETOUR_RADII = 1;
 /** Corners and obstacles force a few detours at any headland width. */
@@ -120,7 +122,10 @@ export function* selectHeadland(
     if (isBetter) {
       best = plan;
       bestPenalty = penalty;
-    } else if (bestPenalty < MANUAL_TURN_PENALTY) {
+    } else if (
+      bestPenalty < MANUAL_TURN_PENALTY &&
+      (penalty < bestPenalty || plan.legs.length > MAX_EXHAUSTIVE_LEG_COUNT)
+    ) {
       break;
     }
   }

@@ -1,17 +1,22 @@
 import { computeDistance } from '../../geometry';
 import { scaleProgress, type Task } from '../../tasks';
 import { createConnector } from '../connections/connector';
+import { squareTurns } from '../connections/squareTurns';
 import { computeEndPose, type Curve, type Pose } from '../curves/curve';
 import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
 import { type HeadlandLevel, planHeadlandLevel } from '../headland/laps';
 import { erodeOutline } from '../headland/outline';
 import { skipNarrowHeadlands } from '../headland/turnProbe';
-import { computeManualCostM } from '../objectives/connectionCost';
+import {
+  computeCrossingCostM,
+  computeManualCostM,
+} from '../objectives/connectionCost';
 import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
 import { selectLayout } from '../passes/layoutSelection';
 import { canLeavePass, makeRoomForTurns } from '../passes/passEnds';
-import type { Itinerary, Leg } from '../route/leg';
+import type { Itinerary } from '../route/leg';
+import { workIntoTurns } from '../route/workIntoTurns';
 import type { Workspace } from '../workspace';
 
 export interface HeadlandOptions {
@@ -44,11 +49,20 @@ function* planInsideLevels(
   // A sliver beside an unworked headland is worked with it later; beside a planned lap it would remain.
   const maxSliverWidthM = hasLaps ? MAX_GAP_BESIDE_LAP_M : workspace.halfWidthM;
 
+  const laps = levels.flatMap(level => level.laps);
+  // The laps around obstacles come first, and reaching them from afar would cross worked ground.
+  const obstacle = laps.find(
+    lap => lap.isAroundObstacle && lap.level === levels.length - 1,
+  )?.curve[0];
+
   function computeFinishCostM(exit: Pose): number {
-    const distanceM = entrance ? computeDistance(exit, entrance) : 0;
+    const entranceCostM = entrance ? computeDistance(exit, entrance) : 0;
+    const costM = obstacle
+      ? computeCrossingCostM(computeDistance(exit, obstacle))
+      : entranceCostM;
     return hasLaps && !canLeavePass(exit, workspace)
-      ? computeManualCostM(distanceM)
-      : distanceM;
+      ? computeManualCostM(costM)
+      : costM;
   }
 
   function* orderStages(fullStages: Curve[][]): Task<OrderedPasses> {
@@ -81,19 +95,30 @@ function* planInsideLevels(
     0.9,
   );
 
-  const laps = levels.flatMap(level => level.laps);
   const lastExit =
     legs.length > 0 ? computeEndPose(legs[legs.length - 1].curve) : null;
-  const allLegs = legs.concat(
-    yield* scaleProgress(
-      orderLaps(laps, lastExit, workspace, connector),
-      0.9,
-      1,
-    ),
-  );
+  const allLegs = hasLaps
+    ? legs.concat(
+        yield* scaleProgress(
+          orderLaps(laps, lastExit, workspace, connector),
+          0.9,
+          1,
+        ),
+      )
+    : yield* scaleProgress(
+        squareTurns(legs, innerRegion, workspace.halfWidthM, connector),
+        0.9,
+        1,
+      );
   return allLegs.length > 0
     ? {
-        legs: allLegs,
+        legs: isNarrow
+          ? workIntoTurns(
+              allLegs,
+              headlandWidthM - levels.length * spacingM,
+              workspace,
+            )
+          : allLegs,
         passDirectionRad,
         headlandWidthM,
         headlandLapCount: levels.length,

@@ -25,7 +25,7 @@ export function* planFixedPasses(
   ): Task<Itinerary | null> {
     const headlandWidthM = lapCount * workspace.spacingM;
     const passes = hasTurns
-      ? yield* makeRoomForTurns(fullPasses, headlandWidthM, workspace)
+      ? yield* makeRoomForTurns(fullPasses, headlandWidthM, workspace, true)
       : yield* trimPasses(fullPasses, headlandWidthM, workspace);
     if (passes.length === 0) {
       return null;

@@ -2,7 +2,7 @@
 import type { Curve } from '../curves/curve';
 
 const GEAR_CHANGE_COST_M = 0.25;
-const STEERING_COST_FACTOR = 3;
+const STEERING_COST_FACTOR = 5;
 
 /** Added for each metre driven across the passes, which compacts worked ground. */
 const CROSSING_COST_FACTOR = 3;

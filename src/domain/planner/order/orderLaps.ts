@@ -7,7 +7,7 @@ import {
   type LapEntry,
   listDepartures,
 } from '../connections/lapEntry';
-import type { Pose } from '../curves/curve';
+import { computeCurveLength, type Pose } from '../curves/curve';
 import {
   createLoopPair,
   findNearestStation,
@@ -31,6 +31,18 @@ const MAX_POCKET_LENGTH_RATIO = 0.1;
 
 function measureDistance(lap: PendingLap, point: Point): number {
   return findNearestStation(lap.loops[0], point).distanceM;
+}
+
+function coincidesWithParent(
+  { curve, parent }: PendingLap,
+  spacingM: number,
+): boolean {
+  // Laps that are a full spacing apart differ in length by 2π spacings.
+  return (
+    parent !== undefined &&
+    parent.isAroundObstacle &&
+    computeCurveLength(curve) - computeCurveLength(parent.curve) < spacingM
+  );
 }
 
 /**
@@ -60,6 +72,16 @@ export function* orderLaps(
         : Infinity,
     );
   }
+  // Around a small obstacle, the turning radius makes the first laps coincide.
+  const duplicates = new Set(
+    pending
+      .filter(
+        lap =>
+          lap.isAroundObstacle && coincidesWithParent(lap, workspace.spacingM),
+      )
+      .map(lap => lap.parent),
+  );
+  pending = pending.filter(lap => !duplicates.has(lap));
   const finalLap = findMinimum(
     pending.filter(lap => !lap.parent && !lap.isAroundObstacle),
     lap =>

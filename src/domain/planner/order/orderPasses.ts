@@ -27,7 +27,7 @@ const MOVED_START_COST_M = 1000;
 const STAGE_CHANGE_COST_M = 300;
 const MAX_NEAR_END_COUNT = 96;
 /** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */
-const MULTI_START_EFFORT_BUDGET = 9000;
+const MULTI_START_EFFORT_BUDGET = 14_000;
 
 function* buildLegs(
   passes: readonly Curve[],

@@ -1,10 +1,12 @@
 import type { Region } from '../../geometry';
-import { type Arc, createLine } from '../curves/curve';
+import { type Arc, computeCurveLength, createLine } from '../curves/curve';
 import { simplifyRing } from '../headland/outline';
 
 /** Survey noise below this size does not split a side of the field. */
 const SIDE_TOLERANCE_M = 0.3;
 const MIN_SEPARATION_RAD = 0.001;
+const MAIN_SIDE_PERIMETER_RATIO = 0.2;
+const MAX_PARALLEL_ERROR_RAD = 0.01;
 
 /** Returns the edges of `region` as lines, longest first. */
 export function listSides(region: Region): Arc[] {
@@ -34,6 +36,23 @@ export function listEdgeDirections(region: Region, maxCount: number): number[] {
     }
   }
   return directions;
+}
+
+/** Returns the directions in which `region` has two long parallel sides. */
+export function listMainDirections(region: Region): number[] {
+  const sides = listSides(region.slice(0, 1));
+  const minLengthM = MAIN_SIDE_PERIMETER_RATIO * computeCurveLength(sides);
+  const angles = sides
+    .filter(side => side.lengthM >= minLengthM)
+    .map(side => side.angleRad);
+  return angles.filter((angleRad, index) =>
+    angles
+      .slice(index + 1)
+      .some(
+        otherRad =>
+          Math.abs(Math.sin(angleRad - otherRad)) < MAX_PARALLEL_ERROR_RAD,
+      ),
+  );
 }
 
 /** Returns `count` equally spaced directions within [0, π). */

@@ -18,7 +18,11 @@ import {
 import { selectLowest } from '../selection';
 import { assertPassLineCount } from '../limits';
 import type { Workspace } from '../workspace';
-import { listEdgeDirections, listUniformDirections } from './edgeDirections';
+import {
+  listEdgeDirections,
+  listMainDirections,
+  listUniformDirections,
+} from './edgeDirections';
 import { alignRegion, createAlignedLine } from './alignedFrame';
 
 /** Parallel lines whose swaths cover a region. */
@@ -32,6 +36,9 @@ const UNIFORM_DIRECTION_COUNT = 180;
 const SHORTLIST_DIRECTION_COUNT = 12;
 /** A sliver at either side gets no pass of its own if it has at most this share of the region's area. */
 const MAX_SLIVER_AREA_RATIO = 0.002;
+/** Passes that are almost parallel to a field's parallel sides look like a mistake, so they are made parallel. */
+const MAX_SKEW_RAD = 0.1;
+
 const SLIVER_STEP_COUNT = 8;
 const ROUNDING_ERROR_M = 0.002;
 
@@ -125,10 +132,19 @@ export function shortlistDirections(
   workspace: Workspace,
 ): number[] {
   const coarse = coarsenRegion(region, workspace.spacingM);
+  const mainDirections = listMainDirections(workspace.outline.region);
+  const isSkewed = (directionRad: number): boolean =>
+    mainDirections.some(
+      mainRad => Math.abs(Math.sin(directionRad - mainRad)) < MAX_SKEW_RAD,
+    );
+  const otherDirections = [
+    ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
+    ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
+  ];
   return selectLowest(
     [
-      ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
-      ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
+      ...mainDirections,
+      ...otherDirections.filter(directionRad => !isSkewed(directionRad)),
     ],
     SHORTLIST_DIRECTION_COUNT,
     directionRad =>

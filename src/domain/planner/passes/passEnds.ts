@@ -13,7 +13,7 @@ import { MIN_PASS_LENGTH_M } from '../footprint/clipCurve';
 import { computeTaperLength, createTaper } from '../footprint/taper';
 import type { Workspace } from '../workspace';
 
-const SIDES = [1, -1];
+export const SIDES = [1, -1];
 const SETBACK_STEP_M = 0.5;
 const FREE_RUN_PRECISION_M = 0.02;
 
@@ -34,17 +34,25 @@ export function canLeavePass(exit: Pose, workspace: Workspace): boolean {
   return SIDES.some(side => canTurn(exit, side, sweepRad, workspace));
 }
 
+/** Tests whether the machine can begin to steer at full lock; along an edge, its overhang would swing across. */
+export function canSteer(pose: Pose, workspace: Workspace): boolean {
+  return SIDES.some(side =>
+    canTurn(pose, side, workspace.overhangM / workspace.turnRadiusM, workspace),
+  );
+}
+
 /** Returns `pass` with its end bent away from the edge that it runs along, if that makes room to turn. */
 function taperPassEnd(pass: Curve, workspace: Workspace): Curve | undefined {
   const taperLengthM = computeTaperLength(workspace);
   const body = sliceCurve(pass, 0, computeCurveLength(pass) - taperLengthM);
-  if (taperLengthM === 0 || body.length === 0) {
+  if (body.length === 0 || canSteer(computeEndPose(pass), workspace)) {
     return undefined;
   }
   const taper = SIDES.map(side =>
     createTaper(computeEndPose(body), side, workspace),
   ).find(
     curve =>
+      curve.length > 0 &&
       curve.every(workspace.freeSpace.isArcClear) &&
       canLeavePass(computeEndPose(curve), workspace),
   );
@@ -154,16 +162,22 @@ export function* trimPasses(
   return trimmed;
 }
 
+/** Trims `passes` for a headland and for their turns. With `isStartFixed`, no turn leads to the start of the first. */
 export function* makeRoomForTurns(
   passes: readonly Curve[],
   headlandWidthM: number,
   workspace: Workspace,
+  isStartFixed = false,
 ): Task<Curve[]> {
   const fitted: Curve[] = [];
   for (const pass of passes) {
     yield 0;
     const trimmed = trimToHeadland(pass, headlandWidthM, workspace);
-    const curve = trimmed && fitPassEnds(trimmed, workspace).curve;
+    const curve =
+      trimmed &&
+      (isStartFixed && fitted.length === 0
+        ? fitPassEnd(trimmed, workspace) ?? trimmed
+        : fitPassEnds(trimmed, workspace).curve);
     // The stub that the headland leaves of a pass in a corner is not worth two turns.
     if (
       curve &&
