@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { appLifecycle } from '../../src/platform/appLifecycle';
 import { createKeepAwake } from '../../src/platform/createKeepAwake';
 import {
   createUrlOpener,
@@ -118,10 +119,13 @@ export function createDevicePorts(store: DeviceStore): DevicePorts {
       getCurrentPosition: async () => store.getState().position,
       watchPosition: onPosition => observeValue('position', onPosition),
     },
-    keepAwake: createKeepAwake({
-      activate: () => store.setState({ isKeptAwake: true }),
-      deactivate: () => store.setState({ isKeptAwake: false }),
-    }),
+    keepAwake: createKeepAwake(
+      {
+        activate: () => store.setState({ isKeptAwake: true }),
+        deactivate: () => store.setState({ isKeptAwake: false }),
+      },
+      appLifecycle,
+    ),
     notifications: {
       showNotification: async ({ title, body }) =>
         recordEvent('notification', `${title}: ${body}`),

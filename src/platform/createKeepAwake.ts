@@ -1,10 +1,16 @@
-import type { KeepAwake } from './ports/device';
+import type { AppLifecycle, KeepAwake } from './ports/device';
 
-export function createKeepAwake(wakeLock: {
-  activate(): void;
-  deactivate(): void;
-}): KeepAwake {
+export function createKeepAwake(
+  wakeLock: { activate(): void; deactivate(): void },
+  appLifecycle: AppLifecycle,
+): KeepAwake {
   const holders = new Set<object>();
+  // On Android the lock is a window flag, which a recreated activity lacks.
+  appLifecycle.subscribe(isForeground => {
+    if (isForeground && holders.size > 0) {
+      wakeLock.activate();
+    }
+  });
   return {
     acquire() {
       const holder = {};

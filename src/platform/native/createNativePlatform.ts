@@ -77,7 +77,7 @@ export function createNativePlatform(): Platform {
     crashReporter,
     files: createFiles({ picker, fileSystem, share }),
     geolocation: createGeolocation(Geolocation),
-    keepAwake: createKeepAwake(wakeLock),
+    keepAwake: createKeepAwake(wakeLock, appLifecycle),
     notifications: createNotifications(notifee, isAndroid),
     offlineMaps: createOfflineMaps(Mapbox.offlineManager, !!mapboxToken),
     openDatabase: createDatabaseOpener({ openAsync }),
@@ -86,7 +86,7 @@ export function createNativePlatform(): Platform {
     preferences,
     secureStorage: createSecureStorage(Keychain, preferences),
     singleSignOn: createSingleSignOn({ authorize }),
-    sound: createSound(SoundPlayer, Vibration, isAndroid),
+    sound: createSound(SoundPlayer, Vibration),
     terminalLink: createTerminalLink(BleManager),
     urlOpener: createUrlOpener(Linking),
   };

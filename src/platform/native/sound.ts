@@ -10,17 +10,15 @@ const VIBRATION_DURATIONS_MS: Record<SoundName, number> = {
 export function createSound(
   Player: typeof SoundPlayer,
   vibration: Pick<typeof Vibration, 'vibrate'>,
-  isAndroid: boolean,
 ): Sound {
-  // Both categories play in silent mode. Android reads the category when a player loads.
-  Player.setCategory(isAndroid ? 'Alarm' : 'Playback', true);
-  const players: Record<SoundName, SoundPlayer> = {
-    alarm: new Player('alarm.wav', Player.MAIN_BUNDLE),
-    cue: new Player('cue.wav', Player.MAIN_BUNDLE),
-  };
+  // Android's alarm stream plays in silent mode. iOS has no such category, and AppDelegate sets its own.
+  Player.setCategory('Alarm', true);
   return {
     playSound(name) {
-      players[name].play();
+      // On iOS, a player that is kept plays again after each phone call or change of audio route.
+      const player = new Player(`${name}.wav`, Player.MAIN_BUNDLE, () => {
+        player.play(() => player.release());
+      });
       vibration.vibrate(VIBRATION_DURATIONS_MS[name]);
     },
   };

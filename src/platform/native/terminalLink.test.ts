@@ -108,3 +108,13 @@ test.each([
   await expect(link.connect('AA:BB')).rejects.toMatchObject({ code });
   expect(manager.cancelDeviceConnection).toHaveBeenCalledWith('AA:BB');
 });
+
+test('closes a connection that iOS restores, so that its terminal advertises', () => {
+  const { link, Manager } = createLink();
+  link.scan(jest.fn(), jest.fn());
+  const [{ restoreStateFunction }] = Manager.mock.lastCall;
+  const cancelConnection = jest.fn().mockResolvedValue({});
+  restoreStateFunction(null);
+  restoreStateFunction({ connectedPeripherals: [{ cancelConnection }] });
+  expect(cancelConnection).toHaveBeenCalledTimes(1);
+});

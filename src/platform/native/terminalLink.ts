@@ -89,8 +89,11 @@ export function createTerminalLink(Manager: typeof BleManager): TerminalLink {
   function getManager(): BleManager {
     sharedManager ??= new Manager({
       restoreStateIdentifier: 'com.furrowline.app.terminal',
-      // A restored connection is taken up by the next `connect`.
-      restoreStateFunction: () => undefined,
+      // iOS keeps the connection of a killed process, and a connected terminal does not advertise.
+      restoreStateFunction: state =>
+        state?.connectedPeripherals.forEach(device =>
+          device.cancelConnection().catch(ignoreRejection),
+        ),
     });
     return sharedManager;
   }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../context/theme';
 import { Banner, type BannerProps } from './Banner';
@@ -20,6 +20,10 @@ export function Toast({ content, onExpire }: ToastProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(content.message);
+    if (content.tone !== 'success') {
+      // The keyboard would cover the message.
+      Keyboard.dismiss();
+    }
     const durationMs = content.tone === 'success' ? 2500 : 6000;
     const timer = setTimeout(() => onExpire(null), durationMs);
     return () => clearTimeout(timer);
