@@ -106,7 +106,7 @@ function findFit(
 }
 
 function fitPass(
-  { segments, lines, vehicle, containment }: RouteModel,
+  { segments, lines, containment }: RouteModel,
   { segmentIndex, isOpposite }: PassReference,
   offset: Point,
 ): FittedPass | null {

@@ -1,15 +1,8 @@
-import type {
-  Job,
-  JobSnapshot,
-  JobState,
-  Track,
-  TrackPoint,
-} from '@furrowline/contracts';
+import type { Job, JobSnapshot, JobState, Track } from '@furrowline/contracts';
 import type { StoreApi } from 'zustand/vanilla';
 import type { NavigationView } from '../../domain/guidance/navigationView';
 import type { JobBlocker } from '../../domain/job/blockers';
 import type { PauseCause } from '../../domain/job/jobStatus';
-import type { Unsubscribe } from '../../platform/ports/common';
 import type { JobMetrics } from '../database/AccountDatabase';
 
 export type JobSelection = Pick<Job, 'machineId' | 'presetId' | 'pathId'>;
@@ -95,8 +88,6 @@ export interface JobController {
   selectPass(passNumber: number | null): void;
   /** Returns the tracks of the continued jobs, then the job's own up to the latest point. */
   getTracks(): JobTrack[];
-  /** Reports each point appended to the job's own track. */
-  subscribeToTrack(listener: (point: TrackPoint) => void): Unsubscribe;
   /** Pauses a running job and flushes its writes. */
   dispose(): Promise<void>;
 }

@@ -1,5 +1,3 @@
-import type { TrackPoint } from '@furrowline/contracts';
-import EventEmitter from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
 import type { JobBlocker } from '../../domain/job/blockers';
 import { PlanningError } from '../../domain/planner';
@@ -35,7 +33,6 @@ export interface JobHostDependencies
 /** Loads and holds one job at a time, and publishes its state. Queued writes outlive the job that made them. */
 export class JobHost {
   readonly store = createStore(() => EMPTY_JOB_STATE);
-  readonly events = new EventEmitter<{ point: [TrackPoint] }>();
   readonly monitor: TerminalMonitor;
   readonly queue: WriteQueue;
   readonly writer: JobWriter;
@@ -203,10 +200,9 @@ export class JobHost {
     data: JobData,
   ): Promise<JobSession> {
     const session: JobSession = await runTask(
-      createJobSession(data, (point, metrics) => {
-        this.writer.savePoint(session, point, metrics);
-        this.events.emit('point', point);
-      }),
+      createJobSession(data, (point, metrics) =>
+        this.writer.savePoint(session, point, metrics),
+      ),
       context,
     );
     await refreshCurrentRecords(context.database, session);

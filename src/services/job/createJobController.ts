@@ -53,7 +53,7 @@ export function createJobController(
   dependencies: JobControllerDependencies,
 ): JobController {
   const host = new JobHost(dependencies);
-  const { store, events } = host;
+  const { store } = host;
   const subscriptions = [
     startJobAlerts(store, dependencies),
     startJobKeepAlive(store, dependencies),
@@ -101,10 +101,6 @@ export function createJobController(
     selectPass: passNumber =>
       editRoute(navigator => navigator.selectPass(passNumber)),
     getTracks: () => (host.runner ? listTracks(host.runner.session) : []),
-    subscribeToTrack(listener) {
-      events.on('point', listener);
-      return () => events.off('point', listener);
-    },
     async dispose() {
       host.releaseJob();
       subscriptions.forEach(unsubscribe => unsubscribe());
