@@ -4,6 +4,25 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each would start a renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'DialMediaRouteProvider',
+  'GlobalMediaControls',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 export const PHONE_VIEWPORT = { width: 360, height: 740 };
 export const TABLET_VIEWPORT = { width: 1280, height: 800 };
 
@@ -16,5 +35,6 @@ export function getLaunchOptions(): LaunchOptions {
     );
   return {
     executablePath: process.env.CHROMIUM_PATH ?? candidates.find(existsSync),
+    args: [`--disable-features=${DISABLED_FEATURES.join()}`],
   };
 }
