@@ -22,6 +22,7 @@ import { createSensors, type SensorBiases } from './sensors';
 import {
   createTractor,
   getTractorPose,
+  KMH_PER_MPS,
   stepTractor,
   type Controls,
   type Pose,
@@ -63,6 +64,8 @@ export interface SimulatedTerminal
   isEngaged(): boolean;
   getReport(): StatusReport;
   getSnapshot(): TerminalSnapshot;
+  /** Holds `speedKmh` while the terminal steers. Null leaves the speed to the terminal. */
+  setThrottle(speedKmh: number | null): void;
   setFix(fix: FixType): void;
   setFault(fault: TerminalFault | null): void;
   getCommandMode(): CommandMode;
@@ -92,6 +95,7 @@ export function createSimulatedTerminal(
   let isBonded = definition.isBonded;
   let firmware = bootFirmware(definition.configuration);
   let steeringControls: Controls | null = null;
+  let throttleKmh: number | null = null;
 
   const operator = createOperator(tractor, () => {
     if (firmware.isEngaged) {
@@ -130,6 +134,9 @@ export function createSimulatedTerminal(
     if (steeringControls) {
       // The steering motor turns until the biased sensor shows the target.
       steeringControls.wheelAngleDeg -= biases.steerCentreDeg;
+      if (throttleKmh !== null) {
+        steeringControls.speedMps = throttleKmh / KMH_PER_MPS;
+      }
       operator.releaseWheel();
     }
     const report = firmware.createReport();
@@ -159,6 +166,7 @@ export function createSimulatedTerminal(
       configuration: firmware.configuration,
       isBonded,
     }),
+    setThrottle: speedKmh => (throttleKmh = speedKmh),
     setFix: newFix => (fix = newFix),
     setFault: fault => (firmware.fault = fault),
     getCommandMode: () => commandMode,

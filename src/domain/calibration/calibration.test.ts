@@ -11,9 +11,13 @@ import { invalidateCalibration } from './invalidation';
 
 /** Feeds noise-free samples at 1 m/s. */
 function createDriver(step) {
-  const driver = { session: startStep(step), drive };
+  const driver = { session: startStep(step), drive, skipSamples };
   let position = { lat: 35.8, lon: 127.1 };
   let timeMs = 0;
+  function skipSamples(distanceM, courseDeg, durationMs) {
+    position = computeDestination(position, courseDeg, distanceM);
+    timeMs += durationMs;
+  }
   function drive(distanceM, courseDeg, overrides = {}) {
     for (let index = 0; index < distanceM * 10; index += 1) {
       position = computeDestination(position, courseDeg, 0.1);
@@ -103,6 +107,15 @@ describe('heading bias', () => {
     ]);
   });
 
+  test('ignores a sideways jump of the position', () => {
+    const driver = createDriver('headingBias');
+    driver.drive(25, 0);
+    driver.skipSamples(1, 90, 0);
+    driver.drive(26, 0);
+    driver.drive(51, 180);
+    expect(driver.session.values.headingBiasDeg).toBeCloseTo(0, 2);
+  });
+
   test('needs the return run', () => {
     const driver = createDriver('headingBias');
     driver.drive(120, 0);
@@ -125,6 +138,24 @@ test.each([
   driver.drive(6, 0, { wheelAngleDeg: 2 });
   expect(driver.session.values).toEqual({ steerCentreDeg: 2 });
 });
+
+test.each([
+  [1, { steerCentreDeg: 2 }, null],
+  [12, {}, 'inconsistent'],
+])(
+  'the steering centre ignores the wheel angle after each of %d link gaps',
+  (gapCount, values, failure) => {
+    const driver = createDriver('steeringCentre');
+    driver.drive(5, 0, { wheelAngleDeg: 2 });
+    for (let index = 0; index < gapCount; index += 1) {
+      driver.skipSamples(1, 0, 1000);
+      driver.drive(0.1, 0, { wheelAngleDeg: 12 });
+    }
+    driver.drive(15, 0, { wheelAngleDeg: 2 });
+    expect(driver.session.values).toEqual(values);
+    expect(driver.session.failure).toBe(failure);
+  },
+);
 
 test('a spike of the wheel sensor is not a limit', () => {
   const driver = createDriver('wheelLimits');

@@ -9,6 +9,11 @@ import { computeDistanceM, computeHeadingDeg } from '../geodesy/geodesic';
 const MAX_HEADING_DEVIATION_DEG = 12;
 const MAX_WHEEL_DEVIATION_DEG = 15;
 const MAX_SAMPLE_GAP_MS = 1500;
+/** The wheel can swing unobserved during a longer step. */
+const MAX_STEP_DURATION_MS = 150;
+/** A step that differs more from the one that the speed implies is a position jump. */
+const MAX_STEP_ERROR_M = 0.1;
+const MIN_MEASURED_RATIO = 0.5;
 const KMH_PER_M_PER_MS = 3600;
 
 /** Sensor values with no calibration applied. */
@@ -23,9 +28,13 @@ export interface CalibrationSample extends LatLon {
 
 /** An unbroken, roughly straight forward drive. Its means are weighted by distance, so a stop adds no noise. */
 export interface StraightRun {
-  first: CalibrationSample;
   last: CalibrationSample;
   lengthM: number;
+  /** The part of `lengthM` without lost statuses or position jumps. The attributes below cover only this part. */
+  measuredLengthM: number;
+  eastM: number;
+  northM: number;
+  turnDeg: number;
   meanHeadingDeg: number;
   meanWheelAngleDeg: number;
 }
@@ -36,9 +45,12 @@ export function startRun(sample: CalibrationSample): StraightRun | null {
     return null;
   }
   return {
-    first: sample,
     last: sample,
     lengthM: 0,
+    measuredLengthM: 0,
+    eastM: 0,
+    northM: 0,
+    turnDeg: 0,
     meanHeadingDeg: sample.headingDeg,
     meanWheelAngleDeg: sample.wheelAngleDeg,
   };
@@ -69,11 +81,26 @@ export function extendRun(
   if (lengthM === 0) {
     return startRun(sample);
   }
-  const weight = stepM / lengthM;
+  const displacementM = computeDistanceM(run.last, sample);
+  if (
+    stepM === 0 ||
+    durationMs > MAX_STEP_DURATION_MS ||
+    Math.abs(displacementM - stepM) > MAX_STEP_ERROR_M
+  ) {
+    return { ...run, last: sample, lengthM };
+  }
+  const courseRad = toRadians(computeHeadingDeg(run.last, sample));
+  const measuredLengthM = run.measuredLengthM + stepM;
+  const weight = stepM / measuredLengthM;
   return {
-    first: run.first,
     last: sample,
     lengthM,
+    measuredLengthM,
+    eastM: run.eastM + displacementM * Math.sin(courseRad),
+    northM: run.northM + displacementM * Math.cos(courseRad),
+    turnDeg:
+      run.turnDeg +
+      computeHeadingDeltaDeg(run.last.headingDeg, sample.headingDeg),
     meanHeadingDeg: run.meanHeadingDeg + headingDeltaDeg * weight,
     meanWheelAngleDeg: run.meanWheelAngleDeg + wheelDeltaDeg * weight,
   };
@@ -84,26 +111,23 @@ export function computeSteerCentreDeg(
   run: StraightRun,
   wheelbaseM: number,
 ): number {
-  const turnRad = toRadians(
-    computeHeadingDeltaDeg(run.first.headingDeg, run.last.headingDeg),
-  );
-  return (
-    run.meanWheelAngleDeg -
-    toDegrees(Math.atan((wheelbaseM * turnRad) / run.lengthM))
-  );
+  const curvature = toRadians(run.turnDeg) / run.measuredLengthM;
+  return run.meanWheelAngleDeg - toDegrees(Math.atan(wheelbaseM * curvature));
 }
 
 /** Returns the mean heading reading, less the course over the ground. */
 export function computeHeadingErrorDeg(run: StraightRun): number {
   return computeHeadingDeltaDeg(
-    computeHeadingDeg(run.first, run.last),
+    toDegrees(Math.atan2(run.eastM, run.northM)),
     run.meanHeadingDeg,
   );
 }
 
-/** Returns whether the positions of `run` agree with its speeds, which a position jump prevents. */
+/** Returns whether enough of `run` was measured, and its positions agree with its speeds. */
 export function isRunConsistent(run: StraightRun): boolean {
+  const { lengthM, measuredLengthM, eastM, northM } = run;
   return (
-    Math.abs(computeDistanceM(run.first, run.last) / run.lengthM - 1) < 0.05
+    measuredLengthM >= lengthM * MIN_MEASURED_RATIO &&
+    Math.abs(Math.hypot(eastM, northM) / measuredLengthM - 1) < 0.05
   );
 }

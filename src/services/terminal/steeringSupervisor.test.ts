@@ -125,6 +125,27 @@ test('a restarted app disengages a terminal that is still steering', async () =>
   expect(terminal.getReport().disengageReason).toBe('command');
 });
 
+test('the terminal disengages more than 2 km/h above maxSpeedKmh, and stays so after slowing', async () => {
+  const fixture = await createTerminalFixture({ settings: { maxSpeedKmh: 6 } });
+  const { clock, terminal, service } = fixture;
+  await engageOnRoute(fixture, route);
+  terminal.setThrottle(7.9);
+  await clock.advance(5000);
+  expect(service.store.getState().status).toMatchObject({
+    speedKmh: 7.9,
+    engaged: true,
+  });
+
+  terminal.setThrottle(8.1);
+  await clock.advance(200);
+  expect(terminal.isEngaged()).toBe(false);
+  await clock.advance(5000);
+  expect(service.store.getState().status).toMatchObject({
+    speedKmh: 0,
+    disengageReason: 'speedLimit',
+  });
+});
+
 test.each([
   ['crossTrackLimit', 8],
   ['directionLimit', 1],
