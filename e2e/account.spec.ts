@@ -1,5 +1,6 @@
 import { buildField } from '../dev/testing/records';
 import { registerAccount, setFaultMode, submitSignIn } from './support/account';
+import { captureSharedFile } from './support/files';
 import { expect, getButton, openApp, test } from './support/fixtures';
 import { seedRecords } from './support/seed';
 
@@ -169,6 +170,33 @@ test('a 401 after one refresh returns to sign-in with the reason', async ({
   await setFaultMode(page, 'none');
   await submitSignIn(page, credentials);
   expect(await waitForAccountId(page)).toBe(accountId);
+});
+
+test('unsent work of an account that the backend lacks can be exported, then erased', async ({
+  page,
+  request,
+  credentials,
+}) => {
+  const field = buildField();
+  await setFaultMode(page, 'offline');
+  await seedRecords(page, { fields: [field] });
+  const login = await request.post('/api/auth/login', { data: credentials });
+  await request.post('/api/account/deletion', {
+    headers: { authorization: `Bearer ${(await login.json()).accessToken}` },
+    data: { password: credentials.password },
+  });
+  await setFaultMode(page, 'none');
+  await openApp(page);
+
+  await expect(page.getByText('no longer on the server')).toBeVisible();
+  const exportRow = page.getByRole('button', { name: /^Export backup/ });
+  expect((await captureSharedFile(page, exportRow)).text).toContain(field.id);
+  await getButton(page, 'Erase from this device').click();
+  await getButton(page, 'Delete for good').click();
+  await expect(exportRow).toBeHidden();
+  await expect(async () =>
+    expect(await isStoredOnDevice(page, field.name)).toBe(false),
+  ).toPass({ timeout: 20_000 });
 });
 
 test('deletion needs the password, and erases the account from the server and the device', async ({

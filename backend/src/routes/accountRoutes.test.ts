@@ -68,7 +68,7 @@ describeBackends('account deletion', backend => {
     const refresh = await backend.sendRequest('POST', '/auth/refresh', {
       refreshToken,
     });
-    expectRefusal(refresh, 401, 'session_expired');
+    expectRefusal(refresh, 401, 'account_not_found');
     const registration = await backend.sendRequest(
       'POST',
       '/auth/register',

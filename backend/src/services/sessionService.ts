@@ -31,7 +31,7 @@ function parseSessionKey(refreshToken: string): SessionKey | undefined {
 }
 
 export function createSessionService({
-  repositories: { sessions },
+  repositories: { accounts, sessions },
   signer,
   getTimeMs,
 }: ServiceContext): SessionService {
@@ -95,6 +95,10 @@ export function createSessionService({
         };
         if (await sessions.rotateToken(rotatedSession, getIdleCutoff())) {
           return { accessToken: await signAccessToken(key), refreshToken };
+        }
+        if (!(await accounts.findById(key.accountId))) {
+          const message = `Account ${key.accountId} does not exist`;
+          throw new HttpError(401, 'account_not_found', message);
         }
       }
       await revokeSession(presentedToken);

@@ -92,6 +92,7 @@ beforeAll(async () => {
       createSessionClient({
         accountId: account.id,
         apiClient: { sendRequest },
+        clock: createVirtualClock(),
         storage: { loadTokens: async () => tokens, saveTokens: async () => {} },
       }),
     );

@@ -1,4 +1,5 @@
 import { createTestBackend } from '../../../dev/testing/testBackend';
+import { createVirtualClock } from '../../../dev/testing/virtualClock';
 import { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
 import { createAuthService } from './createAuthService';
@@ -38,6 +39,7 @@ async function createSignedInDevice() {
     credentials,
     sendRefresh,
     apiClient: { sendRequest },
+    clock: createVirtualClock(),
     preferences: createStorage(),
     secureStorage: createStorage(),
     async launchApp() {
@@ -133,10 +135,48 @@ test('a refused refresh flags the session, and keeps the account until sign-out'
     account: null,
     isSessionExpired: true,
     lastEmail: account.email,
+    orphanedAccounts: [],
   });
   await device.auth.signIn(device.credentials);
   expect(device.getState().isSessionExpired).toBe(false);
   expect(await device.sendProbe()).toBe('ok');
+});
+
+test.each([
+  ['at once ends', 0, 'session_expired'],
+  ['after a suspension of the app does not end', 3600_000, 'ok'],
+])(
+  'a refreshed token refused %s the session',
+  async (_title, suspensionMs, expectedResult) => {
+    const device = await createSignedInDevice();
+    expireAccessTokens();
+    device.sendRefresh.mockImplementationOnce(async request => {
+      const tokens = await httpClient.sendRequest(request);
+      expireAccessTokens();
+      await device.clock.advance(suspensionMs);
+      return tokens;
+    });
+    expect(await device.sendProbe()).toBe(expectedResult);
+  },
+);
+
+test('an account that the backend lacks stays listed until it is erased', async () => {
+  const device = await createSignedInDevice();
+  const { account } = device;
+  await backend.repositories.accounts.deleteAccount(account.id);
+  expect(await device.sendProbe()).toBe('session_expired');
+  await device.auth.signOut();
+  await device.auth.signUp(device.credentials);
+  await device.auth.signOut();
+  await device.launchApp();
+  expect(device.getState().orphanedAccounts).toEqual([account]);
+
+  const onDeleted = jest.fn();
+  device.auth.events.on('accountDeleted', onDeleted);
+  await device.auth.eraseOrphanedAccount(account.id);
+  expect(onDeleted.mock.calls).toEqual([[account.id]]);
+  await device.launchApp();
+  expect(device.getState().orphanedAccounts).toEqual([]);
 });
 
 test('sign-out during a refresh leaves no token, and revokes the session', async () => {

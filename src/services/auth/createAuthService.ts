@@ -12,7 +12,7 @@ import {
 import { EventEmitter } from 'eventemitter3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../../platform/ports/apiClient';
-import type { KeyValueStorage } from '../../platform/ports/common';
+import type { Clock, KeyValueStorage } from '../../platform/ports/common';
 import type { SingleSignOn } from '../../platform/ports/singleSignOn';
 import { ApiError } from '../api/ApiError';
 import {
@@ -31,10 +31,12 @@ export interface AuthState {
   isSessionExpired: boolean;
   /** The address of the account that last signed out, for the sign-in form. */
   lastEmail: string | null;
+  /** Accounts whose database is on this device, but which the backend has deleted, or lost in a restore. */
+  orphanedAccounts: Account[];
 }
 
 interface AuthEvents {
-  /** Emitted just before `account` becomes null. */
+  /** The account's database is to be erased. `account` is null, or about to be. */
   accountDeleted: [accountId: string];
 }
 
@@ -55,6 +57,8 @@ export interface AuthService {
     accountId: string,
     reauthentication: Reauthentication,
   ): Promise<void>;
+  /** Call only while signed out. */
+  eraseOrphanedAccount(accountId: string): Promise<void>;
   /** Cancels pending requests and removes the tokens. It does not wait for the network. */
   signOut(): Promise<void>;
   dispose(): void;
@@ -62,6 +66,7 @@ export interface AuthService {
 
 interface AuthDependencies {
   apiClient: ApiClient;
+  clock: Clock;
   preferences: KeyValueStorage;
   secureStorage: KeyValueStorage;
   singleSignOn: SingleSignOn;
@@ -71,15 +76,17 @@ interface AuthDependencies {
 export async function createAuthService(
   dependencies: AuthDependencies,
 ): Promise<AuthService> {
-  const { apiClient, singleSignOn } = dependencies;
+  const { apiClient, clock, singleSignOn } = dependencies;
   const storage = createSessionStorage(dependencies);
   const events = new EventEmitter<AuthEvents>();
   const store = createStore<AuthState>(() => ({
     account: null,
     isSessionExpired: false,
     lastEmail: null,
+    orphanedAccounts: [],
   }));
   let sessionClient: SessionClient | null = null;
+  let isAccountMissing = false;
 
   function postJson(path: string, body: object): Promise<unknown> {
     return apiClient.sendRequest({ method: 'POST', path, body });
@@ -87,24 +94,47 @@ export async function createAuthService(
 
   function activateAccount(account: Account): void {
     sessionClient?.close();
+    isAccountMissing = false;
     sessionClient = createSessionClient({
       accountId: account.id,
       apiClient,
+      clock,
       storage,
-      onExpired: () => store.setState({ isSessionExpired: true }),
+      onExpired(refusal) {
+        isAccountMissing = refusal?.code === 'account_not_found';
+        store.setState({ isSessionExpired: true });
+      },
     });
     store.setState({ account, isSessionExpired: false });
   }
 
+  function listOtherOrphans(accountId: string): Account[] {
+    return store
+      .getState()
+      .orphanedAccounts.filter(({ id }) => id !== accountId);
+  }
+
+  async function saveOrphans(orphanedAccounts: Account[]): Promise<void> {
+    store.setState({ orphanedAccounts });
+    await storage.saveOrphanedAccounts(orphanedAccounts);
+  }
+
   async function openSession(path: string, body: object): Promise<void> {
     const session = sessionSchema.parse(await postJson(path, body));
+    await saveOrphans(listOtherOrphans(session.account.id));
     await storage.saveSession(session);
     activateAccount(session.account);
   }
 
   async function closeSession(lastEmail: string | null): Promise<void> {
+    const { account } = store.getState();
     sessionClient?.close();
     try {
+      // Saved first: until the session is cleared, the next launch meets the same refusal.
+      if (account && isAccountMissing) {
+        store.setState({ isSessionExpired: false });
+        await saveOrphans([...listOtherOrphans(account.id), account]);
+      }
       await storage.clearSession();
     } finally {
       store.setState({ account: null, lastEmail });
@@ -120,6 +150,7 @@ export async function createAuthService(
     };
   }
 
+  store.setState({ orphanedAccounts: await storage.loadOrphanedAccounts() });
   const storedAccount = await storage.loadAccount();
   if (storedAccount) {
     activateAccount(storedAccount);
@@ -156,6 +187,11 @@ export async function createAuthService(
       events.emit('accountDeleted', accountId);
       store.setState({ isSessionExpired: false });
       await closeSession(null);
+    },
+
+    async eraseOrphanedAccount(accountId) {
+      events.emit('accountDeleted', accountId);
+      await saveOrphans(listOtherOrphans(accountId));
     },
 
     async signOut() {

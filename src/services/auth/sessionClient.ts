@@ -1,8 +1,12 @@
 import { tokensSchema, type Tokens } from '@furrowline/contracts';
 import type { ApiClient, ApiRequest } from '../../platform/ports/apiClient';
+import type { Clock } from '../../platform/ports/common';
 import { ApiError, hasErrorCode } from '../api/ApiError';
 import { createLinkedController } from '../api/createLinkedController';
 import type { SessionStorage } from './sessionStorage';
+
+/** A 401 for an older token ends no session: the app may have been suspended since its refresh. */
+const MAX_FRESH_TOKEN_AGE_MS = 5 * 60_000;
 
 /** Sends requests with the bearer token of one sign-in. */
 export interface SessionClient extends ApiClient {
@@ -13,8 +17,10 @@ export interface SessionClient extends ApiClient {
 interface SessionClientOptions {
   accountId: string;
   apiClient: ApiClient;
+  clock: Clock;
   storage: SessionStorage;
-  onExpired: () => void;
+  /** `refusal` is absent when the device holds no tokens. */
+  onExpired: (refusal?: ApiError) => void;
 }
 
 export function createSignedOutError(accountId: string): ApiError {
@@ -25,12 +31,14 @@ export function createSignedOutError(accountId: string): ApiError {
 export function createSessionClient({
   accountId,
   apiClient,
+  clock,
   storage,
   onExpired,
 }: SessionClientOptions): SessionClient {
   const pendingControllers = new Set<AbortController>();
   let tokens: Tokens | null = null;
   let pendingRefresh: Promise<Tokens> | null = null;
+  let refreshStartTimeMs = 0;
   /** Set once the session is closed or expired. */
   let endReason: ApiError | null = null;
 
@@ -40,11 +48,11 @@ export function createSessionClient({
     }
   }
 
-  function expireSession(): never {
+  function expireSession(refusal?: ApiError): never {
     assertActive();
     const message = `Session of account ${accountId} has expired`;
     endReason = new ApiError({ code: 'session_expired', message }, 401);
-    onExpired();
+    onExpired(refusal);
     throw endReason;
   }
 
@@ -61,15 +69,11 @@ export function createSessionClient({
     }
   }
 
-  async function sendOrExpire<Body>(request: ApiRequest): Promise<Body> {
-    try {
-      return await sendCancellable<Body>(request);
-    } catch (error) {
-      if (error instanceof ApiError && error.status === 401) {
-        expireSession();
-      }
-      throw error;
+  function expireIfUnauthorized(error: unknown): never {
+    if (error instanceof ApiError && error.status === 401) {
+      expireSession(error);
     }
+    throw error;
   }
 
   async function getTokens(): Promise<Tokens> {
@@ -81,12 +85,14 @@ export function createSessionClient({
   }
 
   async function rotateTokens({ refreshToken }: Tokens): Promise<Tokens> {
+    // Wall time, because monotonic time stops while a device sleeps.
+    refreshStartTimeMs = clock.getWallTimeMs();
     const newTokens = tokensSchema.parse(
-      await sendOrExpire({
+      await sendCancellable({
         method: 'POST',
         path: '/auth/refresh',
         body: { refreshToken },
-      }),
+      }).catch(expireIfUnauthorized),
     );
     assertActive();
     // Saved before use: the stored token stays valid until its successor is presented.
@@ -105,21 +111,31 @@ export function createSessionClient({
     return pendingRefresh ?? getTokens();
   }
 
-  return {
-    async sendRequest<Body>(request: ApiRequest) {
-      const initialTokens = await getTokens();
-      try {
-        const { accessToken } = initialTokens;
-        return await sendCancellable<Body>({ ...request, accessToken });
-      } catch (error) {
-        if (!hasErrorCode(error, 'invalid_token')) {
-          throw error;
-        }
+  async function sendRequest<Body>(request: ApiRequest): Promise<Body> {
+    const initialTokens = await getTokens();
+    try {
+      const { accessToken } = initialTokens;
+      return await sendCancellable<Body>({ ...request, accessToken });
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_token')) {
+        throw error;
       }
-      const { accessToken } = await replaceTokens(initialTokens);
-      return sendOrExpire<Body>({ ...request, accessToken });
-    },
+    }
+    const { accessToken } = await replaceTokens(initialTokens);
+    const tokenTimeMs = refreshStartTimeMs;
+    try {
+      return await sendCancellable<Body>({ ...request, accessToken });
+    } catch (error) {
+      const mayHaveExpired =
+        clock.getWallTimeMs() - tokenTimeMs > MAX_FRESH_TOKEN_AGE_MS;
+      return mayHaveExpired && hasErrorCode(error, 'invalid_token')
+        ? sendRequest(request)
+        : expireIfUnauthorized(error);
+    }
+  }
 
+  return {
+    sendRequest,
     close() {
       endReason = createSignedOutError(accountId);
       pendingControllers.forEach(controller => controller.abort());

@@ -11,6 +11,7 @@ import type { KeyValueStorage } from '../../platform/ports/common';
 
 const ACCOUNT_KEY = 'account';
 const TOKENS_KEY = 'tokens';
+const ORPHANED_ACCOUNTS_KEY = 'orphanedAccounts';
 
 const storedTokensSchema = tokensSchema.extend({ accountId: idSchema });
 
@@ -21,6 +22,8 @@ export interface SessionStorage {
   saveTokens(accountId: string, tokens: Tokens): Promise<void>;
   saveSession(session: Session): Promise<void>;
   clearSession(): Promise<void>;
+  loadOrphanedAccounts(): Promise<Account[]>;
+  saveOrphanedAccounts(accounts: Account[]): Promise<void>;
 }
 
 /** Returns null for absent or corrupt `json`, which a new sign-in replaces. */
@@ -71,5 +74,13 @@ export function createSessionStorage({
       await preferences.removeItem(ACCOUNT_KEY);
       await secureStorage.removeItem(TOKENS_KEY);
     },
+
+    async loadOrphanedAccounts() {
+      const json = await preferences.getItem(ORPHANED_ACCOUNTS_KEY);
+      return parseStoredValue(accountSchema.array(), json) ?? [];
+    },
+
+    saveOrphanedAccounts: accounts =>
+      preferences.setItem(ORPHANED_ACCOUNTS_KEY, JSON.stringify(accounts)),
   };
 }

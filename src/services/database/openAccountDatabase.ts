@@ -18,7 +18,7 @@ import { createReplica } from './replica/createReplica';
 import { createSqlStore, type SqlStore } from './sqlStore';
 import { createTrackRepository } from './trackRepository';
 
-interface AccountDatabaseOptions {
+export interface AccountDatabaseOptions {
   openDatabase: OpenDatabase;
   clock: Clock;
   accountId: string;

@@ -1,4 +1,4 @@
-import type { JobSnapshot, Track } from '@furrowline/contracts';
+import type { Job, JobSnapshot, Track } from '@furrowline/contracts';
 import { ApiError } from '../api/ApiError';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import type { SyncService } from '../sync/SyncService';
@@ -11,34 +11,33 @@ export interface JobSource {
 interface JobContent {
   snapshot: JobSnapshot | null;
   track: Track;
-  /** False when a part that another device recorded could not be fetched. */
+  /** False when a part that another device recorded has not been uploaded, or could not be fetched. */
   isComplete: boolean;
 }
 
-/** Fetches what this device lacks of a job, and resolves to false when the backend cannot be reached. */
+/** Fetches what this device lacks of a job, unless the backend cannot be reached. */
 export async function tryDownloadJob(
   { sync }: JobSource,
   jobId: string,
-): Promise<boolean> {
+): Promise<void> {
   try {
     await sync.downloadJob(jobId);
-    return true;
   } catch (error) {
-    if (error instanceof ApiError) {
-      return false;
+    if (!(error instanceof ApiError)) {
+      throw error;
     }
-    throw error;
   }
 }
 
 export async function loadJobContent(
   source: JobSource,
-  jobId: string,
+  { id: jobId, trackPointCount }: Job,
 ): Promise<JobContent> {
-  const isDownloaded = await tryDownloadJob(source, jobId);
+  await tryDownloadJob(source, jobId);
   const [snapshot, track] = await Promise.all([
     source.database.jobs.getSnapshot(jobId),
     source.database.tracks.readTrack(jobId),
   ]);
-  return { snapshot, track, isComplete: isDownloaded && snapshot !== null };
+  const isComplete = snapshot !== null && track.pointCount >= trackPointCount;
+  return { snapshot, track, isComplete };
 }

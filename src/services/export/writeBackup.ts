@@ -5,13 +5,22 @@ import {
 } from '../../domain/formats/backup/backupFormat';
 import { TaskAbortedError, type RunTaskOptions } from '../../domain/tasks';
 import type { RecordRepository } from '../database/AccountDatabase';
+import {
+  openAccountDatabase,
+  type AccountDatabaseOptions,
+} from '../database/openAccountDatabase';
 import { loadJobContent, type JobSource } from './jobContent';
 
 const FLUSH_LENGTH = 256 * 1024;
 
-interface BackupOptions extends RunTaskOptions {
+export interface BackupOptions extends RunTaskOptions {
   createdAt: string;
   appendText: (text: string) => Promise<void>;
+}
+
+export interface BackupResult {
+  /** Jobs of other devices that are left out, or lack the end of their track. */
+  incompleteJobCount: number;
 }
 
 /** Returns the live records, after the tombstones of `referencedIds`: the backend refuses a job without its parents. */
@@ -28,11 +37,11 @@ async function listWithReferenced<T extends BaseRecord>(
   return [...tombstones.filter(record => record !== null), ...records];
 }
 
-/** Writes the whole account. Jobs of other devices that cannot be fetched are left out, and counted. */
+/** Writes the whole account. */
 export async function writeBackup(
   source: JobSource,
   { createdAt, appendText, signal, onProgress }: BackupOptions,
-): Promise<{ omittedJobCount: number }> {
+): Promise<BackupResult> {
   const { database } = source;
   let pendingText = '';
   let entryCount = 0;
@@ -66,22 +75,33 @@ export async function writeBackup(
   for (const record of paths) {
     await writeEntry({ type: 'path', record });
   }
-  let omittedJobCount = 0;
+  let incompleteJobCount = 0;
   for (const [index, record] of jobs.entries()) {
     const { snapshot, track, isComplete } = await loadJobContent(
       source,
-      record.id,
+      record,
     );
     if (signal?.aborted) {
       throw new TaskAbortedError();
     }
-    if (snapshot && isComplete) {
+    if (snapshot) {
       await writeEntry({ type: 'job', record, snapshot, track });
-    } else {
-      omittedJobCount++;
+    }
+    if (!isComplete) {
+      incompleteJobCount++;
     }
     onProgress?.((index + 1) / jobs.length);
   }
   await writeEntry({ type: 'trailer', entryCount });
-  return { omittedJobCount };
+  return { incompleteJobCount };
+}
+
+/** Writes what this device holds of an account that is not signed in. */
+export async function writeLocalBackup(
+  databaseOptions: AccountDatabaseOptions,
+  options: BackupOptions,
+): Promise<BackupResult> {
+  const database = await openAccountDatabase(databaseOptions);
+  const sync = { downloadJob: () => Promise.resolve() };
+  return writeBackup({ database, sync }, options).finally(database.close);
 }

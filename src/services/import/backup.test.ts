@@ -40,14 +40,14 @@ async function createAccount({ jobCount = 2, pointCount = 1500 } = {}) {
 
 async function exportText(database, downloadJob = async _jobId => {}) {
   const parts = [];
-  const { omittedJobCount } = await writeBackup(
+  const { incompleteJobCount } = await writeBackup(
     { database, sync: { downloadJob } },
     {
       createdAt: '2026-05-01T00:00:00.000Z',
       appendText: async text => parts.push(text),
     },
   );
-  return { text: parts.join(''), omittedJobCount };
+  return { text: parts.join(''), incompleteJobCount };
 }
 
 async function restoreText(database, text, options = {}) {
@@ -159,15 +159,14 @@ test.each([
   expect(await database.machines.list()).toEqual([]);
 });
 
-test('counts the jobs that cannot be fetched', async () => {
+test('keeps and counts a job whose track is incomplete', async () => {
   const { database, job } = await createAccount();
-  const { text, omittedJobCount } = await exportText(database, async jobId => {
-    if (jobId === job.id) {
-      throw new ApiError({ code: 'network', message: 'No response' });
-    }
+  await database.jobs.update(job.id, { trackPointCount: 2000 });
+  const { text, incompleteJobCount } = await exportText(database, async () => {
+    throw new ApiError({ code: 'network', message: 'No response' });
   });
-  expect(omittedJobCount).toBe(1);
+  expect(incompleteJobCount).toBe(1);
   expect(
     (await readBackup(createPickedFile('a.jsonl', text))).jobs,
-  ).toHaveLength(1);
+  ).toHaveLength(2);
 });

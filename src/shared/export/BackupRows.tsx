@@ -3,7 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFileName } from '../../domain/formats/names';
 import type { RunTaskOptions } from '../../domain/tasks';
-import { writeBackup } from '../../services/export/writeBackup';
+import {
+  writeBackup,
+  type BackupOptions,
+  type BackupResult,
+} from '../../services/export/writeBackup';
 import { Banner } from '../components/Banner';
 import { ListRow } from '../components/ListRow';
 import { usePlatform } from '../context/platform';
@@ -13,13 +17,20 @@ import { ProgressCard } from './ProgressCard';
 import { appendDate } from './useExport';
 import { useProgressTask } from './useProgressTask';
 
-/** Shares a backup of the account, with progress. */
-export function ExportBackupRow(): ReactElement {
+interface ShareBackupRowProps {
+  writeContent: (options: BackupOptions) => Promise<BackupResult>;
+  formatWarning: (incompleteJobCount: number) => string;
+}
+
+/** Shares a backup, with progress. */
+export function ShareBackupRow({
+  writeContent,
+  formatWarning,
+}: ShareBackupRowProps): ReactElement {
   const { t } = useTranslation();
   const { files, clock } = usePlatform();
-  const services = useServices();
   const task = useProgressTask();
-  const [omittedJobCount, setOmittedJobCount] = useState(0);
+  const [incompleteJobCount, setIncompleteJobCount] = useState(0);
 
   function shareBackup(options: RunTaskOptions): Promise<void> {
     const createdAt = new Date(clock.getWallTimeMs()).toISOString();
@@ -30,12 +41,12 @@ export function ExportBackupRow(): ReactElement {
       ),
       mimeType: 'application/octet-stream',
       async writeContent(appendText) {
-        const result = await writeBackup(services, {
+        const result = await writeContent({
           ...options,
           createdAt,
           appendText,
         });
-        setOmittedJobCount(result.omittedJobCount);
+        setIncompleteJobCount(result.incompleteJobCount);
       },
     });
   }
@@ -58,13 +69,21 @@ export function ExportBackupRow(): ReactElement {
           onCancel={task.cancel}
         />
       )}
-      {omittedJobCount > 0 && (
-        <Banner
-          tone="warning"
-          message={t('export.backup.omitted', { count: omittedJobCount })}
-        />
+      {incompleteJobCount > 0 && (
+        <Banner tone="warning" message={formatWarning(incompleteJobCount)} />
       )}
     </>
+  );
+}
+
+export function ExportBackupRow(): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  return (
+    <ShareBackupRow
+      writeContent={options => writeBackup(services, options)}
+      formatWarning={count => t('export.backup.incomplete', { count })}
+    />
   );
 }
 

@@ -81,7 +81,7 @@ export function useExportTrack(): Action<[job: Job]> {
   const services = useServices();
   const shareText = useShareText();
   return useAction(async job => {
-    const { track, isComplete } = await loadJobContent(services, job.id);
+    const { track, isComplete } = await loadJobContent(services, job);
     if (isComplete) {
       await shareText(
         appendDate(job.fieldName, job.startedAt),

@@ -9,6 +9,7 @@ import { useZodForm } from '../../../shared/forms/useZodForm';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { AuthErrorBanner } from '../components/AuthErrorBanner';
 import { EmailField, PasswordField } from '../components/CredentialFields';
+import { OrphanedAccountNotice } from '../components/OrphanedAccountNotice';
 import { SignInLayout } from '../components/SignInLayout';
 import { SingleSignOnButton } from '../components/SingleSignOnButton';
 import { useAuthAction } from '../hooks/useAuthAction';
@@ -18,7 +19,7 @@ export function SignInScreen({
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const auth = useAuth();
-  const { isSessionExpired, lastEmail } = useAuthState();
+  const { isSessionExpired, lastEmail, orphanedAccounts } = useAuthState();
   const action = useAuthAction();
   const form = useZodForm(loginRequestSchema, {
     email: lastEmail ?? '',
@@ -38,6 +39,9 @@ export function SignInScreen({
           message={t('auth.signIn.expiredMessage')}
         />
       )}
+      {orphanedAccounts.map(account => (
+        <OrphanedAccountNotice key={account.id} account={account} />
+      ))}
       <EmailField
         control={form.control}
         name="email"
