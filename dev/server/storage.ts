@@ -54,14 +54,18 @@ export function openFileStorage(filePath: string): Storage {
 
 /**
  * Migrates a new schema in the database at `serverUrl`, and drops it on `close`.
+ * `initialSql` runs in it before the migrations.
  * The returned `databaseUrl` lets further instances share that schema.
  */
 export async function openTemporarySchema(
   serverUrl: string,
+  initialSql = '',
 ): Promise<PostgresStorage & { databaseUrl: string }> {
   const schemaName = `temporary_${randomBytes(8).toString('hex')}`;
   const adminPool = await connectPool(serverUrl);
-  await adminPool.query(`CREATE SCHEMA ${schemaName}`);
+  await adminPool.query(
+    `CREATE SCHEMA ${schemaName}; SET LOCAL search_path = ${schemaName}; ${initialSql}`,
+  );
   const url = new URL(serverUrl);
   url.searchParams.set('options', `-csearch_path=${schemaName}`);
   const storage = await openPostgres(url.href);
