@@ -1,12 +1,10 @@
 import {
   DEFAULT_PATH_OPTIONS,
-  type AccountRecord,
   type BaseRecord,
   type Field,
   type LatLon,
   type Machine,
   type Path,
-  type Resource,
 } from '@furrowline/contracts';
 import { createLocalPlane } from '../../../src/domain/geodesy/localPlane';
 import {
@@ -31,7 +29,7 @@ function createRing(...offsets: OffsetM[]): LatLon[] {
 }
 
 /** Returns a fixed id, and a creation time that orders records by `recordNumber`. */
-function createBaseRecord(recordNumber: number): BaseRecord {
+export function createBaseRecord(recordNumber: number): BaseRecord {
   return {
     id: `de300000-0000-4000-8001-${String(recordNumber).padStart(12, '0')}`,
     createdAt: new Date(Date.UTC(2026, 3, 20, 0, recordNumber)).toISOString(),
@@ -94,10 +92,14 @@ async function createPath(
   return { ...path, ...(await computePathPreview({ field, path, vehicle })) };
 }
 
+export interface DemoFarm {
+  machines: Machine[];
+  fields: Field[];
+  paths: Path[];
+}
+
 /** Returns a farm whose calibrated tractor stands at point A of its first path. */
-export async function createDemoFarm(): Promise<
-  Record<Resource, AccountRecord[]>
-> {
+export async function createDemoFarm(): Promise<DemoFarm> {
   return {
     machines: [MACHINE],
     fields: [HOME_PADDY, PYLON_PADDY, RIVER_PADDY],
@@ -111,6 +113,5 @@ export async function createDemoFarm(): Promise<
       createPath(21, PYLON_PADDY, { name: 'Round the pylon', mode: 'auto' }),
       createPath(22, RIVER_PADDY, { name: 'Whole field', mode: 'auto' }),
     ]),
-    jobs: [],
   };
 }

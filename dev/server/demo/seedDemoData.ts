@@ -1,15 +1,22 @@
 import path from 'node:path';
 import {
   CATALOG_NAMES,
+  encodeTrackChunks,
   MAX_CATALOG_ENTRY_COUNT,
+  packTrackChunks,
   RESOURCES,
 } from '@furrowline/contracts';
 import { readCatalogFile } from '../../../backend/src/catalogs/readCatalogFile';
 import type { Repositories } from '../../../backend/src/repositories/Repositories';
 import { hashPassword } from '../../../backend/src/services/passwordService';
+import {
+  appendTrack,
+  saveSnapshot,
+} from '../../../backend/src/services/records/jobContentService';
 import { createRecord } from '../../../backend/src/services/records/recordService';
 import { EMPTY_ACCOUNT, FARM_ACCOUNT } from './demoAccounts';
 import { createDemoFarm } from './demoFarm';
+import { simulateDemoJobs } from './demoJobs';
 import { createDemoSupportItems } from './demoSupportItems';
 
 const DEALERS_FILE = path.join(__dirname, 'dealers.csv');
@@ -45,14 +52,21 @@ async function seedAccount(
 
 async function seedFarm({ records: repository }: Repositories): Promise<void> {
   const farm = await createDemoFarm();
+  const jobs = await simulateDemoJobs(farm);
+  const records = { ...farm, jobs: jobs.map(({ job }) => job) };
   const scope = { repository, accountId: FARM_ACCOUNT.id, cursor: undefined };
   for (const resource of RESOURCES) {
-    for (const record of farm[resource]) {
+    for (const record of records[resource]) {
       await createRecord(
         { ...scope, resource, id: record.id },
         { record, vectors: {} },
       );
     }
+  }
+  for (const { job, snapshot, track } of jobs) {
+    const jobScope = { ...scope, resource: 'jobs', id: job.id } as const;
+    await saveSnapshot(jobScope, { revision: 1, snapshot });
+    await appendTrack(jobScope, packTrackChunks(encodeTrackChunks(track)));
   }
 }
 
