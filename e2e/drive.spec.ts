@@ -94,6 +94,24 @@ test('a double tap on Pause leaves steering off, and a stopped job can be contin
   expect(await getJobValue(page, 'state')).toBe('ready');
 });
 
+test('a dialog covers neither Pause nor a fault', async ({ page }) => {
+  const dialog = page.getByRole('dialog');
+  await startFarmJob(page, { lengthM: 400 });
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await expect(dialog).toContainText('automatic steering will stop');
+  await getButton(dialog, 'Pause').click();
+  await expect.poll(() => callTerminal(page, 'isEngaged')).toBe(false);
+
+  await getButton(dialog, 'Cancel').click();
+  await getButton(page, 'Back').click();
+  await engageSteering(page, 'Resume');
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Sign out').click();
+  await callTerminal(page, 'takeWheel');
+  await expect(dialog).toContainText('You took the wheel');
+});
+
 test('Pause is one tap away on another tab, and the job can be left for later', async ({
   page,
 }) => {

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { DialogJobBanners } from '../features/drive';
 import { Button } from '../shared/components/Button';
+import { DialogBannerContext } from '../shared/components/Dialog';
 import { EmptyState } from '../shared/components/EmptyState';
 import { LoadFailure } from '../shared/components/LoadFailure';
 import { LoadingState } from '../shared/components/LoadingState';
 import { FeedbackProvider } from '../shared/context/feedback';
 import { usePlatform } from '../shared/context/platform';
+import { ServicesProvider } from '../shared/context/services';
 import { createStyles, useTheme } from '../shared/context/theme';
 import { AccountView } from './AccountView';
 import type { Session } from './createSession';
@@ -36,6 +39,12 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
   const styles = useStyles();
   const isDark = useTheme().name === 'dark';
   const { crashReporter, sound } = usePlatform();
+  const services = useStore(session.store, state => state.account?.services);
+  const dialogBanners = services && (
+    <ServicesProvider value={services}>
+      <DialogJobBanners />
+    </ServicesProvider>
+  );
 
   function handleError(error: Error): void {
     const { jobController } = session.store.getState().account?.services ?? {};
@@ -64,9 +73,11 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
             </EmptyState>
           )}
         >
-          <FeedbackProvider>
-            <SessionView session={session} />
-          </FeedbackProvider>
+          <DialogBannerContext value={dialogBanners}>
+            <FeedbackProvider>
+              <SessionView session={session} />
+            </FeedbackProvider>
+          </DialogBannerContext>
         </ErrorBoundary>
       </View>
     </SafeAreaView>

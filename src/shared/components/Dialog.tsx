@@ -1,10 +1,20 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../context/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+/** Content that stays visible and usable above every dialog. */
+export const DialogBannerContext = createContext<ReactNode>(null);
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -19,25 +29,34 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const banners = useContext(DialogBannerContext);
+  const { top, left, right } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
     <Modal
       transparent
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={styles.dialog}>
-          <Row justify="space-between">
-            <Text role="heading" variant="subheading">
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          {children}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, insets]}
+      >
+        {banners}
+        <View style={styles.frame}>
+          <View style={styles.dialog}>
+            <Row justify="space-between">
+              <Text role="heading" variant="subheading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            {children}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -45,12 +64,12 @@ export function Dialog({
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, scale }) => ({
-  backdrop: {
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    backgroundColor: colors.backdrop,
   },
   dialog: {
     width: '100%',
@@ -64,4 +83,5 @@ const useStyles = createStyles(({ colors, spacing, radii, scale }) => ({
     borderRadius: radii.panel,
     backgroundColor: colors.background,
   },
+  title: { paddingVertical: spacing.sm },
 }));

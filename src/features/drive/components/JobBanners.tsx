@@ -8,7 +8,7 @@ import { RunningJobBar } from './RunningJobBar';
 
 interface JobBannersProps {
   isDriveVisible: boolean;
-  onOpenDrive: () => void;
+  onOpenDrive?: () => void;
 }
 
 /** Stays dismissed until it is mounted again. */
@@ -111,7 +111,7 @@ export function JobBanners({
       )}
       <FaultBanner
         action={
-          isDriveVisible
+          isDriveVisible || !onOpenDrive
             ? undefined
             : { label: t('drive.banner.open'), onPress: onOpenDrive }
         }
@@ -128,6 +128,16 @@ export function JobBanners({
       )}
     </View>
   );
+}
+
+/** Repeats Pause and the faults above a dialog that is open during steering, which covers both. */
+export function DialogJobBanners(): ReactElement | null {
+  const isSteering = useIsSteering();
+  const [hasSteered, setHasSteered] = useState(isSteering);
+  if (isSteering && !hasSteered) {
+    setHasSteered(true);
+  }
+  return hasSteered ? <JobBanners isDriveVisible={false} /> : null;
 }
 
 const styles = StyleSheet.create({ stack: { gap: 1 } });

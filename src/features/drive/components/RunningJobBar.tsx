@@ -13,7 +13,7 @@ import { useDriveState } from '../hooks/useDriveState';
 export function RunningJobBar({
   onOpenDrive,
 }: {
-  onOpenDrive: () => void;
+  onOpenDrive?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -23,23 +23,32 @@ export function RunningJobBar({
     passNumber,
     passCount,
   }));
+  const summary = (
+    <Row isFlexible>
+      <Icon name="steering" size={28} color="successText" />
+      <Column isFlexible gap="none">
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {t(cueKind ? `job.cue.${cueKind}` : 'drive.banner.steering')}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {t('drive.banner.pass', detail)}
+        </Text>
+      </Column>
+    </Row>
+  );
   return (
     <Row style={styles.bar} testID="running-job-bar">
-      <Touchable
-        aria-label={t('drive.banner.open')}
-        onPress={() => onOpenDrive()}
-        style={styles.link}
-      >
-        <Icon name="steering" size={28} color="successText" />
-        <Column isFlexible gap="none">
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {t(cueKind ? `job.cue.${cueKind}` : 'drive.banner.steering')}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {t('drive.banner.pass', detail)}
-          </Text>
-        </Column>
-      </Touchable>
+      {onOpenDrive ? (
+        <Touchable
+          aria-label={t('drive.banner.open')}
+          onPress={() => onOpenDrive()}
+          style={styles.link}
+        >
+          {summary}
+        </Touchable>
+      ) : (
+        summary
+      )}
       <Button
         isLarge
         variant="warning"
@@ -57,11 +66,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingLeft: spacing.md,
     backgroundColor: colors.card,
   },
-  link: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  link: { flex: 1, alignSelf: 'stretch', flexDirection: 'row' },
 }));

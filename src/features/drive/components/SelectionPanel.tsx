@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanningError } from '../../../domain/planner';
 import { Banner } from '../../../shared/components/Banner';
-import { IconButton } from '../../../shared/components/IconButton';
+import { Button } from '../../../shared/components/Button';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { Column, Row } from '../../../shared/components/Stack';
+import { Column } from '../../../shared/components/Stack';
 import { FieldPicker } from '../../../shared/fields/FieldPicker';
 import { PathPicker } from '../../../shared/fields/PathPicker';
 import { FieldRow } from '../../../shared/forms/FieldRow';
@@ -95,40 +95,38 @@ export function SelectionPanel({
       {!isLoading && !(machine && path) && <SetupPrompt {...records} />}
       {preparation.error && <PreparationError {...preparation} />}
       <UnfinishedJobs />
+      <JobNotice />
+      <LoadProgress />
       {machine && (
-        <Row align="flex-end">
-          <Column isFlexible>
-            <MachinePicker
-              machines={machines}
-              machineId={machine.id}
-              presetId={preset?.id}
-              onChange={onChange}
+        <MachinePicker
+          machines={machines}
+          machineId={machine.id}
+          presetId={preset?.id}
+          onChange={onChange}
+        />
+      )}
+      {machine && field && (
+        <Column gap="none">
+          <FieldRow>
+            <FieldPicker
+              fieldId={field.id}
+              onChange={fieldId => onChange({ fieldId })}
             />
-          </Column>
-          <IconButton
-            variant="outlined"
+            <PathPicker
+              fieldId={field.id}
+              pathId={path?.id}
+              onChange={pathId => onChange({ fieldId: field.id, pathId })}
+            />
+          </FieldRow>
+          <Button
+            variant="link"
             icon="tune-variant"
             label={t('drive.adjust')}
             isDisabled={!isReady}
             onPress={() => setIsAdjusting(true)}
           />
-        </Row>
+        </Column>
       )}
-      {machine && field && (
-        <FieldRow>
-          <FieldPicker
-            fieldId={field.id}
-            onChange={fieldId => onChange({ fieldId })}
-          />
-          <PathPicker
-            fieldId={field.id}
-            pathId={path?.id}
-            onChange={pathId => onChange({ fieldId: field.id, pathId })}
-          />
-        </FieldRow>
-      )}
-      <LoadProgress />
-      <JobNotice />
     </>
   );
 }

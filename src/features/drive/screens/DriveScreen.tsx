@@ -1,4 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../shared/components/IconButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { useServices } from '../../../shared/context/services';
 import { useTheme } from '../../../shared/context/theme';
@@ -26,6 +28,7 @@ import type { MapOrientation } from '../utils/followCamera';
 const PANEL_RESTING_RATIO = 0.57;
 
 export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
+  const { t } = useTranslation();
   const { jobController } = useServices();
   const { isTablet } = useTheme();
   const map = useMapController();
@@ -84,10 +87,18 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
       }
       notice={<CueCard />}
       buttons={
-        <CameraButton
-          orientation={orientation}
-          onOrientationChange={setOrientation}
-        />
+        <>
+          <CameraButton
+            orientation={orientation}
+            onOrientationChange={setOrientation}
+          />
+          <IconButton
+            variant="map"
+            icon="cog-outline"
+            label={t('settings.title')}
+            onPress={() => props.navigation.navigate('Settings')}
+          />
+        </>
       }
       footer={footer}
       restingRatio={PANEL_RESTING_RATIO}
