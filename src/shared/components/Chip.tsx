@@ -34,7 +34,12 @@ export function Chip({
   return (
     <View style={[styles.chip, { borderColor }]}>
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text variant="captionStrong" color={color} testID={testID}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        testID={testID}
+      >
         {label}
       </Text>
     </View>

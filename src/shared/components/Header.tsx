@@ -44,5 +44,9 @@ const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1, paddingHorizontal: spacing.md - spacing.xs },
+  title: {
+    flex: 1,
+    paddingHorizontal: spacing.md - spacing.xs,
+    marginVertical: spacing.xs,
+  },
 }));

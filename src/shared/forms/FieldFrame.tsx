@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
+import { LabelLayoutContext } from './FieldRow';
 
 export interface FieldFrameProps {
   label: string;
@@ -18,12 +19,24 @@ export function FieldFrame({
   errorMessage,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactElement {
+  const labelLayout = useContext(LabelLayoutContext);
   return (
     <Column gap="xs">
       {!isLabelHidden && (
-        <Text variant="label" color="secondaryText">
-          {label}
-        </Text>
+        <Column
+          justify="flex-end"
+          style={{ minHeight: labelLayout?.minHeight }}
+        >
+          <Text
+            variant="label"
+            color="secondaryText"
+            onLayout={event =>
+              labelLayout?.onHeightChange(event.nativeEvent.layout.height)
+            }
+          >
+            {label}
+          </Text>
+        </Column>
       )}
       {children}
       {!!errorMessage && (

@@ -35,7 +35,7 @@ export function Picker<Value>({
         onPress={() => setIsOpen(true)}
         style={styles.trigger}
       >
-        <Text numberOfLines={1} color={selection ? 'text' : 'secondaryText'}>
+        <Text numberOfLines={2} color={selection ? 'text' : 'secondaryText'}>
           {text}
         </Text>
         <Icon name="chevron-down" color="secondaryText" />

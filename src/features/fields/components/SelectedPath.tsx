@@ -71,7 +71,7 @@ export function SelectedPath({
       <Row>
         <IconTile icon={PATH_MODE_ICONS[path.mode]} />
         <Column isFlexible gap="none">
-          <Text variant="subheading" testID="selected-path">
+          <Text variant="subheading" numberOfLines={2} testID="selected-path">
             {path.name}
           </Text>
           <Text variant="caption" color="secondaryText">

@@ -69,7 +69,9 @@ export function OfflineEntryCard({
           <IconTile icon="map-outline" />
         )}
         <Column isFlexible gap="xs">
-          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </Text>
           <Row isWrapping gap="xs">
             {isPending ? (
               <Chip
