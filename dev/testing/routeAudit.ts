@@ -1,5 +1,10 @@
 // Checks a route by brute force, with none of the planner's own collision code.
-import type { Point, Route, RouteSegment } from '@furrowline/contracts';
+import type {
+  Point,
+  Route,
+  RouteSegment,
+  SegmentKind,
+} from '@furrowline/contracts';
 import { isReplayedPath } from '../../src/domain/boundary/accuracy';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import {
@@ -14,7 +19,12 @@ import {
   rotatePoints,
   wrapAngleRad,
 } from '../../src/domain/geometry';
-import type { PlanRequest } from '../../src/domain/planner';
+import {
+  type PlanRequest,
+  planRoute,
+  type RoutePlan,
+} from '../../src/domain/planner';
+import { runTaskSync } from '../../src/domain/tasks';
 
 interface Chord {
   start: Point;
@@ -128,4 +138,20 @@ export function auditRoute(
     }
   });
   return [...violations];
+}
+
+/** Plans `request`, and throws unless its route passes `auditRoute`. */
+export function planAuditedRoute(
+  request: PlanRequest,
+): RoutePlan & { listSegments: (kind: SegmentKind) => RouteSegment[] } {
+  const plan = runTaskSync(planRoute(request));
+  const violations = auditRoute(request, plan.route);
+  if (violations.length > 0) {
+    throw new Error(violations.join('\n'));
+  }
+  return {
+    ...plan,
+    listSegments: kind =>
+      plan.route.segments.filter(segment => segment.kind === kind),
+  };
 }

@@ -70,7 +70,17 @@ export function scanBands(region: Region, layout: BandLayout): Band[] {
 
 /** Returns the x ranges over which the centre line of `band` is inside the region. */
 export function findCentreIntervals(band: Band): Interval[] {
-  const crossings = band.crossings.sort((first, second) => first - second);
+  const { crossings } = band;
+  if (crossings.length === 2) {
+    // The usual case, which is much faster without a sort.
+    return [
+      {
+        start: Math.min(crossings[0], crossings[1]),
+        end: Math.max(crossings[0], crossings[1]),
+      },
+    ];
+  }
+  crossings.sort((first, second) => first - second);
   const intervals: Interval[] = [];
   for (let index = 1; index < crossings.length; index += 2) {
     intervals.push({ start: crossings[index - 1], end: crossings[index] });
@@ -88,8 +98,14 @@ export function findInsideIntervals(band: Band): Interval[] {
 
 /** Returns the x ranges over which any part of the width of `band` is inside the region. */
 export function findTouchingIntervals(band: Band): Interval[] {
-  return mergeIntervals(
-    findCentreIntervals(band).concat(band.edgeRanges),
-    1e-6,
-  );
+  const { crossings, edgeRanges } = band;
+  if (crossings.length === 2 && edgeRanges.length === 2) {
+    return [
+      {
+        start: Math.min(edgeRanges[0].start, edgeRanges[1].start),
+        end: Math.max(edgeRanges[0].end, edgeRanges[1].end),
+      },
+    ];
+  }
+  return mergeIntervals(findCentreIntervals(band).concat(edgeRanges), 1e-6);
 }

@@ -9,7 +9,7 @@ import {
   type ConnectionSpace,
   findDirectConnection,
 } from './directConnection';
-import { createTransitPlanner, type TransitPlanner } from './roadmap';
+import { createTransitPlanner, type TransitPlanner } from './transits';
 
 export interface ConnectionLimits {
   allowTransit: boolean;

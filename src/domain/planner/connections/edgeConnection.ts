@@ -2,7 +2,6 @@ import type { Task } from '../../tasks';
 import {
   computeCurveLength,
   computeEndPose,
-  createArc,
   type Curve,
   invertCurve,
   type Pose,

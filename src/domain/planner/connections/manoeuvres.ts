@@ -25,6 +25,11 @@ export interface Steering {
   allowReverse: boolean;
 }
 
+interface EndArcs extends Steering, Pick<Manoeuvre, 'firstSide' | 'lastSide'> {
+  start: Pose;
+  end: Pose;
+}
+
 const FULL_TURN_RAD = 2 * Math.PI;
 /** Keeps a sweep that rounding made slightly negative from becoming a full circle. */
 const SWEEP_TOLERANCE_RAD = 1e-6;
@@ -59,6 +64,37 @@ function createReverseVariant(
   return { firstSide, middleSide, lastSide, firstM, middleM, lastM, costM };
 }
 
+/** Adds a manoeuvre and its reverse variant. `entryRad` and `exitRad` are the headings at the two ends of its middle part. */
+function addManoeuvre(
+  manoeuvres: Manoeuvre[],
+  { start, end, firstSide, lastSide, turnRadiusM, allowReverse }: EndArcs,
+  middleSide: number,
+  entryRad: number,
+  exitRad: number,
+  middleM: number,
+): void {
+  const firstM =
+    turnRadiusM * wrapForward(firstSide * (entryRad - start.angleRad));
+  const lastM = turnRadiusM * wrapForward(lastSide * (end.angleRad - exitRad));
+  const costM = firstM + middleM + lastM;
+  const manoeuvre = {
+    firstSide,
+    middleSide,
+    lastSide,
+    firstM,
+    middleM,
+    lastM,
+    costM,
+  };
+  if (middleM >= 0) {
+    manoeuvres.push(manoeuvre);
+  }
+  const variant = allowReverse && createReverseVariant(manoeuvre, turnRadiusM);
+  if (variant) {
+    manoeuvres.push(variant);
+  }
+}
+
 /** Returns the Dubins paths from `start` to `end` and, with reverse, the three-part Reeds-Shepp paths. */
 export function listManoeuvres(
   start: Pose,
@@ -67,45 +103,20 @@ export function listManoeuvres(
 ): Manoeuvre[] {
   const manoeuvres: Manoeuvre[] = [];
 
-  /** `entryRad` and `exitRad` are the headings at the two ends of the middle part. */
-  function addManoeuvre(
-    firstSide: number,
-    middleSide: number,
-    lastSide: number,
-    entryRad: number,
-    exitRad: number,
-    middleM: number,
-  ): void {
-    const firstM =
-      turnRadiusM * wrapForward(firstSide * (entryRad - start.angleRad));
-    const lastM =
-      turnRadiusM * wrapForward(lastSide * (end.angleRad - exitRad));
-    const costM = firstM + middleM + lastM;
-    const manoeuvre = {
-      firstSide,
-      middleSide,
-      lastSide,
-      firstM,
-      middleM,
-      lastM,
-      costM,
-    };
-    if (middleM >= 0) {
-      manoeuvres.push(manoeuvre);
-    }
-    const variant =
-      allowReverse && createReverseVariant(manoeuvre, turnRadiusM);
-    if (variant) {
-      manoeuvres.push(variant);
-    }
-  }
-
   const startNormalX = -turnRadiusM * Math.sin(start.angleRad);
   const startNormalY = turnRadiusM * Math.cos(start.angleRad);
   const endNormalX = -turnRadiusM * Math.sin(end.angleRad);
   const endNormalY = turnRadiusM * Math.cos(end.angleRad);
   for (let firstSide = 1; firstSide >= -1; firstSide -= 2) {
     for (let lastSide = 1; lastSide >= -1; lastSide -= 2) {
+      const ends = {
+        start,
+        end,
+        firstSide,
+        lastSide,
+        turnRadiusM,
+        allowReverse,
+      };
       // The vector between the centres of the first and the last arc.
       const dx =
         end.x + lastSide * endNormalX - start.x - firstSide * startNormalX;
@@ -121,10 +132,10 @@ export function listManoeuvres(
       if (lineM >= 0) {
         const tiltRad = offsetM === 0 ? 0 : Math.atan2(offsetM, lineM);
         const forwardRad = directionRad - tiltRad;
-        addManoeuvre(firstSide, 0, lastSide, forwardRad, forwardRad, lineM);
+        addManoeuvre(manoeuvres, ends, 0, forwardRad, forwardRad, lineM);
         if (allowReverse && lineM <= MAX_REVERSE_LINE_RADII * turnRadiusM) {
           const reverseRad = directionRad + tiltRad + Math.PI;
-          addManoeuvre(firstSide, 0, lastSide, reverseRad, reverseRad, -lineM);
+          addManoeuvre(manoeuvres, ends, 0, reverseRad, reverseRad, -lineM);
         }
       }
       if (offsetM === 0 && distanceM < 4 * turnRadiusM) {
@@ -133,9 +144,9 @@ export function listManoeuvres(
           const halfRad = sign * spreadRad + (firstSide * Math.PI) / 2;
           const middleM = turnRadiusM * wrapForward(2 * firstSide * halfRad);
           addManoeuvre(
-            firstSide,
+            manoeuvres,
+            ends,
             -firstSide,
-            lastSide,
             directionRad + halfRad,
             directionRad - halfRad,
             middleM,

@@ -1,30 +1,34 @@
 import type { Point } from '@furrowline/contracts';
 import {
-  computeBounds,
-  computeDirectionRad,
   computeDistance,
   computeSignedArea,
-  findSegmentIntersection,
   interpolatePoint,
-  movePoint,
   type Region,
   type Ring,
-  subtractRegion,
-  uniteRegions,
-  wrapAngleRad,
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Curve } from '../curves/curve';
-import { createEdgeSearch } from '../footprint/edgeSearch';
 import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { type ChainCircle, wrapCircleChain } from './circleChain';
-import { countVertices, erodeOutline } from './outline';
+import { erodeOutline, listCorners } from './outline';
+import {
+  CIRCLE_TOLERANCE_M,
+  listPivots,
+  type Pivot,
+  subtractDiscs,
+} from './pivots';
 
 /** A closed, drivable curve with the boundary or an obstacle on its right. */
 export interface Contour {
   curve: Curve;
   isAroundObstacle: boolean;
+}
+
+export interface ContourSet {
+  contours: Contour[];
+  /** Where the centre of the turning circle can be. Each of its rings yields one contour. */
+  centreRegion: Region;
 }
 
 export interface ContourOptions {
@@ -36,17 +40,11 @@ export interface ContourOptions {
   rightRadiusM: number;
 }
 
-/** The centre of the turn around a corner that points into the field. */
-interface Pivot extends Point {
-  /** How far that turn swings beyond the parallels to the corner's sides. */
-  bulgeM: number;
-}
-
-const DISCS_PER_STEP = 8;
 const CORNERS_PER_STEP = 100;
+const MAX_RETRY_COUNT = 2;
+const RETRY_DEPTH_STEP_M = 0.15;
 /** Exceeds the error of the polygons that stand for circles. */
 const CIRCLE_SLACK_M = 0.025;
-const CIRCLE_TOLERANCE_M = 0.01;
 const ROUNDING_ERROR_M = 0.001;
 
 /** Returns the smallest depth at which a contour contains the footprint at any steering angle. */
@@ -56,85 +54,6 @@ export function computeSafeDepthM({
   outline,
 }: Workspace): number {
   return halfWidthM + swingM + outline.toleranceM + 2 * CIRCLE_SLACK_M;
-}
-
-function listCorners(
-  ring: Ring,
-): { point: Point; incomingRad: number; deflectionRad: number }[] {
-  const directions = ring.map((point, index) =>
-    computeDirectionRad(point, ring[(index + 1) % ring.length]),
-  );
-  return ring.map((point, index) => {
-    const incomingRad = directions[(index + ring.length - 1) % ring.length];
-    return {
-      point,
-      incomingRad,
-      deflectionRad: wrapAngleRad(directions[index] - incomingRad),
-    };
-  });
-}
-
-/** Returns the centre of the turn around each reflex corner: up to `setbackM` behind it, at most halfway through the obstacle. */
-function listPivots(ring: Ring, setbackM: number): Pivot[] {
-  const { findEdges } = createEdgeSearch([ring]);
-  return listCorners(ring)
-    .filter(corner => corner.deflectionRad < 0)
-    .map(({ point, incomingRad, deflectionRad }) => {
-      const outwardRad = incomingRad + (deflectionRad - Math.PI) / 2;
-      const rayEnd = movePoint(point, outwardRad, 2 * setbackM);
-      let distanceM = setbackM;
-      const { minX, minY, maxX, maxY } = computeBounds([point, rayEnd]);
-      for (const { start, end } of findEdges(minX, minY, maxX, maxY)) {
-        const crossing =
-          start !== point &&
-          end !== point &&
-          findSegmentIntersection(point, rayEnd, start, end);
-        distanceM = crossing
-          ? Math.min(distanceM, computeDistance(point, crossing) / 2)
-          : distanceM;
-      }
-      return {
-        ...movePoint(point, outwardRad, distanceM),
-        bulgeM: distanceM * (1 - Math.cos(deflectionRad / 2)),
-      };
-    });
-}
-
-function createDisc(centre: Point, radiusM: number): Ring {
-  const count = Math.ceil(
-    Math.PI / Math.acos(1 - CIRCLE_TOLERANCE_M / radiusM),
-  );
-  return Array.from({ length: count }, (_, index) =>
-    movePoint(centre, (2 * Math.PI * index) / count, radiusM),
-  );
-}
-
-function* subtractDiscs(
-  source: Region,
-  centres: readonly Point[],
-  radiusM: number,
-): Task<Region> {
-  let region = source;
-  let pending: Region = [];
-  for (let index = 0; index < centres.length; index += DISCS_PER_STEP) {
-    yield 0;
-    pending = pending.concat(
-      uniteRegions(
-        centres
-          .slice(index, index + DISCS_PER_STEP)
-          .map(centre => createDisc(centre, radiusM)),
-      ),
-    );
-    if (
-      index + DISCS_PER_STEP >= centres.length ||
-      3 * countVertices(pending) > countVertices(region)
-    ) {
-      yield 0;
-      region = subtractRegion(region, pending);
-      pending = [];
-    }
-  }
-  return region;
 }
 
 /** A convex vertex of `ring` is the centre of a left turn; a concave one lies `pivotDistanceM` from the centre of a right turn. */
@@ -190,14 +109,11 @@ function* createChain(
   return chain;
 }
 
-/**
- * Rolls the turning circle along the inside of the outline, `depthM` from it. Returns
- * the curves that the circle traces, and the region that its centre can reach.
- */
-export function* traceContours(
+/** Rolls the turning circle along the inside of the outline, `depthM` from it. */
+function* rollCircle(
   { outline, freeSpace }: Workspace,
   { depthM, leftRadiusM, rightRadiusM }: ContourOptions,
-): Task<{ contours: Contour[]; centreRegion: Region }> {
+): Task<ContourSet> {
   const setbackM = Math.max(0, rightRadiusM + CIRCLE_SLACK_M - depthM);
   const pivotDistanceM = depthM + setbackM + leftRadiusM;
   const pivots: Pivot[] = [];
@@ -224,4 +140,26 @@ export function* traceContours(
     }
   }
   return { contours, centreRegion };
+}
+
+/** Returns the drivable contours at `options.depthM`, or slightly deeper where a jagged corner makes one fail its footprint test. */
+export function* traceContours(
+  workspace: Workspace,
+  options: ContourOptions,
+): Task<ContourSet> {
+  const countFailures = (set: ContourSet): number =>
+    set.centreRegion.length - set.contours.length;
+  let best = yield* rollCircle(workspace, options);
+  for (
+    let retry = 1;
+    retry <= MAX_RETRY_COUNT && countFailures(best) > 0;
+    retry++
+  ) {
+    const deeper = yield* rollCircle(workspace, {
+      ...options,
+      depthM: options.depthM + retry * RETRY_DEPTH_STEP_M,
+    });
+    best = countFailures(deeper) < countFailures(best) ? deeper : best;
+  }
+  return best;
 }

@@ -1,8 +1,11 @@
 import {
+  computeDirectionRad,
+  computePolylineLength,
   offsetRegion,
   type Region,
   type Ring,
   simplifyPolyline,
+  wrapAngleRad,
 } from '../../geometry';
 import type { Task } from '../../tasks';
 import { simplifyInSteps } from '../route/storedPolyline';
@@ -19,6 +22,8 @@ export interface Outline {
 const MIN_TOLERANCE_M = 0.05;
 const MAX_TOLERANCE_M = 0.8;
 const MAX_VERTEX_COUNT = 400;
+/** A boundary that changes its bend more often shows position noise, which the laps should not follow. */
+const MIN_INFLECTION_SPACING_M = 12;
 
 export function countVertices(region: Region): number {
   return region.reduce((count, ring) => count + ring.length, 0);
@@ -40,6 +45,34 @@ function* simplifyLongRing(ring: Ring, toleranceM: number): Task<Ring> {
   return simplified.length >= 3 ? simplified : ring;
 }
 
+export function listCorners(
+  ring: Ring,
+): { point: Point; incomingRad: number; deflectionRad: number }[] {
+  const directions = ring.map((point, index) =>
+    computeDirectionRad(point, ring[(index + 1) % ring.length]),
+  );
+  return ring.map((point, index) => {
+    const incomingRad = directions[(index + ring.length - 1) % ring.length];
+    return {
+      point,
+      incomingRad,
+      deflectionRad: wrapAngleRad(directions[index] - incomingRad),
+    };
+  });
+}
+
+function isJagged(ring: Ring): boolean {
+  const corners = listCorners(ring);
+  const inflectionCount = corners.filter(
+    ({ deflectionRad }, index) =>
+      deflectionRad * corners[(index + 1) % corners.length].deflectionRad < 0,
+  ).length;
+  return (
+    inflectionCount * MIN_INFLECTION_SPACING_M >
+    computePolylineLength([...ring, ring[0]])
+  );
+}
+
 export function* createOutline(source: Region): Task<Outline> {
   for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
     const region: Ring[] = [];
@@ -47,7 +80,10 @@ export function* createOutline(source: Region): Task<Outline> {
       region.push(yield* simplifyLongRing(ring, toleranceM));
     }
     const vertexCount = countVertices(region);
-    if (vertexCount <= MAX_VERTEX_COUNT || toleranceM >= MAX_TOLERANCE_M) {
+    if (
+      (vertexCount <= MAX_VERTEX_COUNT && !region.slice(0, 1).some(isJagged)) ||
+      toleranceM >= MAX_TOLERANCE_M
+    ) {
       return {
         region,
         toleranceM: vertexCount === countVertices(source) ? 0 : toleranceM,

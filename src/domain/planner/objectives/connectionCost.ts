@@ -31,7 +31,7 @@ export function computeSteeringCostM(
     (sumRad, arc) => sumRad + Math.abs(arc.curvature * arc.lengthM),
     0,
   );
-  return STEERING_COST_FACTOR * turnRadiusM * sweepRad;
+  return STEERING_COST_FACTOR * turnRadiusM * Math.min(sweepRad, 2 * Math.PI);
 }
 
 export function computeManualCostM(separationM: number): number {

@@ -134,22 +134,33 @@ export function* improveTour(
 
   // A Set iterates over the ends that are added during the iteration, so it serves as the queue.
   const pendingEnds = new Set(mates.keys());
-  for (const end of pendingEnds) {
-    if (effort.count > nextYieldEffort) {
-      nextYieldEffort = effort.count + EFFORT_PER_STEP;
-      yield 1 - pendingEnds.size / mates.length;
-    }
-    pendingEnds.delete(end);
-    const ends = [mates[end], end];
-    if (!extendExchange(ends, mateCostsM[end])) {
-      continue;
-    }
+
+  function markChanged(end: number): void {
+    mateCostsM[end] = getCostM(end, mates[end]);
     pendingEnds.add(end);
-    if (yield* verifyExchange(ends)) {
-      applyExchange(tour, ends);
-      for (const changedEnd of ends) {
-        mateCostsM[changedEnd] = getCostM(changedEnd, mates[changedEnd]);
-        pendingEnds.add(changedEnd);
+  }
+
+  while (pendingEnds.size > 0) {
+    for (const end of pendingEnds) {
+      if (effort.count > nextYieldEffort) {
+        nextYieldEffort = effort.count + EFFORT_PER_STEP;
+        yield 1 - pendingEnds.size / mates.length;
+      }
+      pendingEnds.delete(end);
+      const ends = [mates[end], end];
+      if (extendExchange(ends, mateCostsM[end])) {
+        pendingEnds.add(end);
+        if (yield* verifyExchange(ends)) {
+          applyExchange(tour, ends);
+          ends.forEach(markChanged);
+        }
+      }
+    }
+    for (let end = 0; end < endCount; end++) {
+      const link = mates[end] < end ? getLink(end, mates[end]) : null;
+      while (link && !link.isResolved) {
+        yield* graph.refineLink(link);
+        [end, mates[end]].forEach(markChanged);
       }
     }
   }

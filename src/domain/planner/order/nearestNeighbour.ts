@@ -10,13 +10,13 @@ import {
 
 const DISTANT_CANDIDATE_COUNT = 6;
 
-/** Refines `links` in order of their lower bounds until the cheapest one is known. */
+/** Refines `links` in order of their lower bounds until the cheapest is known. Transits wait: the local search removes most. */
 function* findCheapestLink(
   graph: LinkGraph,
   links: Link[],
 ): Task<Link | undefined> {
   let cheapest = findMinimum(links, link => link.costM);
-  while (cheapest && !cheapest.isResolved) {
+  while (cheapest && !cheapest.isResolved && !cheapest.needsTransit) {
     yield* graph.refineLink(cheapest);
     cheapest = findMinimum(links, link => link.costM);
   }

@@ -82,10 +82,14 @@ export function* orderLaps(
       .map(lap => lap.parent),
   );
   pending = pending.filter(lap => !duplicates.has(lap));
+  // Without an entrance, the route ends on a long lap, and of two similar ones on the farther.
   const finalLap = findMinimum(
     pending.filter(lap => !lap.parent && !lap.isAroundObstacle),
     lap =>
-      entrance ? measureDistance(lap, entrance) : -lap.loops[0].stations.length,
+      entrance
+        ? measureDistance(lap, entrance)
+        : -computeCurveLength(lap.curve) -
+          (start ? measureDistance(lap, start) : 0),
   );
   const maxStationCount = Math.max(
     ...pending.map(lap => lap.loops[0].stations.length),

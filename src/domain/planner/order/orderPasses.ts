@@ -25,6 +25,7 @@ export interface OrderedPasses {
 
 const MOVED_START_COST_M = 1000;
 const STAGE_CHANGE_COST_M = 300;
+const CONVERGED_COST_M = 0.1;
 const MAX_NEAR_END_COUNT = 96;
 /** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */
 const MULTI_START_EFFORT_BUDGET = 14_000;
@@ -94,9 +95,12 @@ export function* orderPasses(
   };
   const lastEnd = graph.exits.length - 1;
 
-  const tours = [];
+  const tours: { entries: number[]; costM: number }[] = [];
   for (const firstEntry of isStartFixed ? [0] : [0, lastEnd, 1, lastEnd - 1]) {
-    if (graph.effort.count > MULTI_START_EFFORT_BUDGET) {
+    const hasConverged =
+      tours.length > 1 &&
+      Math.abs(tours[0].costM - tours[1].costM) < CONVERGED_COST_M;
+    if (hasConverged || graph.effort.count > MULTI_START_EFFORT_BUDGET) {
       break;
     }
     const entries = yield* scaleProgress(

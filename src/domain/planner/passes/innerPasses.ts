@@ -34,6 +34,7 @@ export interface PassLayout {
 const EDGE_DIRECTION_COUNT = 16;
 const UNIFORM_DIRECTION_COUNT = 180;
 const SHORTLIST_DIRECTION_COUNT = 12;
+const SHORTLIST_COST_RATIO = 1.25;
 /** A sliver at either side gets no pass of its own if it has at most this share of the region's area. */
 const MAX_SLIVER_AREA_RATIO = 0.002;
 /** Passes that are almost parallel to a field's parallel sides look like a mistake, so they are made parallel. */
@@ -141,15 +142,22 @@ export function shortlistDirections(
     ...listEdgeDirections(region, EDGE_DIRECTION_COUNT),
     ...listUniformDirections(UNIFORM_DIRECTION_COUNT),
   ];
-  return selectLowest(
+  const ranked = selectLowest(
     [
       ...mainDirections,
       ...otherDirections.filter(directionRad => !isSkewed(directionRad)),
-    ],
+    ].map(directionRad => ({
+      directionRad,
+      costM: estimateDirectionCostM(coarse.region, directionRad, workspace),
+    })),
     SHORTLIST_DIRECTION_COUNT,
-    directionRad =>
-      estimateDirectionCostM(coarse.region, directionRad, workspace),
+    ({ costM }) => costM,
   );
+  const maxCostM =
+    SHORTLIST_COST_RATIO * ranked[0].costM + Math.PI * workspace.turnRadiusM;
+  return ranked
+    .filter(({ costM }) => costM <= maxCostM)
+    .map(({ directionRad }) => directionRad);
 }
 
 /** Returns up to `maxCount` layouts for a connected `region`, the most promising first. */
