@@ -15,7 +15,12 @@ import type { Guidance, MachineMotion } from './guidance';
 import { translatePoints } from './measuredLine';
 import type { NavigationView } from './navigationView';
 import { findNextIndex, type RouteContext } from './nextPass';
-import { addNudge, findOffsetToMachine, measureLateralOffsetM } from './nudge';
+import {
+  addNudge,
+  clampOffset,
+  findOffsetToMachine,
+  measureLateralOffsetM,
+} from './nudge';
 import { type EngageLimits, findPassEntry, type PassEntry } from './passEntry';
 import {
   createPassFitter,
@@ -232,7 +237,7 @@ export class RouteNavigator implements RouteContext {
   }
 
   setOffset(offset: Point): void {
-    this.editProgress({ ...this.progress, offset });
+    this.editProgress({ ...this.progress, offset: clampOffset(this, offset) });
   }
 
   skipPass(): void {

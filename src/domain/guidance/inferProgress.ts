@@ -1,13 +1,10 @@
 import type { Coverage } from '../coverage/coverage';
 import { type Interval, movePoint } from '../geometry';
 import type { Task } from '../tasks';
-import { getPoseAt, type MeasuredLine } from './measuredLine';
+import { getPoseAt, type MeasuredLine, translatePoints } from './measuredLine';
+import type { RouteContext } from './nextPass';
 import type { RouteModel } from './routeModel';
-import {
-  addDrivenIntervals,
-  INITIAL_PROGRESS,
-  type WorkProgress,
-} from './workProgress';
+import { addDrivenIntervals, type WorkProgress } from './workProgress';
 
 const SAMPLE_COUNT = 40;
 /** Positions across a swath, as fractions of its width, that must all be covered. */
@@ -38,17 +35,24 @@ function findCoveredIntervals(
   });
 }
 
-/** Derives the progress on a route from ground that was covered on another route or by another job. */
+/** Derives the progress on a route, as nudged, from ground that was covered on another route or by another job. */
 export function* inferProgress(
-  model: RouteModel,
+  context: RouteContext,
   coverage: Coverage,
 ): Task<WorkProgress> {
-  let progress = INITIAL_PROGRESS;
+  const { model, fitPass } = context;
+  let { progress } = context;
   if (coverage.getAreaM2() === 0) {
     return progress;
   }
   for (const index of model.workingIndexes) {
-    const intervals = findCoveredIntervals(model, model.lines[index], coverage);
+    const line = model.lines[index];
+    const { shift } = fitPass({ segmentIndex: index, isOpposite: false })!;
+    const shiftedLine = {
+      ...line,
+      points: translatePoints(line.points, shift),
+    };
+    const intervals = findCoveredIntervals(model, shiftedLine, coverage);
     progress = addDrivenIntervals(model, progress, index, intervals);
     yield index / model.segments.length;
   }

@@ -23,18 +23,22 @@ export function measureLateralOffsetM(
   return Math.round(offsetM * 1000) / 1000 || 0;
 }
 
-/** Returns the offset after a nudge of `deltaM` to the right. It never exceeds the implement width. */
+/** Limits `offset` to the implement width, so that no obstacle fits between a pass and its shifted swath. */
+export function clampOffset({ model }: RouteContext, offset: Point): Point {
+  const maxRatio =
+    model.vehicle.implementWidthM / Math.hypot(offset.x, offset.y);
+  return scaleVector(offset, Math.min(1, maxRatio));
+}
+
+/** Returns the offset after a nudge of `deltaM` to the right. */
 export function addNudge(
-  { model, progress }: RouteContext,
+  { progress }: RouteContext,
   position: PassPosition,
   pose: Pose | null,
   deltaM: number,
 ): Point {
   const rightRad = getForwardRad(position, pose) - Math.PI / 2;
-  const offset = movePoint(progress.offset, rightRad, deltaM);
-  const maxRatio =
-    model.vehicle.implementWidthM / Math.hypot(offset.x, offset.y);
-  return scaleVector(offset, Math.min(1, maxRatio));
+  return movePoint(progress.offset, rightRad, deltaM);
 }
 
 /** Returns the offset that puts the nearest pass, or pass `passNumber`, under a machine aligned with it. */

@@ -15,6 +15,8 @@ export type PauseCause =
   | 'terminalDisengaged'
   /** The route could not be kept up to date on the terminal. */
   | 'guidanceFailed'
+  /** An edit, here or on another device, invalidated the route or the terminal's configuration. */
+  | 'recordsChanged'
   | 'batteryCritical'
   | 'storageFailed'
   | 'linkLost'

@@ -10,7 +10,10 @@ describe.each([
   [{ type: 'disengaged', cause: 'fixLost' }, { running: 'paused' }],
   [{ type: 'disengaged', cause: 'linkLost' }, { running: 'interrupted' }],
   [{ type: 'disengaged', cause: 'appRestarted' }, { running: 'interrupted' }],
-  [{ type: 'lastPassEnded' }, { running: 'completed' }],
+  [
+    { type: 'lastPassEnded' },
+    { running: 'completed', paused: 'completed', interrupted: 'completed' },
+  ],
   [
     { type: 'stopRequested' },
     { running: 'stopped', paused: 'stopped', interrupted: 'stopped' },

@@ -14,7 +14,6 @@ export type JobEvent =
 
 /** Returns the status after `event`, or `status` itself when the event does not apply. */
 export function reduceJobStatus(status: JobStatus, event: JobEvent): JobStatus {
-  const isRunning = status.state === 'running';
   switch (event.type) {
     case 'engaged':
       return isEngageable(status.state)
@@ -23,7 +22,7 @@ export function reduceJobStatus(status: JobStatus, event: JobEvent): JobStatus {
     case 'disengaged': {
       const { cause } = event;
       const isInterruption = cause === 'linkLost' || cause === 'appRestarted';
-      return isRunning
+      return status.state === 'running'
         ? {
             state: isInterruption ? 'interrupted' : 'paused',
             pauseCause: cause,
@@ -31,7 +30,9 @@ export function reduceJobStatus(status: JobStatus, event: JobEvent): JobStatus {
         : status;
     }
     case 'lastPassEnded':
-      return isRunning ? { state: 'completed', pauseCause: null } : status;
+      return isUnfinished(status.state)
+        ? { state: 'completed', pauseCause: null }
+        : status;
     case 'stopRequested':
       return isUnfinished(status.state)
         ? { state: 'stopped', pauseCause: null }

@@ -38,6 +38,8 @@ export class Engagement {
   private readonly deadlineMs: number;
   private held: { routeRevision: number; plan: SteeringPlan } | null = null;
   private pendingPlan: SteeringPlan | null = null;
+  /** Null until the first command is sent. */
+  private configurationHash: number | null = null;
 
   /** `tapStatus` is the status that the operator saw when tapping. */
   constructor(
@@ -62,6 +64,19 @@ export class Engagement {
 
   cancel(): void {
     this.isCancelled = true;
+  }
+
+  /** Returns whether `session.current` no longer permits the configuration or the plans in use. */
+  isOutdated(): boolean {
+    const { configurationHash, isRouteOutdated } = this.session.current;
+    return (
+      this.configurationHash !== null &&
+      (configurationHash !== this.configurationHash ||
+        isRouteOutdated ||
+        [this.held?.plan, this.pendingPlan].some(
+          plan => plan && this.isOutsideField(plan),
+        ))
+    );
   }
 
   /** Uploads a replacement plan when one is due and no upload is in flight. */
@@ -94,7 +109,8 @@ export class Engagement {
   private async sendCommands(): Promise<JobBlocker | null> {
     const { terminal, database } = this.dependencies;
     const { navigator, current } = this.session;
-    const { machine, configurationHash, isFieldEdited } = current;
+    const { machine, configurationHash } = current;
+    this.configurationHash = configurationHash;
     if (!machine || this.tapStatus?.terminalId !== machine.terminalId) {
       return 'terminalDisconnected';
     }
@@ -109,8 +125,7 @@ export class Engagement {
     if (!plan) {
       return 'tooFarFromRoute';
     }
-    // Only the remaining route has been checked, and this may be a worked pass.
-    if (isFieldEdited && !isPlanInside(navigator.model, plan)) {
+    if (this.isOutsideField(plan)) {
       return 'routeOutdated';
     }
     const routeRevision = await this.uploadPlan(plan);
@@ -118,6 +133,12 @@ export class Engagement {
     const { engageToken } = this.tapStatus;
     await terminal.engage({ engageToken, routeRevision, configurationHash });
     return null;
+  }
+
+  /** `isRouteOutdated` covers only the remaining route as planned, and `plan` may be nudged or on a worked pass. */
+  private isOutsideField(plan: SteeringPlan): boolean {
+    const { current, navigator } = this.session;
+    return current.isFieldEdited && !isPlanInside(navigator.model, plan);
   }
 
   private assertTapIsValid(): void {

@@ -76,6 +76,7 @@ export interface JobController {
   start(options?: EngageOptions): Promise<JobBlocker | null>;
   resume(options?: EngageOptions): Promise<JobBlocker | null>;
   pause(): void;
+  /** Ends the job as `stopped`, or as `completed` when steering is off and no pass remains. */
   stop(): void;
   /** Shifts the route by `deltaM`, positive to the machine's right. */
   nudgeRoute(deltaM: number): void;
@@ -88,6 +89,6 @@ export interface JobController {
   selectPass(passNumber: number | null): void;
   /** Returns the tracks of the continued jobs, then the job's own up to the latest point. */
   getTracks(): JobTrack[];
-  /** Pauses a running job and flushes its writes. */
+  /** Pauses a running job, waits up to 2 s for the terminal to confirm, and flushes the writes. */
   dispose(): Promise<void>;
 }

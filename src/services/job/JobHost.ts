@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { JobBlocker } from '../../domain/job/blockers';
 import { PlanningError } from '../../domain/planner';
 import { runTask } from '../../domain/tasks';
+import type { Sound } from '../../platform/ports/device';
 import type { BatteryMonitor } from '../battery/BatteryMonitor';
 import type { TableName } from '../database/AccountDatabase';
 import { refreshCurrentRecords } from './currentRecords';
@@ -28,6 +29,7 @@ export interface JobHostDependencies
   extends JobLoaderDependencies,
     TerminalMonitorDependencies {
   batteryMonitor: BatteryMonitor;
+  sound: Sound;
 }
 
 /** Loads and holds one job at a time, and publishes its state. Queued writes outlive the job that made them. */
@@ -121,19 +123,14 @@ export class JobHost {
     try {
       await this.loadJob(async context => {
         await this.requireFlush();
-        return loadReplannedJob(context, session);
+        const { offset } = session.navigator.progress;
+        return { ...(await loadReplannedJob(context, session)), offset };
       });
     } catch (error) {
       if (error instanceof PlanningError) {
         this.holdSession(session);
       }
       throw error;
-    }
-    if (this.runner?.session.job.id === session.job.id) {
-      this.runner.session.navigator.setOffset(
-        session.navigator.progress.offset,
-      );
-      this.publishState();
     }
   }
 
@@ -168,8 +165,10 @@ export class JobHost {
     if (!runner || runner !== this.runner) {
       return;
     }
+    runner.handleRecordChange();
     const { job, status } = runner.session;
     if (outcome === 'deleted') {
+      runner.pause('recordsChanged');
       this.releaseJob();
     } else if (outcome === 'stale' && status.state === 'ready') {
       await this.loadJob(context => loadNewJob(context, job));

@@ -1,9 +1,13 @@
 import type { PlanPosition } from '../../domain/guidance/steeringPlan';
 import { listRemainingIndexes } from '../../domain/guidance/workProgress';
 import type { JobBlocker } from '../../domain/job/blockers';
-import { isEngageable, type PauseCause } from '../../domain/job/jobStatus';
+import {
+  isEngageable,
+  isFaultCause,
+  type PauseCause,
+} from '../../domain/job/jobStatus';
 import { type JobEvent, reduceJobStatus } from '../../domain/job/stateMachine';
-import type { CrashReporter } from '../../platform/ports/device';
+import type { CrashReporter, Sound } from '../../platform/ports/device';
 import { TerminalError } from '../terminal/TerminalError';
 import {
   isSteerableFix,
@@ -21,6 +25,7 @@ import type { TerminalMonitor } from './TerminalMonitor';
 
 export interface JobRunnerDependencies extends EngagementDependencies {
   crashReporter: CrashReporter;
+  sound: Sound;
   monitor: TerminalMonitor;
   writer: JobWriter;
   onChange(): void;
@@ -31,6 +36,7 @@ export class JobRunner {
   /** Exists from a tap on Start or Resume until steering ends or is refused. */
   private engagement: Engagement | null = null;
   private position: PlanPosition | null = null;
+  private crossTrackCm = 0;
   private hasReportedFailure = false;
 
   constructor(
@@ -58,9 +64,11 @@ export class JobRunner {
     const engagement = new Engagement(dependencies, session, tapStatus);
     this.engagement = engagement;
     dependencies.onChange();
+    let unmetCondition: JobBlocker | null = null;
     let blocker: JobBlocker | null;
     try {
-      blocker = (await checkConditions()) ?? (await engagement.engage());
+      unmetCondition = await checkConditions();
+      blocker = unmetCondition ?? (await engagement.engage());
     } catch (error) {
       dependencies.crashReporter.captureError(error);
       blocker = 'engageFailed';
@@ -70,6 +78,9 @@ export class JobRunner {
     }
     if (blocker) {
       this.engagement = null;
+      if (!unmetCondition) {
+        this.raiseEngageAlarm();
+      }
     } else {
       this.dispatch({ type: 'engaged' });
       dependencies.onChange();
@@ -80,11 +91,24 @@ export class JobRunner {
 
   /** Ends steering from the app's side, or cancels a tap that has not engaged yet. */
   pause(cause: PauseCause): void {
+    const isTapVoided = this.isEngaging && isFaultCause(cause);
     this.disengage({ type: 'disengaged', cause });
+    if (isTapVoided) {
+      this.raiseEngageAlarm();
+    }
   }
 
+  /** Completes a job whose last pass ended, or was skipped, while steering was off. */
   stop(): void {
-    this.disengage({ type: 'stopRequested' });
+    const isComplete = !this.isRunning && !this.hasRemainingPasses();
+    this.disengage({ type: isComplete ? 'lastPassEnded' : 'stopRequested' });
+  }
+
+  /** Call after `session.current` is refreshed. */
+  handleRecordChange(): void {
+    if (this.engagement?.isOutdated()) {
+      this.pause('recordsChanged');
+    }
   }
 
   /** Handles the terminal's latest status, or its absence after link loss. */
@@ -114,14 +138,28 @@ export class JobRunner {
     }
   };
 
+  /** The operator expects steering, and the terminal may have steered briefly without a status to show it. */
+  private raiseEngageAlarm(): void {
+    this.dependencies.sound.playSound('alarm');
+  }
+
+  private hasRemainingPasses(): boolean {
+    const { model, progress } = this.session.navigator;
+    return listRemainingIndexes(model, progress).length > 0;
+  }
+
   private superviseSteering(status: TerminalStatus | null): void {
     if (!status) {
       this.handleDisengagement('linkLost');
       return;
     }
     const cause = findPauseCause(status);
-    if (cause === null || cause === 'endOfPass') {
+    if (cause === null) {
+      this.crossTrackCm = status.crossTrackCm;
       this.recordStatus(status);
+    } else if (cause === 'endOfPass') {
+      // A disengaged terminal reports an error of 0, which would lower the average.
+      this.recordStatus({ ...status, crossTrackCm: this.crossTrackCm });
     }
     if (cause) {
       if (status.engaged) {
@@ -147,12 +185,9 @@ export class JobRunner {
   }
 
   private handleDisengagement(cause: PauseCause): void {
-    const { navigator } = this.session;
     if (!this.endEngagement(cause)) {
       this.dispatch({ type: 'disengaged', cause });
-    } else if (
-      listRemainingIndexes(navigator.model, navigator.progress).length
-    ) {
+    } else if (this.hasRemainingPasses()) {
       this.dispatch({ type: 'disengaged', cause: 'endOfPass' });
     } else {
       this.dispatch({ type: 'lastPassEnded' });

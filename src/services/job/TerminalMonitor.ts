@@ -24,11 +24,15 @@ export interface TerminalMonitorDependencies {
 export class TerminalMonitor {
   isBluetoothPermitted = true;
   isDisengageUnconfirmed = false;
+  /** Resolves when the latest disengage command is acknowledged or has failed. */
+  pendingDisengagement = Promise.resolve();
 
   private terminalId: string | null = null;
   private degradedFixTimeMs = -Infinity;
   private lostFixTimeMs = -Infinity;
   private isAwaitingDisengagement = false;
+  /** A status with this token precedes the disengage command, and an engage command may still follow it. */
+  private revokedToken: number | undefined;
   private cancelUnconfirmedHold: Unsubscribe | null = null;
 
   constructor(
@@ -69,7 +73,8 @@ export class TerminalMonitor {
   disengage(): void {
     const { terminal, clock } = this.dependencies;
     this.isAwaitingDisengagement = true;
-    terminal.disengage().catch(() => {
+    this.revokedToken = this.getStatus()?.engageToken;
+    this.pendingDisengagement = terminal.disengage().catch(() => {
       if (this.isAwaitingDisengagement) {
         this.isDisengageUnconfirmed = true;
         this.cancelUnconfirmedHold?.();
@@ -87,14 +92,18 @@ export class TerminalMonitor {
     if (!status) {
       return;
     }
-    const { fix, engaged } = status;
+    const { fix, engaged, engageToken } = status;
     if (fix !== 'fixed') {
       this.degradedFixTimeMs = this.getTimeMs();
     }
     if (!isSteerableFix(fix)) {
       this.lostFixTimeMs = this.getTimeMs();
     }
-    if (!engaged && this.isAwaitingDisengagement) {
+    if (
+      this.isAwaitingDisengagement &&
+      !engaged &&
+      engageToken !== this.revokedToken
+    ) {
       this.clearDisengageWarning();
     }
   }

@@ -2,7 +2,6 @@ import type { RouteNavigator } from '../../domain/guidance/RouteNavigator';
 import { isUnfinished } from '../../domain/job/jobStatus';
 import { PlanningError } from '../../domain/planner';
 import type { Unsubscribe } from '../../platform/ports/common';
-import type { Sound } from '../../platform/ports/device';
 import { startJobAlerts } from './jobAlerts';
 import type { JobController } from './JobController';
 import { JobHost, type JobHostDependencies } from './JobHost';
@@ -10,11 +9,8 @@ import { type KeepAliveDependencies, startJobKeepAlive } from './jobKeepAlive';
 import { loadLastJob, loadNewJob, loadStoredJob } from './jobLoader';
 import { listTracks } from './jobSession';
 
-export interface JobControllerDependencies
-  extends JobHostDependencies,
-    KeepAliveDependencies {
-  sound: Sound;
-}
+export type JobControllerDependencies = JobHostDependencies &
+  KeepAliveDependencies;
 
 function subscribeToInputs(
   host: JobHost,
@@ -103,6 +99,8 @@ export function createJobController(
     getTracks: () => (host.runner ? listTracks(host.runner.session) : []),
     async dispose() {
       host.releaseJob();
+      // The caller closes the link next, which would discard a queued disengage command.
+      await host.monitor.pendingDisengagement;
       subscriptions.forEach(unsubscribe => unsubscribe());
       host.monitor.clearDisengageWarning();
       await host.queue.flush();

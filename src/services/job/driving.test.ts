@@ -223,19 +223,42 @@ describe('a job with manual turns', () => {
     expect(fixture.device.sounds).toEqual(['cue', 'alarm']);
   });
 
-  it('raises the alarm for an obstacle that is added during the pass', async () => {
-    const fixture = await JobFixture.createRunning(SMALL_PADDY);
+  it('raises the alarm for an obstacle beyond the end of a pass', async () => {
     const obstacle = [
       buildPosition(2, 30),
       buildPosition(3, 30),
       buildPosition(3, 31),
     ];
-    await fixture.database.fields.update(fixture.field.id, {
-      obstacles: [obstacle],
+    const fixture = await JobFixture.createReady({
+      ...SMALL_PADDY,
+      field: { ...SMALL_PADDY.field, obstacles: [obstacle] },
     });
+    await fixture.moveTo(2.2, 5, 0);
+    await fixture.engage();
     await fixture.waitUntil(state => state.guidance.predictedCrossing !== null);
     expect(fixture.state.guidance.predictedCrossing).toBe('obstacle');
     expect(fixture.getPosition().y).toBeLessThan(23);
+  });
+
+  it('is completed by Stop when the last pass ended during a link loss', async () => {
+    const fixture = await JobFixture.createRunning(SMALL_PADDY);
+    [2, 3, 4].forEach(() => fixture.controller.skipPass());
+    await fixture.waitUntil(state => state.guidance.distanceToSegmentEndM < 1);
+    fixture.terminal.dropLink(5000);
+    await fixture.clock.advance(10_000);
+    expect(await fixture.tapStart()).toBe('tooFarFromRoute');
+
+    fixture.controller.stop();
+    expect((await fixture.readStoredJob()).job.state).toBe('completed');
+  });
+
+  it('records the last steered error at the end of a pass', async () => {
+    const fixture = await JobFixture.createReady(SMALL_PADDY);
+    await fixture.moveTo(2.5, 55.5, 0);
+    await fixture.engage();
+    await fixture.waitForDisengagement();
+    const { track } = await fixture.readStoredJob();
+    expect(track.crossTrackCm.at(-1)).toBeGreaterThan(1);
   });
 
   it('lets the device sleep after half an hour of pause', async () => {
@@ -294,6 +317,17 @@ describe('nudge', () => {
 
     expect(fixture.state.lateralOffsetM).toBeCloseTo(-0.7, 1);
     expect(fixture.state.guidance.crossTrackCm).toBeCloseTo(0, 3);
+  });
+
+  it('moves the line by at most one implement width', async () => {
+    const fixture = await JobFixture.createReady(SMALL_PADDY);
+    await fixture.moveTo(2.2, 30, 0);
+    fixture.controller.selectPass(fixture.state.passNumber);
+    for (const x of [4.2, 6.2]) {
+      await fixture.moveTo(x, 30, 0);
+      fixture.controller.moveRouteToMachine();
+    }
+    expect(fixture.state.lateralOffsetM).toBe(2.4);
   });
 
   it('shortens a pass that meets the boundary at an angle', async () => {

@@ -1,5 +1,6 @@
 import { TrackFlag } from '@furrowline/contracts';
 import { JobFixture } from '../../../dev/testing/JobFixture';
+import { buildPosition } from '../../../dev/testing/records';
 
 async function createMovingJob(options?) {
   const fixture = await JobFixture.createRunning(options);
@@ -54,6 +55,29 @@ describe('link loss', () => {
     expect(fixture.terminal.isEngaged()).toBe(true);
   });
 
+  it('sounds the alarm when it hides that the terminal has engaged', async () => {
+    const fixture = await JobFixture.createReady();
+    const { terminal, clock } = fixture;
+    await fixture.moveToApproach();
+    const result = fixture.controller.start();
+    await clock.advanceUntil(terminal.isEngaged);
+    terminal.dropLink(6000);
+    await clock.advance(10_000);
+
+    expect(await result).toBe('engageFailed');
+    expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+
+  it('takes no status from before Pause as its confirmation', async () => {
+    const fixture = await JobFixture.createReady();
+    await fixture.moveToApproach();
+    fixture.terminal.setCommandMode('ignore');
+    fixture.controller.start();
+    fixture.controller.pause();
+    await fixture.clock.advance(2100);
+    expect(fixture.state.isDisengageUnconfirmed).toBe(true);
+  });
+
   it('tells the operator to take the wheel when Pause is not confirmed', async () => {
     const fixture = await createMovingJob();
     fixture.terminal.dropLink(4000);
@@ -73,6 +97,7 @@ describe('a disengagement that the operator did not ask for', () => {
     ['fixLost', ({ terminal }) => terminal.setFix('single')],
     ['fixLost', ({ terminal }) => terminal.setFix('none')],
     ['terminalFault', ({ terminal }) => terminal.setFault('steeringMotor')],
+    ['overspeed', ({ terminal }) => terminal.setThrottle(9)],
     ['terminalDisengaged', ({ terminal }) => terminal.restart()],
     ['batteryCritical', ({ device }) => device.setBatteryPercent(5)],
     ['storageFailed', ({ device }) => (device.isStorageFull = true)],
@@ -97,6 +122,66 @@ describe('a disengagement that the operator did not ask for', () => {
     await fixture.clock.advance(500);
     expect(fixture.state.pauseCause).toBe('guidanceFailed');
     expect(fixture.terminal.isEngaged()).toBe(false);
+  });
+});
+
+describe('an edit during steering', () => {
+  /** Adds an obstacle 20 m ahead, which begins `rightM` to the right of the machine. */
+  function addObstacle(fixture, rightM) {
+    const { x, y } = fixture.getPosition();
+    const obstacle = [
+      buildPosition(x + rightM, y + 20),
+      buildPosition(x + rightM + 0.2, y + 20),
+      buildPosition(x + rightM, y + 21),
+    ];
+    return fixture.database.fields.update(fixture.field.id, {
+      obstacles: [obstacle],
+    });
+  }
+
+  function updateMachine({ database, machine }, changes) {
+    return database.machines.update(machine.id, changes);
+  }
+
+  it.each([
+    ['an obstacle on the pass', fixture => addObstacle(fixture, 0)],
+    [
+      'an obstacle on the nudged pass only',
+      async fixture => {
+        fixture.controller.nudgeRoute(1);
+        await fixture.clock.advance(200);
+        await addObstacle(fixture, 1.7);
+      },
+    ],
+    [
+      'a wider implement',
+      fixture => updateMachine(fixture, { implementWidthM: 3 }),
+    ],
+    [
+      'a cleared calibration',
+      fixture => updateMachine(fixture, { calibrated: false }),
+    ],
+    [
+      'a deleted machine',
+      ({ database, machine }) => database.machines.delete(machine.id),
+    ],
+  ])('pauses at once, with one alarm, for %s', async (_, editRecords) => {
+    const fixture = await createMovingJob();
+    await editRecords(fixture);
+    await fixture.clock.advance(100);
+
+    expect(fixture.state.pauseCause).toBe('recordsChanged');
+    expect(fixture.terminal.isEngaged()).toBe(false);
+    expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+
+  it('leaves the job running when the route and the configuration still hold', async () => {
+    const fixture = await createMovingJob();
+    await addObstacle(fixture, 1.7);
+    await updateMachine(fixture, { name: 'Renamed' });
+    await fixture.database.paths.delete(fixture.path.id);
+    await fixture.clock.advance(1000);
+    expect(fixture.state.state).toBe('running');
   });
 });
 
@@ -201,4 +286,36 @@ it('pauses the job and flushes its writes on dispose', async () => {
   expect((await fixture.database.jobs.get(jobId)).state).toBe('paused');
   expect(fixture.terminal.isEngaged()).toBe(false);
   expect(fixture.device.keepAwakeCount).toBe(0);
+});
+
+it('gets the disengage command through a busy link before dispose resolves', async () => {
+  const { clock, controller, service, terminal } = await createMovingJob({
+    linkConditions: { mtu: 23, writeLatencyMs: 30 },
+  });
+  await clock.waitFor(controller.dispose());
+  service.dispose();
+  expect(terminal.getReport().disengageReason).toBe('command');
+});
+
+it('keeps its points and duration when the wall clock jumps', async () => {
+  const fixture = await JobFixture.createReady();
+  const { clock } = fixture;
+  const { getWallTimeMs } = clock;
+  let jumpMs = 0;
+  clock.getWallTimeMs = () => getWallTimeMs() + jumpMs;
+  fixture.killApp();
+  await fixture.launchApp();
+  await fixture.controller.prepareJob(fixture.selection);
+  await fixture.waitForGuidance();
+  await fixture.moveToApproach();
+  await fixture.engage();
+  for (jumpMs of [0, 86_400_000, -86_400_000]) {
+    await clock.advance(5000);
+  }
+  fixture.controller.stop();
+
+  const { job, track } = await fixture.readStoredJob();
+  expect(track.t.at(-1)).toBeLessThan(track.t[0]);
+  expect(track.flags.filter(flags => flags & TrackFlag.gap)).toHaveLength(1);
+  expect(job).toMatchObject({ state: 'stopped', durationMs: 15_000 });
 });

@@ -3,6 +3,7 @@ import type {
   Job,
   JobSnapshot,
   Machine,
+  Point,
   Track,
   TrackPoint,
 } from '@furrowline/contracts';
@@ -39,6 +40,8 @@ export interface JobData {
   /** The continued jobs, oldest first. */
   inheritedTracks: JobTrack[];
   progress: WorkProgress | null;
+  /** The nudge of a job without `progress`. */
+  offset?: Point;
   checkpoint: CoverageCheckpoint | null;
 }
 
@@ -102,9 +105,12 @@ export function* createJobSession(
     0.8,
   );
   const navigator = new RouteNavigator(snapshot, TerminalLimits);
+  if (data.offset) {
+    navigator.setOffset(data.offset);
+  }
   navigator.editProgress(
     data.progress ??
-      (yield* scaleProgress(inferProgress(navigator.model, coverage), 0.8, 1)),
+      (yield* scaleProgress(inferProgress(navigator, coverage), 0.8, 1)),
   );
   return {
     job: { ...record, snapshot },

@@ -159,6 +159,17 @@ describe('a paused job whose records change', () => {
     expect(await fixture.tapStart()).toBeNull();
   });
 
+  it('keeps a nudged pass worked through replanning', async () => {
+    const fixture = await JobFixture.createRunning();
+    fixture.controller.nudgeRoute(0.6);
+    await fixture.waitForDisengagement();
+    const { lateralOffsetM } = fixture.state;
+    await fixture.controller.replanRoute();
+
+    expect(fixture.state.workedPassNumbers).toEqual([1]);
+    expect(fixture.state.lateralOffsetM).toBe(lateralOffsetM);
+  });
+
   it('does not steer a worked pass through a new obstacle', async () => {
     const fixture = await createPausedJob();
     const { x } = fixture.state.route.segments[0].points[0];
@@ -226,4 +237,5 @@ it('ends steering when the running job is deleted', async () => {
   await fixture.clock.advance(2000);
   expect(fixture.state).toMatchObject({ job: null, isStorageFailing: false });
   expect(fixture.terminal.isEngaged()).toBe(false);
+  expect(fixture.device.sounds).toEqual(['alarm']);
 });
