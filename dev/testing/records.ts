@@ -14,6 +14,7 @@ import {
   type Path,
   type Track,
   type TrackPoint,
+  type WorkPreset,
 } from '@furrowline/contracts';
 import { v4 as generateUuid } from 'uuid';
 import {
@@ -76,6 +77,21 @@ export function buildMachine(overrides: Partial<Machine> = {}): Machine {
       performedAt: TEST_TIMESTAMP,
     },
     presets: [],
+    ...overrides,
+  };
+}
+
+export function buildWorkPreset(
+  overrides: Partial<WorkPreset> = {},
+): WorkPreset {
+  return {
+    id: generateUuid(),
+    name: 'Rotary',
+    workType: 'tillage',
+    implementWidthM: 2,
+    overlapM: 0,
+    rearOverhangM: 1,
+    allowReverse: true,
     ...overrides,
   };
 }

@@ -38,6 +38,7 @@ const userStep = fc.record({
       'startJob',
       'recordPoints',
       'renameMachine',
+      'addPreset',
     ],
   ),
 });
@@ -117,6 +118,7 @@ async function createWorld() {
   }
   const expected = {
     machineIds: [ids.machineId],
+    presets: [],
     recordIdByGeometry: new Map(
       [...batch.fields, ...batch.paths].map(record => [
         getGeometryKey(record),
@@ -216,6 +218,13 @@ async function expectNothingLost(account, expected, database) {
   expect(getIds(account.machines)).toEqual(
     expected.machineIds.filter(isKept).sort(),
   );
+  for (const { id, presets } of account.machines) {
+    expect(getIds(presets).sort()).toEqual(
+      getIds(
+        expected.presets.filter(({ machineId }) => machineId === id),
+      ).sort(),
+    );
+  }
   expect(getIds(account.jobs)).toEqual(
     [...expected.jobs.keys()].filter(isKept).sort(),
   );

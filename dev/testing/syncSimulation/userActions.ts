@@ -13,12 +13,14 @@ import {
   buildMachine,
   buildPath,
   buildRectangle,
+  buildWorkPreset,
 } from '../records';
 import { recordTrackPoints, type SyncDevice } from '../syncDevice';
 
 /** What the users did, recorded independently of the code under test. */
 export interface ExpectedState {
   machineIds: string[];
+  presets: { id: string; machineId: string }[];
   /** The id of the record that each geometry was saved in, until a user replaces or deletes it. */
   recordIdByGeometry: Map<string, string>;
   jobs: Map<string, { pointCount: number; geometry: string }>;
@@ -114,6 +116,11 @@ export const USER_ACTIONS = {
       .update(id, { name: MACHINE_NAMES[serialNumber % MACHINE_NAMES.length] })
       .catch(ignoreDuplicateName),
   ),
+  addPreset: withMachine(({ database, expected }, { id, presets }) => {
+    const preset = buildWorkPreset();
+    expected.presets.push({ id: preset.id, machineId: id });
+    return database.machines.update(id, { presets: [...presets, preset] });
+  }),
   deleteMachine: withMachine(({ database, expected }, { id }) => {
     expected.deletedIds.add(id);
     return database.machines.delete(id);

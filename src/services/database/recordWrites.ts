@@ -3,6 +3,7 @@ import {
   areValuesEqual,
   createTombstone,
   getAttributeGroup,
+  listChangedPartGroups,
   normalizeMachineName,
   pickAttributes,
   RECORD_SCHEMAS,
@@ -92,7 +93,10 @@ export function updateRecord<R extends Resource>(
   const [previous, next]: Attributes[] = [local.record, record];
   const groups = Object.keys(changes)
     .filter(name => name in next && !areValuesEqual(previous[name], next[name]))
-    .map(name => getAttributeGroup(resource, name));
+    .flatMap(name => [
+      getAttributeGroup(resource, name),
+      ...listChangedPartGroups(name, previous[name], next[name]),
+    ]);
   if (groups.length > 0) {
     replaceRecord(transaction, resource, {
       // Keeps attributes that a later version of the app added on another device.

@@ -7,6 +7,7 @@ import {
   buildPosition,
   buildRectangle,
   buildTrack,
+  buildWorkPreset,
 } from '../../../dev/testing/records';
 import {
   buildJobParents,
@@ -167,6 +168,41 @@ describeBackends('two devices', backend => {
     expect(await listConverged('machines')).toMatchObject([
       { calibrated: false, antennaOffsetXM: 1 },
     ]);
+  });
+
+  test('a calibration does not revert settings saved on another device', async () => {
+    const { settings, calibration } = buildMachine();
+    await tablet.database.machines.update(ids.machineId, {
+      settings: { ...settings, maxSpeedKmh: 3 },
+    });
+    await phone.database.machines.update(ids.machineId, {
+      calibration: { ...calibration, headingBiasDeg: 2 },
+      settings: { ...settings, syncedToTerminal: false },
+    });
+    await phone.database.machines.update(ids.machineId, { settings });
+    await synchronizeBoth();
+    expect(await listConverged('machines')).toMatchObject([
+      {
+        calibration: { headingBiasDeg: 2 },
+        settings: { maxSpeedKmh: 3, syncedToTerminal: false },
+      },
+    ]);
+  });
+
+  test('work presets added, edited and deleted on two devices merge one by one', async () => {
+    const [a, b, c, d, e, f] = [...'abcdef'].map(name =>
+      buildWorkPreset({ name }),
+    );
+    const widenPreset = preset => ({ ...preset, implementWidthM: 3 });
+    const savePresets = ({ database }, presets) =>
+      database.machines.update(ids.machineId, { presets });
+    await savePresets(tablet, [a, b, c, d]);
+    await synchronizeBoth();
+    await savePresets(tablet, [widenPreset(a), b, d, e]);
+    await savePresets(phone, [a, widenPreset(b), c, f]);
+    await synchronizeBoth();
+    const [{ presets }] = await listConverged('machines');
+    expect(presets).toEqual([widenPreset(a), widenPreset(b), e, f]);
   });
 
   test('another device follows a running job and annotates it, without altering its progress', async () => {

@@ -1,6 +1,5 @@
 import {
   areValuesEqual,
-  MAX_CHUNKS_PER_TRANSFER,
   packTrackChunks,
   recordResponseSchema,
   SyncErrorCode,
@@ -20,6 +19,8 @@ import { pullChanges } from './pullChanges';
 import type { SyncContext } from './syncContext';
 
 const MAX_CONFLICT_COUNT = 3;
+/** About 60 kB. A socket buffer drains without progress events, and must do so within the request timeout. */
+const CHUNKS_PER_UPLOAD = 8;
 
 async function buildRequest(
   replica: Replica,
@@ -44,11 +45,7 @@ async function buildRequest(
       return { method: 'PUT', path: `${path}/snapshot`, body };
     }
     case 'track': {
-      const chunks = await replica.readChunks(
-        id,
-        step.from,
-        MAX_CHUNKS_PER_TRANSFER,
-      );
+      const chunks = await replica.readChunks(id, step.from, CHUNKS_PER_UPLOAD);
       return {
         method: 'POST',
         path: `${path}/track`,

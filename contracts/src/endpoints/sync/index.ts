@@ -1,5 +1,6 @@
 export * from './attributes';
 export * from './chunkTransfer';
+export * from './compositeAttributes';
 export * from './mergeRecord';
 export * from './messages';
 export * from './resources';

@@ -1,5 +1,6 @@
 // The merge rules, shared by the backend and the devices.
 import { areValuesEqual, pickAttributes, type Attributes } from './attributes';
+import { getOwnerGroup, mergeConcurrentValues } from './compositeAttributes';
 import {
   GEOMETRY_ATTRIBUTES,
   GEOMETRY_GROUP,
@@ -61,20 +62,36 @@ export function mergeRecord<T extends Attributes>(
   incoming: VersionedRecord,
   isAccepted: (order: VectorOrder) => boolean,
 ): VersionedRecord<T> {
-  const accepted = pickAttributes(incoming.record, name => {
-    const group = getAttributeGroup(resource, name);
-    return (
-      name !== 'deletedAt' &&
-      isAccepted(compareGroupVectors(group, incoming.vectors, current.vectors))
-    );
-  });
+  const compareGroup = (group: string): VectorOrder =>
+    compareGroupVectors(group, incoming.vectors, current.vectors);
+  const accepted: Attributes = {};
+  for (const [name, value] of Object.entries(incoming.record)) {
+    const order = compareGroup(getAttributeGroup(resource, name));
+    if (name !== 'deletedAt' && isAccepted(order)) {
+      accepted[name] =
+        order === 'concurrent'
+          ? mergeConcurrentValues(
+              name,
+              current.record[name],
+              value,
+              compareGroup,
+            )
+          : value;
+    }
+  }
   const record = { ...current.record, ...accepted };
   const acceptedGroups = listGroups(resource, accepted);
   const vectors: RecordVectors = {};
-  for (const group of ['id', ...listGroups(resource, record)]) {
+  const partGroups = Object.keys({
+    ...current.vectors,
+    ...incoming.vectors,
+  }).filter(group => getOwnerGroup(group) !== group);
+  for (const group of ['id', ...listGroups(resource, record), ...partGroups]) {
     const vector = joinVectors(
       getGroupVector(current.vectors, group),
-      acceptedGroups.has(group) ? getGroupVector(incoming.vectors, group) : {},
+      acceptedGroups.has(getOwnerGroup(group))
+        ? getGroupVector(incoming.vectors, group)
+        : {},
     );
     if (compareVectors(vector, getGroupVector(vectors, group)) !== 'equal') {
       vectors[group] = vector;

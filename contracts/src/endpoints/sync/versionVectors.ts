@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 const replicaIdSchema = z.string().regex(/^[0-9a-f]{1,32}$/);
-const groupNameSchema = z.string().regex(/^[0-9A-Za-z]{1,40}$/);
+const groupNameSchema = z
+  .string()
+  .regex(/^[0-9A-Za-z]{1,40}(\.[0-9a-z-]{1,36})?$/);
 
 /** The counter of the last edit by each replica, that is, each device database. */
 const versionVectorSchema = z.record(replicaIdSchema, z.int().positive());
