@@ -28,6 +28,8 @@ export function findLayoutDefects(page, userTexts) {
   return page.evaluate(truncatableTexts => {
     const MIN_TARGET_SIZE = 48;
     const TOLERANCE = 1.5;
+    // A space at the end of a line may hang outside its box.
+    const MAX_SPACE_WIDTH = 12;
     const CONTROL_SELECTOR =
       'button, input, textarea, [role=button], [role=radio], [role=tab], [role=switch], [role=checkbox]';
     const root =
@@ -67,14 +69,22 @@ export function findLayoutDefects(page, userTexts) {
       ) {
         return 'truncated';
       }
-      const isOffScreen = getLineRectangles(node, 0, text.length).some(
-        ({ left, right }) => left < 0 || right > window.innerWidth,
+      const frame = (
+        element.closest(CONTROL_SELECTOR) ?? root
+      ).getBoundingClientRect();
+      const isOverflowing = getLineRectangles(
+        node,
+        0,
+        text.trimEnd().length,
+      ).some(
+        ({ left, right, width }) =>
+          width > MAX_SPACE_WIDTH && (left < frame.left || right > frame.right),
       );
       const hasSplitWord = [...text.matchAll(/[A-Za-z]+|[\d.,]+/g)].some(
         ({ 0: word, index }) =>
           getLineRectangles(node, index, index + word.length).length > 1,
       );
-      return (isOffScreen && 'off screen') || (hasSplitWord && 'split word');
+      return (isOverflowing && 'overflow') || (hasSplitWord && 'split word');
     }
 
     const defects = new Set();
