@@ -1,4 +1,5 @@
 import { buildField } from '../dev/testing/records';
+import { buildFarm } from './support/drive';
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import {
   getTextbox,
@@ -43,6 +44,18 @@ test.describe('on a Korean device', () => {
       .poll(async () => (await listMachines(page))[0].implementWidthM)
       .toBeCloseTo(2.4384, 3);
   });
+});
+
+test('a button that has become enabled looks so after a change of theme', async ({
+  page,
+}) => {
+  await seedRecords(page, buildFarm());
+  await openTab(page, 'Drive');
+  await expect(getButton(page, 'Adjust')).toBeEnabled();
+  await getButton(page, 'Settings').click();
+  await getOption(page, 'Daylight').click();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Adjust')).toHaveCSS('opacity', '1');
 });
 
 test('Settings shows licences, and warns of unsent changes before signing out', async ({

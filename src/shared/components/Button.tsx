@@ -58,6 +58,7 @@ export function Button({
         styles.button,
         isLarge && styles.large,
         isFlexible && styles.flexible,
+        (isDisabled || isLoading) && styles.disabled,
       ]}
     >
       {isLoading ? (
@@ -88,6 +89,8 @@ const useStyles = createStyles(({ spacing, radii, sizes }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.card,
   },
+  // Not gluestack's `:disabled`, which reverts to its state at mount when the theme changes.
+  disabled: { opacity: 0.45 },
   large: { minHeight: sizes.driveControl },
   flexible: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
 }));

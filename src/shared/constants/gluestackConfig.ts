@@ -15,7 +15,6 @@ const components = {
     theme: {
       ...focusRing,
       ':active': { opacity: 0.7 },
-      ':disabled': { opacity: 0.45 },
       variants: {
         action: {
           primary: { backgroundColor: '$primary' },

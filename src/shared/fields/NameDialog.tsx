@@ -7,6 +7,7 @@ import { Dialog } from '../components/Dialog';
 import { TextField } from '../forms/TextField';
 import { useZodForm } from '../forms/useZodForm';
 import { useAction } from '../hooks/useAction';
+import { useDiscardConfirmation } from '../hooks/useUnsavedChangesGuard';
 
 const nameFormSchema = z.object({ name: nameSchema });
 
@@ -25,6 +26,8 @@ export function NameDialog({
 }: NameDialogProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(nameFormSchema, { name: initialName });
+  const { isDirty } = form.formState;
+  const confirmDiscard = useDiscardConfirmation();
   const save = useAction(
     form.handleSubmit(({ name }) =>
       onSave(name).catch(error => {
@@ -34,8 +37,15 @@ export function NameDialog({
       }),
     ),
   );
+
+  async function closeDialog(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={closeDialog}>
       <TextField
         control={form.control}
         name="name"

@@ -37,6 +37,8 @@ export function OptionDialog<Value>({
   const { t } = useTranslation();
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
+  const unselectedIcon =
+    selectedValue === undefined ? 'chevron-right' : 'radiobox-blank';
   return (
     <Dialog title={title} onClose={onClose}>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
@@ -56,7 +58,9 @@ export function OptionDialog<Value>({
             detail={item.detail}
             icon={item.icon}
             isHighlighted={item.value === selectedValue}
-            trailingIcon={item.value === selectedValue ? 'check' : undefined}
+            trailingIcon={
+              item.value === selectedValue ? 'radiobox-marked' : unselectedIcon
+            }
             onPress={() => {
               onClose();
               onSelect(item.value);

@@ -3,6 +3,20 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/feedback';
 
+/** Returns a function that asks whether to discard unsaved input, and resolves to the answer. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}
+
 /**
  * Asks before the screen is left while `hasChanges`. Call the returned function
  * after a successful save and before navigating, to leave without the question.
@@ -11,9 +25,8 @@ export function useUnsavedChangesGuard(
   hasChanges: boolean,
   onDiscard?: () => Promise<void> | void,
 ): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useDiscardConfirmation();
   const isDisabled = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
@@ -21,14 +34,7 @@ export function useUnsavedChangesGuard(
       navigation.dispatch(data.action);
       return;
     }
-    const isConfirmed = await requestConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard()) {
       await onDiscard?.();
       navigation.dispatch(data.action);
     }

@@ -12,6 +12,7 @@ import { useFeedback } from '../../../shared/context/feedback';
 import { usePreference } from '../../../shared/context/preferences';
 import { TextField } from '../../../shared/forms/TextField';
 import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
 import { useAuthAction } from '../hooks/useAuthAction';
 import { AuthErrorBanner } from './AuthErrorBanner';
 import { PasswordField } from './CredentialFields';
@@ -27,6 +28,7 @@ export function NewPasswordForm({ email }: { email: string }): ReactElement {
     code: '',
     password: '',
   });
+  useUnsavedChangesGuard(form.formState.isDirty);
   const codeHint = t('auth.reset.codeHint', { length: RESET_CODE_LENGTH });
 
   function submitForm(): void {

@@ -6,6 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { ScrollScreen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
 import { AuthErrorBanner } from '../components/AuthErrorBanner';
 import { EmailField, PasswordField } from '../components/CredentialFields';
 import { useAuthAction } from '../hooks/useAuthAction';
@@ -15,6 +16,7 @@ export function SignUpScreen(): ReactElement {
   const auth = useAuth();
   const action = useAuthAction();
   const form = useZodForm(registerRequestSchema, { email: '', password: '' });
+  useUnsavedChangesGuard(form.formState.isDirty);
 
   function submitForm(): void {
     void action.run(form.handleSubmit(auth.signUp));

@@ -37,6 +37,8 @@ function SensorValues({
   const { formatQuantity } = useFormatter();
   const status = useTerminalStatus(machine.terminalId);
   const sample = status && toCalibrationSample(status, machine);
+  // Rounded before it wraps, so that 359.96 does not read 360.0.
+  const headingDeg = status && Number(status.headingDeg.toFixed(1)) % 360;
   const formatReading = (quantity: Quantity, value: number | null): string =>
     value === null ? '–' : formatQuantity(quantity, value);
   return (
@@ -51,7 +53,7 @@ function SensorValues({
       />
       <Statistic
         label={t('calibration.live.heading')}
-        value={formatReading('angle', status && status.headingDeg)}
+        value={formatReading('angle', headingDeg)}
       />
       <Statistic
         label={t('calibration.live.speed')}

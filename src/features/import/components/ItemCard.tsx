@@ -96,8 +96,10 @@ export function ItemCard(props: ItemCardProps): ReactElement {
             color={isSelected ? 'mapAccent' : 'secondaryText'}
           />
           <Column isFlexible gap="none">
-            <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="secondaryText">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {details.join(' · ')}
             </Text>
           </Column>

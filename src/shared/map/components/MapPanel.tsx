@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { createStyles, useTheme } from '../../context/theme';
 import { usePanelDrag } from '../usePanelDrag';
 
 const SIDE_PANEL_WIDTH = 380;
+/** The side panel widens with the system text size, up to this factor. */
+const MAX_SIDE_PANEL_SCALE = 1.3;
 const GRIP_HEIGHT = 22;
 
 export interface MapPanelProps extends PropsWithChildren {
@@ -29,6 +31,9 @@ export function MapPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLandscape } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const sideWidth =
+    SIDE_PANEL_WIDTH * Math.min(Math.max(1, fontScale), MAX_SIDE_PANEL_SCALE);
   const drag = usePanelDrag({
     screenHeight,
     restingRatio,
@@ -36,7 +41,13 @@ export function MapPanel({
     isEnabled: !isLandscape,
   });
   return (
-    <View style={isLandscape ? styles.sideFrame : styles.bottomFrame}>
+    <View
+      style={
+        isLandscape
+          ? [styles.sideFrame, { width: sideWidth }]
+          : styles.bottomFrame
+      }
+    >
       <View style={[styles.panel, isLandscape ? styles.side : styles.bottom]}>
         <Animated.View style={[styles.body, drag.bodyStyle]}>
           {hasOwnScroll ? (
@@ -90,7 +101,6 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     pointerEvents: 'box-none',
   },
   sideFrame: {
-    width: SIDE_PANEL_WIDTH,
     maxWidth: '50%',
     margin: spacing.sm,
     marginRight: 0,
