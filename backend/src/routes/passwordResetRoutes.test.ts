@@ -29,8 +29,9 @@ describeBackends('password reset routes', backend => {
     expectRefusal(await resetPassword(email, code), 400, 'invalid_reset_code');
   }
 
-  test('the code changes the password once and ends the other sessions', async () => {
+  test('the code changes the password once and ends the sessions of that account only', async () => {
     const user = await backend.registerAccount();
+    const other = await backend.registerAccount();
     const { email } = user.credentials;
     const code = await requestCode(email);
     const typedCode = ` ${code.slice(0, 4)} ${code.slice(4)}`.replace(
@@ -49,6 +50,7 @@ describeBackends('password reset routes', backend => {
     expect((await logIn({ email, password: NEW_PASSWORD })).statusCode).toBe(
       200,
     );
+    expect((await other.sendRequest('GET', '/dealers')).statusCode).toBe(200);
   });
 
   test("a replaced code, an expired one and another account's are refused", async () => {

@@ -75,6 +75,15 @@ describeBackends(
       expect(other.account.id).not.toBe(account.id);
     });
 
+    test('a subject of an earlier issuer opens no account', async () => {
+      const id = randomUUID();
+      await backend.repositories.accounts.insertAccount(
+        { id, email: null, passwordHash: null },
+        { issuer: 'https://earlier.example.com', subject: '1' },
+      );
+      expect((await openSession({ sub: '1' })).account.id).not.toBe(id);
+    });
+
     test.each([
       ['signature', {}, createTokenSigner(createKeyPair())],
       ['"alg"', {}, claims => new UnsecuredJWT(claims).encode()],

@@ -121,6 +121,23 @@ describeBackends('job content routes', backend => {
     });
   });
 
+  test('a job with the same id in another account, as after a restore, shares no content', async () => {
+    const { sendRequest: sendAsOther } = await backend.registerAccount();
+    const { id } = (await send('GET', path)).json().record;
+    const { jobs: job } = await postFarmRecords(sendAsOther);
+    await sendAsOther('POST', '/jobs', { record: { ...job, id } });
+    expectRefusal(
+      await sendAsOther('GET', `${path}/snapshot`),
+      404,
+      'snapshot_not_found',
+    );
+    expect((await sendAsOther('GET', `${path}/track`)).body).toBe('');
+
+    await sendAsOther('DELETE', path);
+    expect(await listChunkRanges()).toEqual([[0, 10]]);
+    expect((await send('GET', `${path}/snapshot`)).json().revision).toBe(2);
+  });
+
   test('malformed input gets a 400 that names the cause', async () => {
     const [chunk] = encodeTrackChunks(track);
     const outOfRange = encodeTrackChunks({ ...track, lat: track.lon });
