@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -46,7 +46,7 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
     </ServicesProvider>
   );
 
-  function handleError(error: Error): void {
+  const pauseJob = useCallback(() => {
     const { jobController } = session.store.getState().account?.services ?? {};
     const isRunning = jobController?.store.getState().state === 'running';
     // Also cancels a Start or Resume that is still pending.
@@ -54,6 +54,13 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
     if (isRunning) {
       sound.playSound('alarm');
     }
+  }, [session, sound]);
+
+  // Android's foreground service keeps the process alive after the user closes the app.
+  useEffect(() => pauseJob, [pauseJob]);
+
+  function handleError(error: Error): void {
+    pauseJob();
     crashReporter.captureError(error);
   }
 

@@ -6,10 +6,11 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../context/theme';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -33,11 +34,7 @@ export function Dialog({
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <Modal
-      transparent
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <ModalLayer onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, insets]}
@@ -59,7 +56,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

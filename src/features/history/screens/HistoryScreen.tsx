@@ -78,6 +78,7 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
               items={jobs}
               renderCard={job => <JobCard job={job} />}
               onEndReached={() =>
+                jobsQuery.hasNextPage &&
                 jobsQuery.fetchNextPage({ cancelRefetch: false })
               }
               ListHeaderComponent={
