@@ -1,12 +1,9 @@
 import { readFileSync } from 'node:fs';
-import {
-  DEFAULT_PATH_OPTIONS,
-  type FieldGeometry,
-  fieldGeometrySchema,
-} from '@furrowline/contracts';
+import { type FieldGeometry, fieldGeometrySchema } from '@furrowline/contracts';
 import type { Feature, FeatureCollection } from 'geojson';
 import { normalizeFieldRings } from '../../src/domain/boundary/fieldRings';
 import type { PlanRequest } from '../../src/domain/planner';
+import { buildPlanRequest } from '../testing/planRequests';
 
 export interface PlanProfile {
   widthM: number;
@@ -50,32 +47,25 @@ export function createAutoRequest(
   profile: PlanProfile,
 ): PlanRequest {
   const { widthM, headlandWidthM, overlapM = 0 } = profile;
-  return {
+  const headlandLapCount =
+    headlandWidthM === undefined
+      ? null
+      : Math.ceil(headlandWidthM / (widthM - overlapM) - 1e-9);
+  return buildPlanRequest(
     field,
-    path: {
-      mode: 'auto',
-      pointA: null,
-      pointB: null,
-      headingDeg: null,
-      lengthM: null,
-      sourcePoints: [],
+    {
       options: {
-        ...DEFAULT_PATH_OPTIONS,
-        headlandLapCount:
-          headlandWidthM === undefined
-            ? null
-            : Math.ceil(headlandWidthM / (widthM - overlapM) - 1e-9),
+        headlandLapCount,
         workHeadland: profile.workHeadland ?? false,
       },
     },
-    vehicle: {
+    {
       implementWidthM: widthM,
       overlapM,
       turnRadiusM: profile.turnRadiusM,
       frontOverhangM: profile.frontOverhangM ?? 0,
       rearOverhangM: profile.rearOverhangM ?? 0,
       allowReverse: profile.allowReverse ?? false,
-      maxSpeedKmh: 6,
     },
-  };
+  );
 }

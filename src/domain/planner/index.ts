@@ -13,5 +13,9 @@ export { planRoute } from './planRoute';
 export { findLargestRectangle } from './rectangle/largestRectangle';
 export { createRectangle, isRectangleInsideField } from './rectangle/rectangle';
 export type { PlanRequest, RoutePlan, RouteSummary } from './types';
-export { computeSpacingM, createVehicleProfile } from './vehicleProfile';
+export {
+  computeSpacingM,
+  createVehicleProfile,
+  DEFAULT_REAR_OVERHANG_M,
+} from './vehicleProfile';
 export { estimateDurationMs } from './summary/duration';

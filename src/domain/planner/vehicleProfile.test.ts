@@ -7,6 +7,7 @@ it("uses the machine's own width without a preset", () => {
   expect(createVehicleProfile(machine, null)).toMatchObject({
     implementWidthM: 2,
     overlapM: 0,
+    rearOverhangM: 1.5,
     allowReverse: false,
     turnRadiusM: machine.settings.minTurnRadiusM,
   });

@@ -5,6 +5,9 @@ import type {
 } from '@furrowline/contracts';
 import { toRadians } from '../geodesy/angles';
 
+/** A typical mounted implement. Assuming none would swing a real one into the levee. */
+export const DEFAULT_REAR_OVERHANG_M = 1.5;
+
 /** Returns the configured turning radius, or the one that the calibrated steering limits allow if larger. */
 function computeTurnRadiusM({ settings, calibration }: Machine): number {
   if (!calibration) {
@@ -30,7 +33,7 @@ export function createVehicleProfile(
     overlapM: preset?.overlapM ?? 0,
     turnRadiusM: computeTurnRadiusM(machine),
     frontOverhangM: machine.frontOverhangM,
-    rearOverhangM: preset?.rearOverhangM ?? 0,
+    rearOverhangM: preset?.rearOverhangM ?? DEFAULT_REAR_OVERHANG_M,
     allowReverse: preset?.allowReverse ?? false,
     maxSpeedKmh: machine.settings.maxSpeedKmh,
   };

@@ -32,18 +32,31 @@ export interface ConnectionSpace extends Steering {
   isInInnerField: (point: Point) => boolean;
 }
 
-const CROSSING_SAMPLE_COUNT = 8;
+const MAX_CROSSING_SAMPLE_COUNT = 12;
+const MAX_ORDINARY_SWEEP_RAD = 1.25 * Math.PI;
 /** A machine cannot change gear and stop again within a shorter distance. */
 const MIN_GEAR_RUN_M = 0.6;
 
 function measureCrossingLength(curve: Curve, space: ConnectionSpace): number {
+  const sweepRad = curve.reduce(
+    (sumRad, arc) => sumRad + Math.abs(arc.curvature * arc.lengthM),
+    0,
+  );
+  // An ordinary turn stays in the headland, unless it contains a long line.
+  const isLoop = sweepRad > MAX_ORDINARY_SWEEP_RAD;
   let lengthM = 0;
   for (let arcIndex = 0; arcIndex < curve.length; arcIndex++) {
     const arc = curve[arcIndex];
-    // Shorter lines and arcs are the parts of an ordinary turn, which stays in the headland.
-    if (arc.lengthM > (arc.curvature === 0 ? 2 : 3.5) * space.turnRadiusM) {
-      const stepM = arc.lengthM / CROSSING_SAMPLE_COUNT;
-      for (let index = 0; index < CROSSING_SAMPLE_COUNT; index++) {
+    if (
+      isLoop ||
+      (arc.curvature === 0 && arc.lengthM > 2 * space.turnRadiusM)
+    ) {
+      const sampleCount = Math.min(
+        MAX_CROSSING_SAMPLE_COUNT,
+        Math.ceil(arc.lengthM / space.turnRadiusM),
+      );
+      const stepM = arc.lengthM / sampleCount;
+      for (let index = 0; index < sampleCount; index++) {
         lengthM += space.isInInnerField(advancePose(arc, (index + 0.5) * stepM))
           ? stepM
           : 0;

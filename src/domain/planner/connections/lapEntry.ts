@@ -40,11 +40,12 @@ export interface Departure {
 }
 
 /** Stations to try, counted from the nearest one. */
-const STATION_OFFSETS = [-8, -3, 0, 2, 3, 4, 6, 9, 12, 18];
+const STATION_OFFSETS = [-8, -5, -3, -1, 0, 1, 2, 3, 4, 6, 9, 12, 18];
 const ONWARD_STATION_OFFSETS = [3, 5, 8, 12];
 const DEPARTURE_STEP_COUNTS = [0, 3, 7, 12, 20];
-/** Cost of each metre between a lap's start and the station that leads to the finish. */
-const FINISH_COST_FACTOR = 2;
+/** Costs of each metre that a lap starts before or after the station that leads to the finish. */
+const EARLY_COST_FACTOR = 2;
+const LATE_COST_FACTOR = 4;
 /** Transits, which are slow to plan, are tried only when no direct connection is this cheap. */
 const MAX_DIRECT_COST_RADII = 50;
 
@@ -73,7 +74,7 @@ export function listDepartures(loop: Loop, stationIndex: number): Departure[] {
   }));
 }
 
-function findFinishStation(
+export function findFinishStation(
   loop: Loop,
   { point, remainingLapCount }: LapFinish,
   workspace: Workspace,
@@ -105,7 +106,9 @@ function listCandidates(
       const finishCostM =
         finishIndex === null
           ? 0
-          : FINISH_COST_FACTOR * Math.abs(offset) * loop.stepM;
+          : (offset > 0 ? LATE_COST_FACTOR : EARLY_COST_FACTOR) *
+            Math.abs(offset) *
+            loop.stepM;
       const fixedCostM = computeCurveLength(departure.approach) + finishCostM;
       const minCostM =
         fixedCostM +

@@ -18,7 +18,7 @@ import { type ConnectionSpace, findDirectConnection } from './directConnection';
 
 const MIN_TRIM_M = 0.05;
 /** The corner of a swath that a turn may leave to the headland, as a share of the swath's area. */
-const MAX_CORNER_AREA_RATIO = 0.003;
+const MAX_CORNER_AREA_RATIO = 0.0015;
 
 /** Returns how much of the start of `pass` works only a corner of the inner field, at most `maxTrimM`. */
 function measureCornerLength(

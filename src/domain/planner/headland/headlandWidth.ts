@@ -44,10 +44,11 @@ function computePenalty(
     ({ curve }, index) => curve.length > 0 && legs[index + 1]?.kind === 'pass',
   );
   const detours = turns.filter(
-    ({ curve }) =>
+    ({ kind, curve }) =>
+      kind === 'transit' ||
       computeCurveLength(curve) >
-      estimateConnectionCostM(curve[0], computeEndPose(curve), steering) +
-        MIN_DETOUR_RADII * turnRadiusM,
+        estimateConnectionCostM(curve[0], computeEndPose(curve), steering) +
+          MIN_DETOUR_RADII * turnRadiusM,
   );
   return (
     MANUAL_TURN_PENALTY * countManualLegs(legs) +

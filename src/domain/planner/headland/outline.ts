@@ -1,3 +1,4 @@
+import type { Point } from '@furrowline/contracts';
 import {
   computeDirectionRad,
   computePolylineLength,

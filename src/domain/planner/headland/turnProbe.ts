@@ -14,6 +14,8 @@ import { erodeOutline } from './outline';
 
 /** In a smaller field, ordering is cheap and a wider headland can cost coverage, so every width is planned. */
 const MIN_PROBED_LINE_COUNT = 20;
+/** The lines of parallel arms of a field alternate in the list. */
+const MAX_ARM_COUNT = 6;
 const MAX_SAMPLE_COUNT = 24;
 const MAX_BLOCKED_TURN_RATIO = 0.15;
 
@@ -42,7 +44,9 @@ function doTurnsFit(
       const estimateCostM = (entry: Pose): number =>
         estimateConnectionCostM(exits[index], entry, space);
       const entry = findMinimum(
-        exits.slice(index + 1, index + 1 + reachCount).map(flipPose),
+        exits
+          .slice(index + 1, index + 1 + MAX_ARM_COUNT * reachCount)
+          .map(flipPose),
         estimateCostM,
       )!;
       results.push(

@@ -237,6 +237,7 @@ describe('a field with little room', () => {
       );
       expect(summary.manualConnectionCount).toBe(0);
       expect(summary.coverageRatio).toBeGreaterThan(0.85);
+      expect(summary.totalLengthM).toBeLessThan((1.35 * widthM * 60) / 1.7);
     },
   );
 });

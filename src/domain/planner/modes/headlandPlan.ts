@@ -1,20 +1,16 @@
-import { computeDistance } from '../../geometry';
 import { scaleProgress, type Task } from '../../tasks';
 import { createConnector } from '../connections/connector';
 import { squareTurns } from '../connections/squareTurns';
-import { computeEndPose, type Curve, type Pose } from '../curves/curve';
+import { computeEndPose, type Curve } from '../curves/curve';
 import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
 import { type HeadlandLevel, planHeadlandLevel } from '../headland/laps';
 import { erodeOutline } from '../headland/outline';
 import { skipNarrowHeadlands } from '../headland/turnProbe';
-import {
-  computeCrossingCostM,
-  computeManualCostM,
-} from '../objectives/connectionCost';
+import { createFinishCost } from '../objectives/finishCost';
 import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
 import { selectLayout } from '../passes/layoutSelection';
-import { canLeavePass, makeRoomForTurns } from '../passes/passEnds';
+import { makeRoomForTurns } from '../passes/passEnds';
 import type { Itinerary } from '../route/leg';
 import { workIntoTurns } from '../route/workIntoTurns';
 import type { Workspace } from '../workspace';
@@ -35,7 +31,7 @@ function* planInsideLevels(
   directionRad: number | null,
   workspace: Workspace,
 ): Task<Itinerary | null> {
-  const { entrance, outline, spacingM } = workspace;
+  const { outline, spacingM } = workspace;
   const hasLaps = levels.length > 0;
   const headlandWidthM = lapCount * spacingM;
   const coreRegion = yield* erodeOutline(outline, headlandWidthM);
@@ -50,20 +46,7 @@ function* planInsideLevels(
   const maxSliverWidthM = hasLaps ? MAX_GAP_BESIDE_LAP_M : workspace.halfWidthM;
 
   const laps = levels.flatMap(level => level.laps);
-  // The laps around obstacles come first, and reaching them from afar would cross worked ground.
-  const obstacle = laps.find(
-    lap => lap.isAroundObstacle && lap.level === levels.length - 1,
-  )?.curve[0];
-
-  function computeFinishCostM(exit: Pose): number {
-    const entranceCostM = entrance ? computeDistance(exit, entrance) : 0;
-    const costM = obstacle
-      ? computeCrossingCostM(computeDistance(exit, obstacle))
-      : entranceCostM;
-    return hasLaps && !canLeavePass(exit, workspace)
-      ? computeManualCostM(costM)
-      : costM;
-  }
+  const computeFinishCostM = createFinishCost(laps, workspace);
 
   function* orderStages(fullStages: Curve[][]): Task<OrderedPasses> {
     const stages: Curve[][] = [];

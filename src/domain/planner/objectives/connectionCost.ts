@@ -5,7 +5,7 @@ const GEAR_CHANGE_COST_M = 0.25;
 const STEERING_COST_FACTOR = 5;
 
 /** Added for each metre driven across the passes, which compacts worked ground. */
-const CROSSING_COST_FACTOR = 3;
+const CROSSING_COST_FACTOR = 8;
 /** Exceeds any detour that a farmer would accept instead of turning by hand. */
 const MANUAL_CONNECTION_COST_M = 5000;
 /** Among equally long turns, prefers the nearest pass. */

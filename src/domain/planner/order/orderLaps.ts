@@ -11,8 +11,10 @@ import { computeCurveLength, type Pose } from '../curves/curve';
 import {
   createLoopPair,
   findNearestStation,
+  type Loop,
   type LoopPair,
   sliceLoop,
+  wrapStationIndex,
 } from '../curves/loop';
 import type { Lap } from '../headland/laps';
 import { createConnectionLeg, type Leg } from '../route/leg';
@@ -31,6 +33,19 @@ const MAX_POCKET_LENGTH_RATIO = 0.1;
 
 function measureDistance(lap: PendingLap, point: Point): number {
   return findNearestStation(lap.loops[0], point).distanceM;
+}
+
+/** The machine cannot join the outermost lap everywhere. If it joined early, it works on past its start to the entrance. */
+function countStationsToEntrance(
+  loop: Loop,
+  startIndex: number,
+  entrance: Point,
+): number {
+  const count = wrapStationIndex(
+    loop,
+    findNearestStation(loop, entrance).index - startIndex,
+  );
+  return count < loop.stations.length / 4 ? count : 0;
 }
 
 function coincidesWithParent(
@@ -128,9 +143,15 @@ export function* orderLaps(
       }
       legs.push(createConnectionLeg(curve, workspace));
     }
+    const overrunCount =
+      next === finalLap && entrance
+        ? countStationsToEntrance(loop, stationIndex, entrance)
+        : 0;
     legs.push({
       kind: 'headland',
-      curve: sliceLoop(loop, stationIndex, loop.stations.length),
+      curve: [loop.stations.length, overrunCount].flatMap(count =>
+        sliceLoop(loop, stationIndex, count),
+      ),
     });
     departures = listDepartures(loop, stationIndex);
   }

@@ -24,7 +24,7 @@ export interface OrderedPasses {
 }
 
 const MOVED_START_COST_M = 1000;
-const STAGE_CHANGE_COST_M = 300;
+const STAGE_CHANGE_COST_M = 1000;
 const CONVERGED_COST_M = 0.1;
 const MAX_NEAR_END_COUNT = 96;
 /** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */

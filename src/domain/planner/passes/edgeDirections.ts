@@ -5,7 +5,7 @@ import { simplifyRing } from '../headland/outline';
 /** Survey noise below this size does not split a side of the field. */
 const SIDE_TOLERANCE_M = 0.3;
 const MIN_SEPARATION_RAD = 0.001;
-const MAIN_SIDE_PERIMETER_RATIO = 0.2;
+const MAIN_SIDE_PERIMETER_RATIO = 0.15;
 const MAX_PARALLEL_ERROR_RAD = 0.01;
 
 /** Returns the edges of `region` as lines, longest first. */
