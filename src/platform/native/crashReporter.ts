@@ -28,7 +28,8 @@ function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     sdk: event.sdk,
     debug_meta: event.debug_meta,
     contexts: { app, device, os },
-    message: redactNumbers(event.message),
+    // On Android the SDK turns an undefined `message` into an empty object.
+    ...(event.message && { message: redactNumbers(event.message) }),
     breadcrumbs: event.breadcrumbs?.filter(
       ({ category }) => category === JOB_CATEGORY,
     ),
