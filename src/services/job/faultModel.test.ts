@@ -1,6 +1,7 @@
 import { createRandom } from '../../../dev/simulator/random';
 import { DEFAULT_LINK_CONDITIONS } from '../../../dev/simulator/radio';
 import { JobFixture } from '../../../dev/testing/JobFixture';
+import { computeDistanceM } from '../../domain/geodesy/geodesic';
 import { TerminalLimits } from '../terminal/terminalLimits';
 import { TAP_VALIDITY_MS } from './Engagement';
 
@@ -9,13 +10,19 @@ const { MODEL_SEED, MODEL_SEQUENCE_COUNT = 1000 } = process.env;
 const STEP_COUNT = 12;
 /** The guaranteed 3 s, observed at the terminal's next control cycle. */
 const DEADLINE_MS = 3000 + TerminalLimits.statusIntervalMs;
+/** The interval between points, plus their rounding. */
+const MAX_UNRECORDED_M = 0.502;
 
-/** Judges the terminal's true state against what the operator asked for. It knows nothing of the protocol. */
+/** Judges the terminal's true state, the alarms and the track against what the operator asked for. */
 function createOracle(fixture) {
-  const { clock, terminal } = fixture;
+  const { clock, terminal, device } = fixture;
   const violations = [];
   let tapTimeMs = -Infinity;
+  let isTapCancelled = false;
   let releaseDeadlineMs = Infinity;
+  /** From a tap until an alarm, Pause or Stop. */
+  let isSteeringExpected = false;
+  let alarmDeadlineMs = Infinity;
   let mismatchTimeMs = null;
   let reachableTimeMs = clock.getMonotonicTimeMs();
   let engagedToken = null;
@@ -39,8 +46,33 @@ function createOracle(fixture) {
       tapTimeMs = -Infinity;
       engagedToken = engageToken;
       engagementCount += 1;
+      alarmDeadlineMs = clock.getMonotonicTimeMs() + DEADLINE_MS;
     }
   }
+
+  function observeTrack() {
+    const { status } = fixture.service.store.getState();
+    if (fixture.state.state === 'running') {
+      const [{ lat, lon, pointCount }] = fixture.controller.getTracks();
+      const point = { lat: lat[pointCount - 1], lon: lon[pointCount - 1] };
+      check(
+        computeDistanceM(point, status) <= MAX_UNRECORDED_M,
+        'steering without a track point',
+      );
+    }
+  }
+
+  device.ports.sound.playSound = name => {
+    isSteeringExpected &&= name !== 'alarm';
+  };
+
+  // An engage command already in flight may overtake Pause or Stop, but must not follow it.
+  terminal.events.on('frame', ({ type }) => {
+    observeEngagement();
+    if (type === 'disengage' && isTapCancelled) {
+      tapTimeMs = -Infinity;
+    }
+  });
 
   terminal.events.on('report', ({ engaged }) => {
     const timeMs = clock.getMonotonicTimeMs();
@@ -51,7 +83,12 @@ function createOracle(fixture) {
     if (engaged) {
       check(timeMs <= releaseDeadlineMs, 'steering after Pause or Stop');
       check(timeMs - reachableTimeMs <= DEADLINE_MS, 'steering without a link');
+      alarmDeadlineMs = timeMs + DEADLINE_MS;
     }
+    check(
+      !isSteeringExpected || timeMs <= alarmDeadlineMs,
+      'disengaged without an alarm',
+    );
     const isMismatch = engaged !== (fixture.state.state === 'running');
     mismatchTimeMs = isMismatch ? mismatchTimeMs ?? timeMs : null;
     check(
@@ -63,14 +100,22 @@ function createOracle(fixture) {
   return {
     violations,
     observeEngagement,
+    observeTrack,
     getEngagementCount: () => engagementCount,
     recordTap() {
       tapTimeMs = clock.getMonotonicTimeMs();
+      isTapCancelled = false;
+      if (!isSteeringExpected && !terminal.isEngaged()) {
+        isSteeringExpected = true;
+        alarmDeadlineMs = Infinity;
+      }
       if (!terminal.isEngaged()) {
         releaseDeadlineMs = Infinity;
       }
     },
     recordRelease() {
+      isTapCancelled = true;
+      isSteeringExpected = false;
       releaseDeadlineMs = Math.min(
         releaseDeadlineMs,
         clock.getMonotonicTimeMs() + DEADLINE_MS,
@@ -80,7 +125,7 @@ function createOracle(fixture) {
 }
 
 function createActions(fixture, oracle, nextUniform) {
-  const { terminal, device } = fixture;
+  const { terminal, device, database, machine } = fixture;
   const tapStart = () => {
     oracle.recordTap();
     fixture.controller.start();
@@ -101,6 +146,19 @@ function createActions(fixture, oracle, nextUniform) {
       await fixture.controller.prepareJob(fixture.selection);
     },
     () => fixture.controller.nudgeRoute(0.1),
+    () =>
+      device.isStorageFull ||
+      database.machines.update(machine.id, {
+        settings: { ...machine.settings, steeringGain: 1 + nextUniform() / 2 },
+      }),
+    () => {
+      terminal.setCommandMode('ignore');
+      fixture.clock.setTimeout(
+        () => terminal.setCommandMode('acknowledge'),
+        nextUniform() * 7000,
+      );
+      tapStart();
+    },
     () => terminal.dropLink(nextUniform() * 6000),
     () => terminal.closeConnection(),
     () => terminal.restart(),
@@ -143,6 +201,7 @@ async function runSequence(seed) {
 
   for (let step = 0; step < STEP_COUNT; step++) {
     oracle.observeEngagement();
+    oracle.observeTrack();
     await actions[step && Math.floor(nextUniform() * actions.length)]();
     // Mostly short, so that actions fall inside each other's exchanges.
     await clock.advance(nextUniform() ** 3 * 3500);
