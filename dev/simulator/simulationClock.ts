@@ -16,8 +16,14 @@ export interface SimulationClock extends Clock {
   dispose(): void;
 }
 
-/** Creates the clock that the app and the simulated terminals share in a dev entry point. */
-export function createSimulationClock(): SimulationClock {
+/**
+ * Creates the clock that the app and the simulated terminals share in a dev entry
+ * point. Storage cannot be accelerated, so neither is time while `isStorageBusy()`
+ * holds: track points would otherwise be recorded faster than they are committed.
+ */
+export function createSimulationClock(
+  isStorageBusy: () => boolean,
+): SimulationClock {
   const { runNextTimer, ...clock } = createManualClock(0);
   let speed = 1;
   let lastTickTimeMs = Date.now();
@@ -31,7 +37,8 @@ export function createSimulationClock(): SimulationClock {
       realTimeMs - lastTickTimeMs,
       MAX_TICK_DURATION_MS,
     );
-    const endTimeMs = clock.getMonotonicTimeMs() + durationMs * speed;
+    const tickSpeed = isStorageBusy() ? Math.min(speed, 1) : speed;
+    const endTimeMs = clock.getMonotonicTimeMs() + durationMs * tickSpeed;
     lastTickTimeMs = realTimeMs;
     wallOriginMs = Math.max(wallOriginMs, Math.round(realTimeMs - endTimeMs));
     try {

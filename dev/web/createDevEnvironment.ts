@@ -12,7 +12,7 @@ import { createBrowserFiles } from './browserFiles';
 import { BrowserPdfView, createBrowserPdfStorage } from './browserPdf';
 import { browserSingleSignOn } from './browserSingleSignOn';
 import { createBrowserStorage } from './browserStorage';
-import { createWebDatabaseOpener } from './database';
+import { createWebDatabase } from './database';
 import { createMapLibreView } from './map/createMapLibreView';
 import {
   createDevicePorts,
@@ -32,8 +32,9 @@ export interface DevEnvironment {
 }
 
 export async function createDevEnvironment(): Promise<DevEnvironment> {
-  const clock = createSimulationClock();
   const device = createDeviceStore();
+  const database = createWebDatabase(() => device.getState().isStorageFull);
+  const clock = createSimulationClock(database.isBusy);
   const simulator = createSimulator({ clock, storage: localStorage });
   const app = await createServices({
     ...createDevicePorts(device),
@@ -49,9 +50,7 @@ export async function createDevEnvironment(): Promise<DevEnvironment> {
       createBrowserStorage('offlineMaps'),
       () => device.getState().isConnected,
     ),
-    openDatabase: createWebDatabaseOpener(
-      () => device.getState().isStorageFull,
-    ),
+    openDatabase: database.openDatabase,
     pdfStorage: createBrowserPdfStorage(),
     preferences: createBrowserStorage('preferences'),
     secureStorage: createBrowserStorage('keychain'),

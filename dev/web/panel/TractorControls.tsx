@@ -24,6 +24,7 @@ export function TractorControls({
   getNextPassPose,
 }: TractorControlsProps): ReactElement {
   const [input, setInput] = useState(NEUTRAL_INPUT);
+  const [isManoeuvring, setIsManoeuvring] = useState(false);
   const nextPassPose = getNextPassPose();
 
   function driveByHand(speedKmh: number, steering: number): void {
@@ -46,17 +47,20 @@ export function TractorControls({
     }
   }
 
+  /** A button is disabled during a manoeuvre, which it would otherwise abort. */
   function renderButton(
     label: string,
     runAction: () => unknown,
-    isDisabled = false,
+    isDisabled = isManoeuvring,
   ): ReactElement {
     return (
       <button
         disabled={isDisabled}
-        onClick={() => {
+        onClick={async () => {
           setInput(NEUTRAL_INPUT);
-          runAction();
+          setIsManoeuvring(true);
+          await runAction();
+          setIsManoeuvring(false);
         }}
       >
         {label}
@@ -71,7 +75,7 @@ export function TractorControls({
     return renderButton(
       label,
       () => moveTractor(getNextPassPose() ?? terminal.getPose()),
-      !nextPassPose,
+      isManoeuvring || !nextPassPose,
     );
   }
 
