@@ -52,6 +52,24 @@ describe('straight AB', () => {
     expect(plan.summary.referenceLengthM).toBeCloseTo(40, 3);
   });
 
+  it.each([
+    ['on the boundary', 0, 2.5, 1.25, 12],
+    ["of a planter's outer pass", 29.1, 7.2, 25.5, 4],
+  ])(
+    'makes a line %s the edge of a swath that does not fit on it',
+    (_name, lineX, implementWidthM, expectedFirstX, expectedPassCount) => {
+      const [pointA, pointB] = [20, 60].map(y => buildPosition(lineX, y));
+      const plan = planPath(
+        PADDY,
+        { ...path, pointA, pointB },
+        { implementWidthM, overlapM: 0 },
+      );
+      const [firstPass] = plan.listSegments('pass');
+      expect(firstPass.points[0].x).toBeCloseTo(expectedFirstX, 3);
+      expect(plan.summary.passCount).toBe(expectedPassCount);
+    },
+  );
+
   it('turns automatically even from the passes along the edges', () => {
     const { summary } = planPath(PADDY, {
       ...path,

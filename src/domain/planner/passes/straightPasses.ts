@@ -57,27 +57,42 @@ export function* clipLineSeries(
   return rows;
 }
 
-/** Repeats `line` across the field, beginning at the side nearer to it. With `keepLength`, no pass is longer than `line`. */
+/**
+ * Repeats `line` across the field, beginning at the side nearer to it. A line too
+ * near that side for the implement becomes the outer edge of the first swath.
+ * With `keepLength`, no pass is longer than `line`.
+ */
 export function* repeatLine(
   line: Arc,
   keepLength: boolean,
   workspace: Workspace,
 ): Task<Curve[]> {
-  const { region, spacingM } = workspace;
+  const { region, spacingM, halfWidthM } = workspace;
   const [{ x, y }] = rotatePoints([line], -line.angleRad);
   const { minY, maxY } = computeBounds(rotatePoints(region[0], -line.angleRad));
+  const isNearMaxY = maxY - y < y - minY;
+  const series = {
+    directionRad: line.angleRad,
+    extent: keepLength
+      ? { start: x, end: x + line.lengthM }
+      : { start: -Infinity, end: Infinity },
+  };
+  function* isDrivable(firstY: number): Task<boolean> {
+    const single = { ...series, firstY, count: 1 };
+    return (yield* clipLineSeries(single, workspace)).flat().length > 0;
+  }
+  const insetY = y + (isNearMaxY ? -halfWidthM : halfWidthM);
+  const passY =
+    !(yield* isDrivable(y)) && (yield* isDrivable(insetY)) ? insetY : y;
   const rows = yield* clipLineSeries(
     {
-      directionRad: line.angleRad,
-      firstY: y + Math.ceil((minY - y) / spacingM) * spacingM,
+      ...series,
+      firstY: passY + Math.ceil((minY - passY) / spacingM) * spacingM,
       count: Math.ceil((maxY - minY) / spacingM),
-      extent: keepLength
-        ? { start: x, end: x + line.lengthM }
-        : { start: -Infinity, end: Infinity },
     },
     workspace,
   );
-  return (maxY - y < y - minY ? rows.reverse() : rows).flat();
+  return (isNearMaxY ? rows.reverse() : rows).flat();
 }
 
 /** A narrower remainder is closed by no extra pass. */
