@@ -2,17 +2,15 @@ import type { Machine, Path, VehicleProfile } from '@furrowline/contracts';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import type { EdgeSide } from '../../domain/boundary/recordedEdge';
-import {
-  createPreviewVehicle,
-  selectPreviewMachine,
-} from '../../services/paths/pathPreview';
+import { createPreviewVehicle } from '../../services/paths/pathPreview';
 import type { PositionSource } from '../../services/recording/recordingStorage';
 import type { TerminalState } from '../../services/terminal/TerminalService';
 import type { TerminalStatus } from '../../services/terminal/terminalStatus';
 import { usePlatform } from '../context/platform';
 import { useServices } from '../context/services';
 import { useMachines } from '../hooks/useRecords';
-import type { MachineSelection } from '../machines/MachinePicker';
+import type { MachineChoice } from '../machines/machineSuggestion';
+import { useMachineSuggestion } from '../machines/useMachineSuggestion';
 import {
   useTerminalConnection,
   type TerminalConnectionControl,
@@ -27,7 +25,7 @@ export interface Tractor extends TerminalConnectionControl {
   presetId: string | null;
   vehicle: VehicleProfile;
   hasPosition: boolean;
-  selectMachine: (selection: MachineSelection) => void;
+  selectMachine: (choice: MachineChoice) => void;
   /** Returns the latest status if it has a position. */
   getStatus: () => TerminalStatus | null;
   createSource: (side: EdgeSide) => PositionSource | undefined;
@@ -55,23 +53,22 @@ function useIdleConnection(connect: () => Promise<boolean>): void {
   }, [connect, terminal, permissions, crashReporter]);
 }
 
-/** Selects the machine of `recording`, else the user's choice, that of `path`, the connected one or the first. */
+/** Selects the user's choice, else the machine of `recording`, that of `path` or the suggested one. */
 export function useTractor(path: Path | null, recording: Recording): Tractor {
   const { terminal } = useServices();
   const machines = useMachines().data ?? [];
-  const [initialTerminalId] = useState(terminal.store.getState().terminalId);
-  const [userSelection, selectMachine] = useState<MachineSelection>();
+  const [userChoice, selectMachine] = useState<MachineChoice>();
   const source = recording.header?.source;
   const recordedSelection = source?.kind === 'terminal' ? source : undefined;
-  const selection = userSelection ??
-    recordedSelection ?? {
-      machineId:
-        path?.previewMachineId ??
-        machines.find(other => other.terminalId === initialTerminalId)?.id,
-      presetId: path?.previewPresetId ?? null,
-    };
-  const { presetId } = selection;
-  const machine = selectPreviewMachine(machines, selection.machineId);
+  const suggestion = useMachineSuggestion(
+    userChoice ??
+      recordedSelection ?? {
+        machineId: path?.previewMachineId,
+        presetId: path?.previewPresetId,
+      },
+  );
+  const machine = suggestion.machine ?? undefined;
+  const presetId = suggestion.preset?.id ?? null;
   const vehicle = useMemo(
     () => createPreviewVehicle(machine, presetId),
     [machine, presetId],

@@ -1,10 +1,18 @@
-import type { BaseRecord, Field, Machine, Path } from '@furrowline/contracts';
+import type {
+  BaseRecord,
+  Field,
+  Job,
+  Machine,
+  Path,
+} from '@furrowline/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type {
   AccountDatabase,
   TableName,
 } from '../../services/database/AccountDatabase';
 import { useServices } from '../context/services';
+
+const RECENT_JOB_COUNT = 50;
 
 type RecordOf<Table extends TableName> = NonNullable<
   Awaited<ReturnType<AccountDatabase[Table]['get']>>
@@ -38,6 +46,13 @@ export function useMachines(): UseQueryResult<Machine[]> {
 
 export function useFields(): UseQueryResult<Field[]> {
   return useDatabaseQuery(['fields', 'list'], ({ fields }) => fields.list());
+}
+
+/** Reads the latest jobs, newest first. */
+export function useRecentJobs(): UseQueryResult<Job[]> {
+  return useDatabaseQuery(['jobs', 'recent'], ({ jobs }) =>
+    jobs.list({}, { offset: 0, limit: RECENT_JOB_COUNT }),
+  );
 }
 
 export function useFieldPaths(

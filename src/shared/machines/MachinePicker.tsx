@@ -5,12 +5,7 @@ import { FieldRow } from '../forms/FieldRow';
 import { Picker } from '../forms/Picker';
 import { useFormatter } from '../hooks/useFormatter';
 import { MACHINE_ICONS } from './machineIcons';
-
-export interface MachineSelection {
-  machineId: string;
-  /** Null stands for the machine's own width. */
-  presetId: string | null;
-}
+import type { MachineChoice } from './machineSuggestion';
 
 interface MachinePickerProps {
   machines: readonly Machine[];
@@ -19,7 +14,7 @@ interface MachinePickerProps {
   /** Omits the preset picker. */
   isMachineOnly?: boolean;
   isDisabled?: boolean;
-  onChange: (selection: MachineSelection) => void;
+  onChange: (choice: MachineChoice) => void;
 }
 
 /** Picks a machine and, when it has any, one of its work presets. */
@@ -56,7 +51,7 @@ export function MachinePicker({
       onChange={id =>
         onChange({
           machineId: id,
-          presetId: id === machineId ? presetId : null,
+          presetId: id === machineId ? presetId : undefined,
         })
       }
     />

@@ -1,24 +1,17 @@
 import type { Field, Machine, Path, WorkPreset } from '@furrowline/contracts';
 import { useMemo, useState } from 'react';
 import {
-  useDatabaseQuery,
   useFieldPaths,
   useFields,
-  useMachines,
+  useRecentJobs,
 } from '../../../shared/hooks/useRecords';
-import {
-  createFieldLocator,
-  findLastPresetId,
-  selectRecord,
-} from '../utils/suggestion';
+import type { MachineChoice } from '../../../shared/machines/machineSuggestion';
+import { useMachineSuggestion } from '../../../shared/machines/useMachineSuggestion';
+import { createFieldLocator, selectRecord } from '../utils/suggestion';
 import { useDriveState } from './useDriveState';
 
-const RECENT_JOB_COUNT = 50;
-
 /** What the user has picked. An absent attribute is suggested. */
-export interface JobChoice {
-  machineId?: string;
-  presetId?: string | null;
+export interface JobChoice extends MachineChoice {
   fieldId?: string;
   pathId?: string;
 }
@@ -55,25 +48,17 @@ function useMachineFieldId(
   return fieldId ?? lastFieldId;
 }
 
-/** Completes `choice` with the last machine, the field that it is in, and the path last driven there. */
+/** Completes `choice` with the suggested machine, the field that it is in, and the path last driven there. */
 export function useJobSelection(
   choice: JobChoice,
   isEnabled: boolean,
 ): SelectedRecords {
-  const machines = useMachines();
+  const { machine, preset, isLoading } = useMachineSuggestion(choice);
   const fields = useFields();
-  const jobs = useDatabaseQuery(['jobs', 'recent'], database =>
-    database.jobs.list({}, { offset: 0, limit: RECENT_JOB_COUNT }),
-  );
+  const jobs = useRecentJobs();
   const recentJobs = jobs.data ?? [];
   const machineFieldId = useMachineFieldId(fields.data, isEnabled);
 
-  const machine = selectRecord(machines.data ?? [], [
-    choice.machineId,
-    ...recentJobs.map(job => job.machineId),
-    machines.data?.find(({ calibrated }) => calibrated)?.id,
-  ]);
-  const { presetId = findLastPresetId(recentJobs, machine?.id) } = choice;
   const field = selectRecord(fields.data ?? [], [
     choice.fieldId,
     machineFieldId,
@@ -84,9 +69,10 @@ export function useJobSelection(
     return NO_RECORDS;
   }
   return {
-    isLoading: [machines, fields, jobs, paths].some(query => query.isPending),
+    isLoading:
+      isLoading || [fields, jobs, paths].some(query => query.isPending),
     machine,
-    preset: machine?.presets.find(preset => preset.id === presetId) ?? null,
+    preset,
     field,
     path: selectRecord(paths.data ?? [], [
       choice.pathId,

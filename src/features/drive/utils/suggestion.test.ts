@@ -1,9 +1,5 @@
 import { buildField, buildPosition } from '../../../../dev/testing/records';
-import {
-  createFieldLocator,
-  findLastPresetId,
-  selectRecord,
-} from './suggestion';
+import { createFieldLocator, selectRecord } from './suggestion';
 
 const fields = [
   buildField({ id: 'west' }),
@@ -39,13 +35,4 @@ test('selectRecord skips candidates that no longer exist', () => {
   );
   expect(selectRecord(fields, ['deleted']).id).toBe('west');
   expect(selectRecord([], ['east'])).toBeNull();
-});
-
-test("findLastPresetId reads the machine's own newest job", () => {
-  const jobs = [
-    { machineId: 'other', presetId: 'sprayer' },
-    { machineId: 'tractor', presetId: 'rotary' },
-    { machineId: 'tractor', presetId: 'planter' },
-  ];
-  expect(findLastPresetId(jobs, 'tractor')).toBe('rotary');
 });

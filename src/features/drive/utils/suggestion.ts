@@ -1,4 +1,4 @@
-import type { Field, Job, LatLon } from '@furrowline/contracts';
+import type { Field, LatLon } from '@furrowline/contracts';
 import { createLocalPlane } from '../../../domain/geodesy/localPlane';
 import {
   computeSegmentDistance,
@@ -26,14 +26,6 @@ export function selectRecord<T extends { id: string }>(
     }
   }
   return records[0] ?? null;
-}
-
-/** Returns the preset of the newest of `recentJobs` that `machineId` drove. */
-export function findLastPresetId(
-  recentJobs: readonly Pick<Job, 'machineId' | 'presetId'>[],
-  machineId: string | undefined,
-): string | null {
-  return recentJobs.find(job => job.machineId === machineId)?.presetId ?? null;
 }
 
 function computeFieldDistanceM(
