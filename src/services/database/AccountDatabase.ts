@@ -66,6 +66,8 @@ export interface JobRepository
     page?: { offset: number; limit: number },
   ): Promise<Job[]>;
   getTotals(filter?: JobFilter): Promise<JobTotals>;
+  /** Returns the Unix time, in ms, at which the latest job started, by field id. */
+  getLatestStartByField(): Promise<Record<string, number>>;
   /** Returns the `running`, `paused` and `interrupted` jobs of every device, newest first. */
   listUnfinished(): Promise<Job[]>;
   /** Returns null when the snapshot has not been downloaded to this device. */

@@ -70,6 +70,13 @@ export function createJobRepository(store: SqlStore): JobRepository {
       );
       return totals;
     },
+    async getLatestStartByField() {
+      const rows = await store.select<{ fieldId: string; timeMs: number }>(
+        `SELECT field_id AS fieldId, max(started_at_ms) AS timeMs FROM jobs
+         WHERE deleted_at IS NULL GROUP BY field_id`,
+      );
+      return Object.fromEntries(rows.map(row => [row.fieldId, row.timeMs]));
+    },
     create: (input, snapshot) =>
       store.runTransaction(transaction => {
         const [job] = insertRecords(transaction, 'jobs', [input]);

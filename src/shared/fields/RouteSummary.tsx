@@ -10,9 +10,14 @@ const COLUMN_WEIGHTS = [10, 8, 10];
 export function RouteSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatDuration } = useFormatter();
-  const { summary, spacingM, passHeadingDeg } = plan;
+  const { route, summary, spacingM, passHeadingDeg } = plan;
   // Passes run both ways, so 180° reads as 0°.
   const passAngleDeg = Number((passHeadingDeg ?? 0).toFixed(1)) % 180;
+  // Drive numbers the headland laps as passes too.
+  const passCount = route.segments.reduce(
+    (count, segment) => Math.max(count, segment.passNumber),
+    0,
+  );
   const rows = [
     [
       summary.referenceLengthM === null
@@ -29,7 +34,7 @@ export function RouteSummary({ plan }: { plan: RoutePlan }): ReactElement {
       [
         'pass-count',
         t('paths.summary.passes'),
-        formatQuantity('scalar', summary.passCount),
+        formatQuantity('scalar', passCount),
       ],
       [
         'pass-spacing',

@@ -46,16 +46,16 @@ export function createFormatter(
     formatValue: (quantity, value) =>
       formatNumber(value, selectUnit(quantity, preferences)),
     formatDuration(durationMs) {
-      const totalSeconds = Math.round(durationMs / 1000);
-      const hours = Math.floor(totalSeconds / 3600);
-      const minutes = Math.floor(totalSeconds / 60) % 60;
-      const seconds = totalSeconds % 60;
-      if (hours > 0) {
-        return t('common.duration.hoursMinutes', { hours, minutes });
+      const seconds = Math.round(durationMs / 1000);
+      if (seconds < 60) {
+        return t('common.duration.seconds', { seconds });
       }
-      return minutes > 0
-        ? t('common.duration.minutes', { minutes })
-        : t('common.duration.seconds', { seconds });
+      const totalMinutes = Math.round(seconds / 60);
+      const hours = Math.floor(totalMinutes / 60);
+      const minutes = totalMinutes % 60;
+      return hours > 0
+        ? t('common.duration.hoursMinutes', { hours, minutes })
+        : t('common.duration.minutes', { minutes });
     },
     formatDate: date => format(date, pattern, { locale }),
     formatTime: date => format(date, 'HH:mm'),

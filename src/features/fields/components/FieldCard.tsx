@@ -14,12 +14,17 @@ interface FieldCardProps {
   field: Field;
   /** Undefined while it loads. */
   pathCount: number | undefined;
+  lastJobTimeMs: number | undefined;
 }
 
-export function FieldCard({ field, pathCount }: FieldCardProps): ReactElement {
+export function FieldCard({
+  field,
+  pathCount,
+  lastJobTimeMs,
+}: FieldCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatQuantity } = useFormatter();
+  const { formatQuantity, formatDate } = useFormatter();
   return (
     <Card
       testID="field-card"
@@ -44,6 +49,11 @@ export function FieldCard({ field, pathCount }: FieldCardProps): ReactElement {
               />
             )}
           </Row>
+          {lastJobTimeMs !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              {t('fields.list.lastJob', { date: formatDate(lastJobTimeMs) })}
+            </Text>
+          )}
         </Column>
         <Icon name="chevron-right" color="secondaryText" />
       </Row>

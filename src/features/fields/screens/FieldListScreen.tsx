@@ -26,6 +26,9 @@ function FieldList({ fields }: { fields: Field[] }): ReactElement {
   const pathCounts = useDatabaseQuery(['paths', 'countByField'], ({ paths }) =>
     paths.countByField(),
   ).data;
+  const jobTimesMs = useDatabaseQuery(['jobs', 'latestByField'], ({ jobs }) =>
+    jobs.getLatestStartByField(),
+  ).data;
   const matches = useMemo(
     () => filterBySearchText(fields, searchText, field => field.name),
     [fields, searchText],
@@ -41,6 +44,7 @@ function FieldList({ fields }: { fields: Field[] }): ReactElement {
         <FieldCard
           field={field}
           pathCount={pathCounts && (pathCounts[field.id] ?? 0)}
+          lastJobTimeMs={jobTimesMs?.[field.id]}
         />
       )}
       ListHeaderComponent={
