@@ -1,11 +1,14 @@
 import { buildField } from '../dev/testing/records';
 import { registerAccount, setFaultMode, submitSignIn } from './support/account';
 import { captureSharedFile } from './support/files';
-import { expect, getButton, openApp, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getTextbox,
+  openApp,
+  test,
+} from './support/fixtures';
 import { seedRecords } from './support/seed';
-
-const getInput = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 /** Waits for the Machines tab, and returns the id of the signed-in account. */
 async function waitForAccountId(page) {
@@ -66,19 +69,19 @@ test.describe('signed out', () => {
     const { account } = await registerAccount(request);
     await getButton(page, 'Create account').click();
     await expect(page.getByText('8 characters or more')).toBeVisible();
-    await getInput(page, 'Email').fill('taro@');
-    await getInput(page, 'Password').fill('short');
+    await getTextbox(page, 'Email').fill('taro@');
+    await getTextbox(page, 'Password').fill('short');
     await getButton(page, 'Create account').click();
     await expect(page.getByText('Enter an address such as')).toBeVisible();
     await expect(page.getByText('Use at least 8 characters')).toBeVisible();
 
-    await getInput(page, 'Email').fill(` ${account.email.toUpperCase()}`);
-    await getInput(page, 'Password').fill(credentials.password);
+    await getTextbox(page, 'Email').fill(` ${account.email.toUpperCase()}`);
+    await getTextbox(page, 'Password').fill(credentials.password);
     await getButton(page, 'Create account').click();
     await expect(page.getByText('already has an account')).toBeVisible();
 
-    await getInput(page, 'Email').fill(credentials.email);
-    await getInput(page, 'Password').press('Enter');
+    await getTextbox(page, 'Email').fill(credentials.email);
+    await getTextbox(page, 'Password').press('Enter');
     const accountId = await waitForAccountId(page);
     await setFaultMode(page, 'offline');
     await openApp(page);
@@ -100,8 +103,8 @@ test.describe('signed out', () => {
 
     await getButton(page, 'Forgot password?').click();
     await getButton(page, 'Send code').click();
-    await getInput(page, 'Code').fill('00000000');
-    await getInput(page, 'New password').fill(newCredentials.password);
+    await getTextbox(page, 'Code').fill('00000000');
+    await getTextbox(page, 'New password').fill(newCredentials.password);
     await getButton(page, 'Save and sign in').click();
     await expect(page.getByText('That code is wrong')).toBeVisible();
 
@@ -109,7 +112,7 @@ test.describe('signed out', () => {
       params: { to: account.email },
     });
     const [{ text }] = await inbox.json();
-    await getInput(page, 'Code').fill(text.match(/\d{8}/)[0]);
+    await getTextbox(page, 'Code').fill(text.match(/\d{8}/)[0]);
     await getButton(page, 'Save and sign in').click();
     expect(await waitForAccountId(page)).toBe(account.id);
     await signOut(page);
@@ -150,7 +153,7 @@ test.describe('signed out', () => {
   }) => {
     const { account, credentials } = await registerAccount(request);
     await logInAtProvider(page, account.email);
-    await getInput(page.getByRole('dialog'), 'Password').fill(
+    await getTextbox(page.getByRole('dialog'), 'Password').fill(
       credentials.password,
     );
     await getButton(page, 'Link and sign in').click();
@@ -166,7 +169,7 @@ test('a 401 after one refresh returns to sign-in with the reason', async ({
   await setFaultMode(page, 'unauthorized');
   await openApp(page);
   await expect(page.getByText('Please sign in again')).toBeVisible();
-  await expect(getInput(page, 'Email')).toHaveValue(credentials.email);
+  await expect(getTextbox(page, 'Email')).toHaveValue(credentials.email);
   await setFaultMode(page, 'none');
   await submitSignIn(page, credentials);
   expect(await waitForAccountId(page)).toBe(accountId);
@@ -213,7 +216,7 @@ test('deletion needs the password, and erases the account from the server and th
     ['wrong', 'The password is wrong.'],
     [credentials.password, 'Account deleted'],
   ]) {
-    await getInput(page, 'Password').fill(password);
+    await getTextbox(page, 'Password').fill(password);
     await getButton(page, 'Delete account').click();
     await getButton(page, 'Delete for good').click();
     await expect(page.getByText(expectedText)).toBeVisible();

@@ -1,10 +1,15 @@
 import { TERMINAL_DEFINITIONS } from '../dev/simulator/terminalDefinitions';
-import { expect, getButton, openApp, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getTextbox,
+  openApp,
+  test,
+} from './support/fixtures';
 import {
   addMachine,
   callTerminal,
   completeCalibration,
-  getTextbox,
   listMachines,
   pressRow,
 } from './support/machines';

@@ -4,12 +4,11 @@ import {
   completeJob,
   engageSteering,
   expectJobState,
-  getFarmPosition,
   getJobValue,
   selectJob,
   startFarmJob,
 } from './support/drive';
-import { openField } from './support/fields';
+import { getFarmPosition, openField } from './support/fields';
 import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { callTerminal } from './support/machines';
 import { expectMapSource, getMapCamera } from './support/map';

@@ -3,11 +3,11 @@ import {
   buildFarm,
   engageSteering,
   expectJobState,
-  getFarmPosition,
   getSavedPointCount,
   moveToNextPass,
   startFarmJob,
 } from './support/drive';
+import { getFarmPosition } from './support/fields';
 import {
   expect,
   getButton,

@@ -11,9 +11,13 @@ import {
   completeJob,
   engageSteering,
   expectJobState,
-  getFarmPosition,
 } from './support/drive';
-import { openField, readFields, readPaths } from './support/fields';
+import {
+  getFarmPosition,
+  openField,
+  readFields,
+  readPaths,
+} from './support/fields';
 import { captureSharedFile, chooseFiles, openImport } from './support/files';
 import { expect, getButton, test } from './support/fixtures';
 import { expectMapSource, tapMap, waitForMap } from './support/map';

@@ -10,6 +10,7 @@ import {
   expect,
   getButton,
   getDeviceEvents,
+  getTextbox,
   openApp,
   openTab,
   setDeviceState,
@@ -18,7 +19,6 @@ import {
 import {
   addMachine,
   callTerminal,
-  getTextbox,
   listMachines,
   pairTerminal,
   pressRow,

@@ -1,12 +1,14 @@
 import { buildField } from '../dev/testing/records';
 import { buildFarm } from './support/drive';
-import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import {
+  expect,
+  getButton,
   getTextbox,
-  listMachines,
-  pressRow,
-  seedMachine,
-} from './support/machines';
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
+import { listMachines, pressRow, seedMachine } from './support/machines';
 import { seedRecords } from './support/seed';
 import { setOnline } from './support/sync';
 

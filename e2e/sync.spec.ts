@@ -9,14 +9,7 @@ import {
   getSavedPointCount,
   startFarmJob,
 } from './support/drive';
-import {
-  test as baseTest,
-  expect,
-  getButton,
-  openApp,
-  openSession,
-  openTab,
-} from './support/fixtures';
+import { expect, getButton, openApp, openTab, test } from './support/fixtures';
 import { openLatestJob } from './support/history';
 import { expectMapSource } from './support/map';
 import { seedRecords } from './support/seed';
@@ -26,17 +19,6 @@ import {
   setOnline,
   synchronize,
 } from './support/sync';
-
-/** `otherPage` is a second device, signed in to the account of `page`. */
-const test = baseTest.extend({
-  otherPage: async ({ page, credentials }, provide) => {
-    const context = await page.context().browser().newContext();
-    const otherPage = await context.newPage();
-    await openSession(otherPage, 'signIn', credentials);
-    await provide(otherPage);
-    await context.close();
-  },
-});
 
 /** Returns every record of the device, with the snapshot and track of its first job. */
 function readAccount(page) {

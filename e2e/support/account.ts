@@ -1,5 +1,5 @@
 import { FAULT_COOKIE_NAME, type FaultMode } from '../../dev/server/devApi';
-import { createCredentials, expect, getButton } from './fixtures';
+import { createCredentials, expect, getButton, getTextbox } from './fixtures';
 
 /** Registers through the API, and returns the session with its credentials. */
 export async function registerAccount(request) {
@@ -12,8 +12,8 @@ export async function registerAccount(request) {
 }
 
 export async function submitSignIn(page, { email, password }) {
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+  await getTextbox(page, 'Email').fill(email);
+  await getTextbox(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
 }
 

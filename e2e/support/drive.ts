@@ -1,20 +1,12 @@
 import { buildField, buildPath } from '../../dev/testing/records';
-import { TERMINAL_DEFINITIONS } from '../../dev/simulator/terminalDefinitions';
 import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
-import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
+import { getFarmPosition } from './fields';
 import { expect, getButton, openTab } from './fixtures';
 import { setSimulationSpeed } from './machines';
 import { seedRecords } from './seed';
 
 const FAST_SIMULATION_SPEED = 20;
 const PASS_TIMEOUT_MS = 120_000;
-
-const parkingPlane = createLocalPlane(TERMINAL_DEFINITIONS[0].pose);
-
-/** Returns the position `eastM` and `northM` from the parked tractor, which faces north. */
-export function getFarmPosition(eastM, northM) {
-  return parkingPlane.toLatLon({ x: eastM, y: northM });
-}
 
 /** Builds a calibrated machine, and a field with an AB line whose first pass runs under the parked tractor. */
 export function buildFarm({

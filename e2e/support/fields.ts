@@ -1,12 +1,13 @@
 import type { Field, LatLon, Path } from '@furrowline/contracts';
 import type { Page } from '@playwright/test';
+import { TERMINAL_DEFINITIONS } from '../../dev/simulator/terminalDefinitions';
 import { toPositions } from '../../dev/testing/fieldShapes';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
-import { expect, getButton, openTab } from './fixtures';
+import { expect, getButton, getFigure, getTextbox, openTab } from './fixtures';
 import { getMapCamera, tapMap, waitForMap } from './map';
 
-/** Metres east and north of where the simulated phone and tractor start. */
-export const farmPlane = createLocalPlane({ lat: 43.21, lon: 141.72 });
+/** Metres east and north of where the simulated phone and tractor start. The tractor faces north. */
+export const farmPlane = createLocalPlane(TERMINAL_DEFINITIONS[0].pose);
 
 export function getFarmPosition(x: number, y: number) {
   return farmPlane.toLatLon({ x, y });
@@ -27,11 +28,6 @@ export function readPaths(page: Page): Promise<Path[]> {
   return page.evaluate(() =>
     window.furrowlineDev.services.database.paths.list(),
   );
-}
-
-/** Returns a figure of the route preview in front, such as `line-length` or `pass-count`. */
-export function getPreviewFigure(page: Page, testId: string) {
-  return page.getByTestId(testId).filter({ visible: true });
 }
 
 export async function tapPositions(page: Page, positions: LatLon[]) {
@@ -55,7 +51,7 @@ export async function openFieldEditor(page: Page) {
 export async function addField(page: Page, name: string, corners: LatLon[]) {
   await openFieldEditor(page);
   await tapPositions(page, corners);
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getTextbox(page, 'Name').fill(name);
   await saveField(page);
 }
 
@@ -90,9 +86,9 @@ export async function savePath(
     await getButton(page, 'I understand').click();
   }
   const dialog = page.getByRole('dialog');
-  await dialog.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getTextbox(dialog, 'Name').fill(name);
   await getButton(dialog, 'Save').click();
-  await expect(getPreviewFigure(page, 'selected-path')).toHaveText(name);
+  await expect(getFigure(page, 'selected-path')).toHaveText(name);
 }
 
 /** Adds a straight AB path from a field's screen. Its "Drive path" button then opens Drive. */

@@ -32,6 +32,22 @@ export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getTextbox(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+/** Returns a figure of the screen in front, such as `pass-count` or `job-area`. */
+export function getFigure(page, testId) {
+  return page.getByTestId(testId).filter({ visible: true });
+}
+
+/** Returns the number that a figure starts with. */
+export async function readFigure(page, testId) {
+  const figure = getFigure(page, testId);
+  await expect(figure).toHaveText(/^\d/);
+  return parseFloat((await figure.textContent()).replaceAll(',', ''));
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }
@@ -72,5 +88,13 @@ export const test = baseTest.extend({
       : openApp(page));
     await provide(page);
     expect(uncaughtErrors).toEqual([]);
+  },
+  /** A second device, signed in to the account of `page`. */
+  otherPage: async ({ page, credentials }, provide) => {
+    const context = await page.context().browser().newContext();
+    const otherPage = await context.newPage();
+    await openSession(otherPage, 'signIn', credentials);
+    await provide(otherPage);
+    await context.close();
   },
 });

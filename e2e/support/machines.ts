@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
-import { expect, getButton } from './fixtures';
+import { expect, getButton, getTextbox } from './fixtures';
 import { seedRecords } from './seed';
 
 /** Calls a `SimulatedTerminal` method on the terminal in use, and waits for a manoeuvre to end. */
@@ -23,10 +23,6 @@ export function listMachines(page) {
   return page.evaluate(() =>
     window.furrowlineDev.services.database.machines.list(),
   );
-}
-
-export function getTextbox(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 /** Stores a machine that is calibrated for the first simulated terminal. */
@@ -57,6 +53,17 @@ export async function addMachine(page, { name, width, terminalId }) {
   await getTextbox(page, 'Name').fill(name);
   await getTextbox(page, 'Implement width').fill(width);
   await getButton(page, 'Save').click();
+}
+
+/** From a machine's screen, adds a work preset. `values` maps an input's label to its text. */
+export async function addPreset(page, workType, values) {
+  await getButton(page, 'Add work preset').click();
+  await page.getByRole('radio', { name: workType }).click();
+  for (const [label, text] of Object.entries(values)) {
+    await getTextbox(page, label).fill(text);
+  }
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Add work preset')).toBeVisible();
 }
 
 /** Drives the open calibration wizard to Save. The tractor ends 25 m ahead, facing the other way. */

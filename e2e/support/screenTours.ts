@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { buildFarm, engageSteering, getFarmPosition } from './drive';
-import { openPathEditor } from './fields';
+import { buildFarm, engageSteering } from './drive';
+import { getFarmPosition, openPathEditor } from './fields';
 import { chooseFiles } from './files';
-import { expect, getButton, openTab, setDeviceState } from './fixtures';
+import {
+  expect,
+  getButton,
+  getTextbox,
+  openTab,
+  setDeviceState,
+} from './fixtures';
 import { buildFarmJob } from './history';
 import { pressRow } from './machines';
 import { seedRecords } from './seed';
@@ -128,7 +134,7 @@ async function tourHistory(page, inspect) {
   await page.getByTestId('job-card').click();
   await expect(page.getByText('Error by pass')).toBeVisible();
   await inspect('job');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Wet corner');
+  await getTextbox(page, 'Note').fill('Wet corner');
   await press(page, 'Back');
   await inspect('discard question');
   await press(page, 'Discard');
