@@ -4,6 +4,7 @@ import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { DialogJobBanners } from '../features/drive';
+import { useAuth } from '../shared/account/auth';
 import { Button } from '../shared/components/Button';
 import { DialogBannerContext } from '../shared/components/Dialog';
 import { EmptyState } from '../shared/components/EmptyState';
@@ -19,12 +20,22 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 
 function SessionView({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation();
+  const auth = useAuth();
   const { status, account } = useStore(session.store);
   if (account) {
     return <AccountView account={account} />;
   }
   if (status === 'failed') {
-    return <LoadFailure onRetry={session.retry} />;
+    return (
+      <LoadFailure onRetry={session.retry}>
+        <Button
+          variant="link"
+          label={t('settings.signOut.action')}
+          onPress={auth.signOut}
+        />
+      </LoadFailure>
+    );
   }
   return status === 'signedOut' ? (
     <RootNavigator isSignedIn={false} />

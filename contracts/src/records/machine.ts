@@ -77,5 +77,10 @@ export type Machine = z.infer<typeof machineSchema>;
 
 /** Returns the key under which machine names are unique: NFKC, trimmed and case-folded. */
 export function normalizeMachineName(name: string): string {
-  return name.normalize('NFKC').trim().toUpperCase().toLowerCase();
+  return name
+    .normalize('NFKC')
+    .trim()
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase();
 }

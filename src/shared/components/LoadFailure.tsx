@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function LoadFailure({
   onRetry,
-}: {
-  onRetry: () => void;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{ onRetry: () => void }>): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -16,6 +15,7 @@ export function LoadFailure({
       message={t('common.loadFailed.message')}
     >
       <Button label={t('common.retry')} onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }
