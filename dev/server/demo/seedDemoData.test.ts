@@ -8,6 +8,9 @@ import { FARM_ACCOUNT } from './demoAccounts';
 import { createDemoFarm } from './demoFarm';
 import { seedDemoData } from './seedDemoData';
 
+// The simulation takes seconds; e2e/demoFarm.spec.ts covers its jobs.
+jest.mock('./demoJobs', () => ({ simulateDemoJobs: async () => [] }));
+
 async function startSeededBackend(filePath) {
   const storage = openFileStorage(filePath);
   await seedDemoData(storage.repositories, 'http://127.0.0.1:5173');
