@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../context/theme';
 import { Banner, type BannerProps } from './Banner';
 
+const READING_MS_PER_CHARACTER = 80;
+
 export interface ToastContent {
   message: string;
   tone: BannerProps['tone'];
@@ -24,7 +26,10 @@ export function Toast({ content, onExpire }: ToastProps): ReactElement {
       // The keyboard would cover the message.
       Keyboard.dismiss();
     }
-    const durationMs = content.tone === 'success' ? 2500 : 6000;
+    const durationMs = Math.max(
+      content.tone === 'success' ? 2500 : 6000,
+      content.message.length * READING_MS_PER_CHARACTER,
+    );
     const timer = setTimeout(() => onExpire(null), durationMs);
     return () => clearTimeout(timer);
   }, [content, onExpire]);
