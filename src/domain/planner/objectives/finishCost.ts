@@ -1,4 +1,5 @@
-import { computeDistance, wrapAngleRad } from '../../geometry';
+import { computeDistance } from '../../geometry';
+import { estimateConnectionCostM } from '../connections/directConnection';
 import { findFinishStation } from '../connections/lapEntry';
 import type { Pose } from '../curves/curve';
 import {
@@ -13,6 +14,9 @@ import type { Workspace } from '../workspace';
 import { computeCrossingCostM, computeManualCostM } from './connectionCost';
 
 const LAP_ENTRY_COST_FACTOR = 2;
+/** A long merge is a loop over worked ground, which is worse than driving along the lap. */
+const MERGE_COST_FACTOR = 3;
+const MERGE_STATION_COUNT = 6;
 /** A lap may start this many stations late, and the laps after it still end near the entrance. */
 const MAX_LATE_STATION_COUNT = 3;
 
@@ -23,16 +27,17 @@ function estimateEntryLengthM(
   stationIndex: number,
   turnRadiusM: number,
 ): number {
-  const { index, distanceM } = findNearestStation(loop, exit);
+  const { index } = findNearestStation(loop, exit);
   const stepCount =
     wrapStationIndex(loop, stationIndex - index + MAX_LATE_STATION_COUNT) -
     MAX_LATE_STATION_COUNT;
-  const sweepRad = Math.abs(
-    wrapAngleRad(loop.stations[index].angleRad - exit.angleRad),
-  );
-  return (
-    distanceM + Math.abs(stepCount) * loop.stepM + 2 * sweepRad * turnRadiusM
-  );
+  const mergePose =
+    loop.stations[wrapStationIndex(loop, index + MERGE_STATION_COUNT)];
+  const mergeLengthM = estimateConnectionCostM(exit, mergePose, {
+    turnRadiusM,
+    allowReverse: false,
+  });
+  return MERGE_COST_FACTOR * mergeLengthM + Math.abs(stepCount) * loop.stepM;
 }
 
 /** Returns a function that gives the cost of ending the last pass at an exit pose, given what follows it. */
