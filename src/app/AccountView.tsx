@@ -7,6 +7,7 @@ import type { StackParamList } from '../shared/navigation/routes';
 import { createOpenTabAction } from '../shared/navigation/useOpenTab';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { OpenedAccount } from './openAccount';
+import { RecordPreloader } from './RecordPreloader';
 
 export function AccountView({
   account,
@@ -29,6 +30,7 @@ export function AccountView({
           navigationRef={navigationRef}
           onRouteChange={setRouteName}
         />
+        <RecordPreloader />
       </QueryClientProvider>
     </ServicesProvider>
   );

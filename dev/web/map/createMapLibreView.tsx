@@ -22,6 +22,7 @@ import {
 import { applyScene } from './applyScene';
 import { PacedMap } from './PacedMap';
 
+const MAX_REMOVAL_DELAY_MS = 1000;
 const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 const ATTRIBUTION_STYLE: CSSProperties = {
   position: 'absolute',
@@ -54,6 +55,22 @@ function addImagery(map: MapLibreMap, accessToken: string): void {
   );
 }
 
+/** Unlike `trackResize`, draws nothing when a screen is covered, and so has no size, or uncovered. */
+function trackVisibleSize(map: MapLibreMap): void {
+  const container = map.getContainer();
+  const canvas = map.getCanvas();
+  const observer = new ResizeObserver(() => {
+    if (
+      container.clientWidth !== canvas.clientWidth ||
+      container.clientHeight !== canvas.clientHeight
+    ) {
+      map.resize().redraw();
+    }
+  });
+  observer.observe(container);
+  map.on('remove', () => observer.disconnect());
+}
+
 /** Creates the map, and mirrors its camera and idle state in `data-` attributes for end-to-end tests. */
 function createMap(
   container: HTMLElement,
@@ -71,9 +88,11 @@ function createMap(
     touchPitch: false,
     keyboard: false,
     fadeDuration: 0,
+    trackResize: false,
     validateStyle: false,
   });
   map.touchZoomRotate.disableRotation();
+  trackVisibleSize(map);
 
   function publishCamera(): MapCamera {
     const { lat, lng } = map.getCenter();
@@ -129,7 +148,11 @@ export function createMapLibreView(accessToken?: string): MapView {
         appliedScene.current = [];
         setLoadedMap(map);
       });
-      return () => map.remove();
+      // Releasing a WebGL context blocks the main thread, so the next screen is painted first.
+      return () =>
+        void requestIdleCallback(() => map.remove(), {
+          timeout: MAX_REMOVAL_DELAY_MS,
+        });
     }, []);
 
     useEffect(() => {

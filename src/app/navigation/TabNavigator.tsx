@@ -1,9 +1,9 @@
 import {
   createBottomTabNavigator,
-  type BottomTabHeaderProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../../shared/components/Header';
@@ -17,15 +17,17 @@ import { TAB_ICONS, TAB_SCREENS } from './screens';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function TabHeader({
-  options,
-  navigation,
-}: BottomTabHeaderProps): ReactElement {
+/** Memoised because the navigator renders the header of every visited tab on each navigation. */
+const TabHeader = memo(function TabHeaderContent({
+  title = '',
+  headerRight,
+}: Pick<BottomTabNavigationOptions, 'title' | 'headerRight'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <>
-      <Header title={options.title ?? ''}>
-        {options.headerRight?.({ canGoBack: false })}
+      <Header title={title}>
+        {headerRight?.({ canGoBack: false })}
         <SyncIndicator />
         <IconButton
           icon="cog-outline"
@@ -36,7 +38,7 @@ function TabHeader({
       <SyncBanner />
     </>
   );
-}
+});
 
 function createTabOptions(
   name: keyof TabParamList,
@@ -46,7 +48,9 @@ function createTabOptions(
     title: label,
     tabBarLabel: label,
     tabBarAccessibilityLabel: label,
-    header: props => <TabHeader {...props} />,
+    header: ({ options }) => (
+      <TabHeader title={options.title} headerRight={options.headerRight} />
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon
         name={TAB_ICONS[name]}

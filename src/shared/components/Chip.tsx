@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../constants/theme';
 import { createStyles, useTheme } from '../context/theme';
@@ -21,7 +21,7 @@ export interface ChipProps {
 }
 
 /** A status pill, legible on cards and over the map. */
-export function Chip({
+export const Chip = memo(function StatusChip({
   label,
   tone = 'neutral',
   icon,
@@ -44,7 +44,7 @@ export function Chip({
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   chip: {

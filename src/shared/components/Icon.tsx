@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../constants/theme';
 import { useTheme } from '../context/theme';
 
@@ -16,7 +16,7 @@ interface IconProps {
 }
 
 /** A decorative glyph, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function ThemedIcon({
   name,
   size = 22,
   color = 'text',
@@ -30,4 +30,4 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -12,7 +12,7 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function ThemedText({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -35,7 +35,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const useStyles = createStyles(({ typography }) => ({
   ...typography,

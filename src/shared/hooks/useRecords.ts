@@ -55,6 +55,20 @@ export function useRecentJobs(): UseQueryResult<Job[]> {
   );
 }
 
+/** Reads when the latest job started, by field id. */
+export function useLatestJobTimesMs(): UseQueryResult<Record<string, number>> {
+  return useDatabaseQuery(['jobs', 'latestByField'], ({ jobs }) =>
+    jobs.getLatestStartByField(),
+  );
+}
+
+/** Reads the number of paths, by field id. */
+export function usePathCounts(): UseQueryResult<Record<string, number>> {
+  return useDatabaseQuery(['paths', 'countByField'], ({ paths }) =>
+    paths.countByField(),
+  );
+}
+
 export function useFieldPaths(
   fieldId: string | null | undefined,
 ): UseQueryResult<Path[]> {

@@ -11,7 +11,11 @@ import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { SearchInput } from '../../../shared/forms/SearchInput';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
-import { useDatabaseQuery, useFields } from '../../../shared/hooks/useRecords';
+import {
+  useFields,
+  useLatestJobTimesMs,
+  usePathCounts,
+} from '../../../shared/hooks/useRecords';
 import { usePullToRefresh } from '../../../shared/sync/usePullToRefresh';
 import { filterBySearchText } from '../../../shared/utils/filterBySearchText';
 import { FieldCard } from '../components/FieldCard';
@@ -23,12 +27,8 @@ function FieldList({ fields }: { fields: Field[] }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const [searchText, setSearchText] = useState('');
-  const pathCounts = useDatabaseQuery(['paths', 'countByField'], ({ paths }) =>
-    paths.countByField(),
-  ).data;
-  const jobTimesMs = useDatabaseQuery(['jobs', 'latestByField'], ({ jobs }) =>
-    jobs.getLatestStartByField(),
-  ).data;
+  const pathCounts = usePathCounts().data;
+  const jobTimesMs = useLatestJobTimesMs().data;
   const matches = useMemo(
     () => filterBySearchText(fields, searchText, field => field.name),
     [fields, searchText],

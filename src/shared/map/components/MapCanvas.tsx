@@ -1,7 +1,9 @@
 import type { LatLon } from '@furrowline/contracts';
-import { useMemo, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import type { MapScene } from '../../../platform/ports/map';
 import { MAP_COLORS } from '../../constants/theme';
 import { usePlatform } from '../../context/platform';
@@ -11,6 +13,15 @@ import { buildGridSource, getCentreTile } from '../scene/grid';
 interface MapCanvasProps {
   scene: MapScene;
   onPress: (position: LatLon) => void;
+}
+
+/** Holds back changes of `scene` while the screen is covered, so that a hidden map draws nothing. */
+function useFocusedScene(scene: MapScene): MapScene {
+  const [focusedScene, setFocusedScene] = useState(scene);
+  if (useIsFocused() && !shallow(scene, focusedScene)) {
+    setFocusedScene(scene);
+  }
+  return focusedScene;
 }
 
 /** Draws `scene` over the grid. It mounts the platform's map after the first layout, already fitted. */
@@ -28,13 +39,14 @@ export function MapCanvas({
     useShallow(state => getCentreTile(state.viewport)),
   );
   const grid = useMemo(() => buildGridSource(tile), [tile]);
+  const focusedScene = useFocusedScene(scene);
   if (!hasLayout) {
     return null;
   }
   return (
     <MapView
       ref={attachView}
-      scene={[grid, ...scene, ...liveScene]}
+      scene={[grid, ...focusedScene, ...liveScene]}
       backgroundColor={MAP_COLORS.background}
       initialCamera={store.getState().viewport}
       insets={insets}
