@@ -72,9 +72,8 @@ export interface JobController {
   replanRoute(): Promise<void>;
   /** Cancels loading and releases the job. Has no effect while `running`. */
   closeJob(): void;
-  /** Resolves to null once steering is engaged or the attempt is cancelled by Pause or Stop. */
+  /** Handles a tap on Start or Resume. Resolves to null once steering is engaged or the tap is cancelled. */
   start(options?: EngageOptions): Promise<JobBlocker | null>;
-  resume(options?: EngageOptions): Promise<JobBlocker | null>;
   pause(): void;
   /** Ends the job as `stopped`, or as `completed` when steering is off and no pass remains. */
   stop(): void;

@@ -85,7 +85,6 @@ export function createJobController(
       }
     },
     start: options => host.handleTap(options),
-    resume: options => host.handleTap(options),
     pause: () => host.runner?.pause('operator'),
     stop: () => host.runner?.stop(),
     nudgeRoute: deltaM => editRoute(navigator => navigator.nudgeRoute(deltaM)),

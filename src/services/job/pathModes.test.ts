@@ -8,7 +8,7 @@ import {
 import { createFootprintContainment } from '../../domain/planner';
 
 /** Steering error allowed at the implement's corner, on a line planned along the very edge. */
-const STEERING_TOLERANCE_M = 0.15;
+const STEERING_TOLERANCE_M = 0.05;
 const FIELD = { boundary: buildRectangle(30, 40) };
 const PRESET = {
   id: '00000000-0000-4000-8000-000000000004',

@@ -30,8 +30,6 @@ export interface TerminalState {
 export interface TerminalEvents {
   /** Emitted in order and without duplicates, after `store` holds the status. */
   status: (status: TerminalStatus) => void;
-  /** Emitted once when `connected` ends: 3 s without a status, `disconnect`, or `connect` to another terminal. */
-  linkLost: () => void;
 }
 
 export interface EngageRequest {

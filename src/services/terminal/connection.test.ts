@@ -16,10 +16,17 @@ function createDisconnectedService() {
   return { clock, simulator, service, getState: service.store.getState };
 }
 
+function observeLinkLoss({ store }) {
+  const onLinkLost = jest.fn();
+  store.subscribe(
+    ({ status }, previous) => previous.status && !status && onLinkLost(),
+  );
+  return onLinkLost;
+}
+
 async function createEngagedFixture() {
   const fixture = await createTerminalFixture();
-  const onLinkLost = jest.fn();
-  fixture.service.events.on('linkLost', onLinkLost);
+  const onLinkLost = observeLinkLoss(fixture.service);
   await engageOnRoute(fixture, route);
   return { ...fixture, onLinkLost };
 }
@@ -114,8 +121,7 @@ test('heartbeats and link loss need no timer', async () => {
     link: simulator.link,
     clock: { ...clock, setTimeout: () => () => {} },
   });
-  const onLinkLost = jest.fn();
-  service.events.on('linkLost', onLinkLost);
+  const onLinkLost = observeLinkLoss(service);
   await clock.waitFor(service.connect(terminal.terminalId));
   await engageOnRoute({ ...fixture, service }, route);
   await clock.advance(10_000);

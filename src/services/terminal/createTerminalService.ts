@@ -46,15 +46,11 @@ export function createTerminalService({
   let connector: Connector | null = null;
 
   function resetLink(changes: Partial<TerminalState>): void {
-    const wasConnected = store.getState().connectionState === 'connected';
     watchdog.stop();
     supervisor.handleLinkLoss();
     uploader.reset();
     client.cancelCommands('notConnected');
     store.setState({ ...changes, status: null });
-    if (wasConnected) {
-      events.emit('linkLost');
-    }
   }
 
   function handleReport(terminalId: string, report: StatusReport): void {

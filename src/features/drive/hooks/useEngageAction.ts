@@ -46,9 +46,7 @@ export function useEngageAction(machineId: string | undefined): Action {
   }
 
   async function engageSteering(options?: EngageOptions): Promise<void> {
-    const blocker = await (jobController.store.getState().state === 'ready'
-      ? jobController.start(options)
-      : jobController.resume(options));
+    const blocker = await jobController.start(options);
     if (blocker) {
       await explainBlocker(blocker);
     }
