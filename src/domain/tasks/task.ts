@@ -11,7 +11,7 @@ export interface RunTaskOptions {
 }
 
 /** Leaves room for one more step within the 50 ms that the UI may be blocked. */
-export const TIME_SLICE_MS = 16;
+export const TIME_SLICE_MS = 12;
 
 export class TaskAbortedError extends Error {
   constructor() {

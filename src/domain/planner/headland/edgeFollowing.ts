@@ -31,7 +31,7 @@ const CELL_GROWTH_RATIO = 0.1;
 const MAX_EASING_CURVATURE = 0.04;
 const MAX_FILLET_TANGENT_M = 1.5;
 const MAX_ATTEMPT_COUNT = 8;
-const CELLS_PER_STEP = 200;
+const CELLS_PER_STEP = 80;
 
 function splitIntoCells(arc: Arc): Arc[] {
   if (arc.curvature !== 0) {
@@ -160,6 +160,7 @@ export function* followEdge(
     const vertices = cells.map((cell, index) =>
       movePoint(cell.vertex, cell.outwardRad, shifts[index] * cell.mitreRatio),
     );
+    yield 0;
     const fillets = filletVertices(vertices, true, MAX_FILLET_TANGENT_M);
     let isValid = true;
     for (let index = 0; index < cells.length; index++) {

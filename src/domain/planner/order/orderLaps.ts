@@ -143,6 +143,7 @@ export function* orderLaps(
       }
       legs.push(createConnectionLeg(curve, workspace));
     }
+    yield 1 - pending.length / laps.length;
     const overrunCount =
       next === finalLap && entrance
         ? countStationsToEntrance(loop, stationIndex, entrance)
