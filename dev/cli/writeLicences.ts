@@ -6,6 +6,11 @@ import { dependencies } from '../../package.json';
 
 const OUTPUT_PATH = 'src/features/settings/licences.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+/** Most gluestack packages state no licence of their own; this is their repository's. */
+const GLUESTACK_DEFAULTS = {
+  license: 'MIT',
+  homepage: 'https://github.com/gluestack/gluestack-ui',
+};
 
 function listBundledDirectories(sourceMapPath: string): string[] {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
@@ -17,7 +22,9 @@ function listBundledDirectories(sourceMapPath: string): string[] {
 /** Returns the licence and notice files of a package, with hard-wrapped lines joined. */
 function readLicenceText(directory: string): string {
   return readdirSync(directory)
-    .filter(fileName => /^(licen[cs]e|notice)(\.(md|txt))?$/i.test(fileName))
+    .filter(fileName =>
+      /^(licen[cs]e|notice)(-\w+)?(\.(md|txt))?$/i.test(fileName),
+    )
     .map(fileName => readFileSync(path.join(directory, fileName), 'utf8'))
     .join('\n\n')
     .split(/\n\s*\n/)
@@ -36,8 +43,14 @@ for (const directory of directories) {
     readFileSync(path.join(directory, 'package.json'), 'utf8'),
   );
   if (!manifest.name.startsWith('@furrowline/')) {
-    const licence = manifest.license ?? '';
-    const reference = [licence, manifest.homepage].join('\n').trim();
+    const { license: licence, homepage } = {
+      ...(manifest.name.startsWith('@gluestack-') && GLUESTACK_DEFAULTS),
+      ...manifest,
+    };
+    if (!licence) {
+      throw new Error(`package.json of ${manifest.name} has no license`);
+    }
+    const reference = [licence, homepage].join('\n').trim();
     notices.set(manifest.name, {
       licence,
       text: readLicenceText(directory) || reference,
