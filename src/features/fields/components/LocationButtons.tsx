@@ -43,7 +43,7 @@ export function LocationButtons({
       showPosition(
         device.position ??
           (await geolocation.getCurrentPosition().catch(() => null)),
-        t('fields.location.deviceUnavailable'),
+        t('common.location.unavailable'),
       );
     }
   });
@@ -62,7 +62,7 @@ export function LocationButtons({
       <IconButton
         variant="map"
         icon="crosshairs-gps"
-        label={t('fields.location.showDevice')}
+        label={t('common.location.show')}
         isDisabled={showDevice.isPending}
         onPress={showDevice.run}
       />

@@ -1,8 +1,7 @@
 import type { LatLon } from '@furrowline/contracts';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../../shared/context/feedback';
 import { usePlatform } from '../../../shared/context/platform';
+import { useLocationPermission } from '../../../shared/hooks/useLocationPermission';
 
 export interface DeviceLocation {
   /** Null until the first position, and while the permission is denied. */
@@ -12,9 +11,8 @@ export interface DeviceLocation {
 }
 
 export function useDeviceLocation(shouldPrompt: boolean): DeviceLocation {
-  const { t } = useTranslation();
   const { geolocation, permissions, crashReporter } = usePlatform();
-  const { requestConfirmation } = useFeedback();
+  const requestLocationPermission = useLocationPermission();
   const [isGranted, setIsGranted] = useState(false);
   const [position, setPosition] = useState<LatLon | null>(null);
 
@@ -34,18 +32,8 @@ export function useDeviceLocation(shouldPrompt: boolean): DeviceLocation {
   );
 
   async function requestAccess(): Promise<boolean> {
-    const isAllowed = await permissions.requestPermission('location');
+    const isAllowed = await requestLocationPermission();
     setIsGranted(isAllowed);
-    const shouldOpenSettings =
-      !isAllowed &&
-      (await requestConfirmation({
-        title: t('fields.location.deniedTitle'),
-        message: t('fields.location.deniedMessage'),
-        confirmLabel: t('common.openSettings'),
-      }));
-    if (shouldOpenSettings) {
-      await permissions.openSettings();
-    }
     return isAllowed;
   }
 
