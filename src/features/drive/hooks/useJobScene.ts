@@ -2,6 +2,7 @@ import type { FieldGeometry } from '@furrowline/contracts';
 import { useMemo } from 'react';
 import { createLocalPlane } from '../../../domain/geodesy/localPlane';
 import { computeSpacingM } from '../../../domain/planner';
+import { useFields } from '../../../shared/hooks/useRecords';
 import {
   buildFieldSource,
   buildLinesSource,
@@ -13,8 +14,12 @@ import { useDriveState } from './useDriveState';
 
 /** Builds the parts of the Drive map that do not change with each status. */
 export function useJobScene(
-  field: FieldGeometry | null,
+  plannedField: FieldGeometry | null,
 ): MapScreenProps['scene'] {
+  const fieldId = useDriveState(({ job }) => job?.fieldId);
+  // The stored field also has the obstacles that were added after planning.
+  const field =
+    useFields().data?.find(({ id }) => id === fieldId) ?? plannedField;
   const route = useDriveState(state => state.route);
   const activeSegment = useDriveState(drive =>
     isFinished(drive.state) ? null : drive.activeSegment,
