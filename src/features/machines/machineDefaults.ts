@@ -1,4 +1,5 @@
 import type { Machine } from '@furrowline/contracts';
+import { DEFAULT_REAR_OVERHANG_M } from '../../domain/planner';
 import type { NewRecord } from '../../services/database/AccountDatabase';
 
 export const DEFAULT_STEERING = { steeringGain: 1, lookAheadM: 3 };
@@ -28,6 +29,6 @@ export const DEFAULT_MACHINE: NewRecord<Machine> = {
 export const DEFAULT_PRESET = {
   workType: 'tillage',
   overlapM: 0.1,
-  rearOverhangM: 1.5,
+  rearOverhangM: DEFAULT_REAR_OVERHANG_M,
   allowReverse: false,
 } as const;

@@ -11,11 +11,13 @@ const MAX_WIDENING_COUNT = 5;
 /** A small plan is widened even after a step that did not help, because bulb turns fit only all at once. */
 const MAX_EXHAUSTIVE_LEG_COUNT = 40;
 const MANUAL_TURN_PENALTY = 10_000;
-/** Shares of the coverage that a wider headland may give up for what it avoids. */
+/**
+ * Shares of the coverage that a wider headland may give up for what it avoids.
+ * An unworked headland is worked later, but a gap inside planned laps remains.
+ */
 const MAX_LOSS_RATIOS = {
-  manualTurns: 0.4,
-  detours: 0.15,
-  detoursWithLaps: 0.02,
+  withoutLaps: { manualTurns: 0.4, detours: 0.15 },
+  withLaps: { manualTurns: 0.06, detours: 0.02 },
 };
 export const MIN_DETOUR_RADII = 1;
 /** Corners and obstacles force a few detours at any headland width. */
@@ -107,10 +109,9 @@ export function* selectHeadland(
     let isBetter = penalty < bestPenalty;
     if (best && isBetter) {
       const avoidsManualTurn = bestPenalty - penalty > MANUAL_TURN_PENALTY / 2;
-      const detourKey =
-        best.headlandLapCount > 0 ? 'detoursWithLaps' : 'detours';
-      const maxLossRatio =
-        MAX_LOSS_RATIOS[avoidsManualTurn ? 'manualTurns' : detourKey];
+      const { manualTurns, detours } =
+        MAX_LOSS_RATIOS[best.headlandLapCount > 0 ? 'withLaps' : 'withoutLaps'];
+      const maxLossRatio = avoidsManualTurn ? manualTurns : detours;
       fullCoverageRatio ??= yield* scaleProgress(
         measureCoverage(best, workspace),
         0,

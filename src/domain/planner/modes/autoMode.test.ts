@@ -208,6 +208,20 @@ describe('a field with little room', () => {
     },
   );
 
+  it.each([13, 14, 15])(
+    'has its middle worked at %d m by 21 m, even where that takes manual turns',
+    widthM => {
+      const field = buildFieldGeometry(buildBox(0, 0, widthM, 21));
+      const { summary } = planField(
+        field,
+        {},
+        { turnRadiusM: 3.5, rearOverhangM: 1.5 },
+      );
+      expect(summary.passCount).toBeGreaterThan(1);
+      expect(summary.coverageRatio).toBeGreaterThan(0.75);
+    },
+  );
+
   it('is planned when one pass remains', () => {
     const plan = planField(PADDY, { headlandLapCount: 6, workHeadland: false });
     expect(plan.route.segments.map(segment => segment.kind)).toEqual(['pass']);

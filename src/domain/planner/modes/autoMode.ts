@@ -12,8 +12,19 @@ import type { Workspace } from '../workspace';
 import { type HeadlandOptions, planWithHeadland } from './headlandPlan';
 import { planFixedPasses } from './referenceMode';
 
-/** A cramped field goes without laps only if that covers this much more of it. */
 const MIN_COVERAGE_GAIN_RATIO = 0.05;
+
+/** Returns `fallback` only if it covers `MIN_COVERAGE_GAIN_RATIO` more of the field than `preferred`. */
+function* selectByCoverage(
+  preferred: Itinerary,
+  fallback: Itinerary,
+  workspace: Workspace,
+): Task<Itinerary> {
+  const gainRatio =
+    (yield* measureCoverage(fallback, workspace)) -
+    (yield* measureCoverage(preferred, workspace));
+  return gainRatio > MIN_COVERAGE_GAIN_RATIO ? fallback : preferred;
+}
 
 /** Covers a field that is too narrow for a headland with passes from end to end. */
 function* planNarrowField(
@@ -37,12 +48,19 @@ function* planNarrowField(
     ],
     candidate => -computeCurveLength(candidate.flat()),
   )!;
-  return passes.length === 0
-    ? null
-    : yield* planFixedPasses(passes, directionRad, workspace, {
-        automaticTurns: true,
-        headlandLapCount: null,
-      });
+  if (passes.length === 0) {
+    return null;
+  }
+  const planTurns = (automaticTurns: boolean): Task<Itinerary> =>
+    planFixedPasses(passes, directionRad, workspace, {
+      automaticTurns,
+      headlandLapCount: null,
+    });
+  return yield* selectByCoverage(
+    yield* planTurns(true),
+    yield* planTurns(false),
+    workspace,
+  );
 }
 
 export function* planAuto(
@@ -60,11 +78,9 @@ export function* planAuto(
   }
   const withoutLaps = yield* planNarrowField(workspace, options.directionRad);
   if (itinerary) {
-    const gainRatio = withoutLaps
-      ? (yield* measureCoverage(withoutLaps, workspace)) -
-        (yield* measureCoverage(itinerary, workspace))
-      : 0;
-    return gainRatio > MIN_COVERAGE_GAIN_RATIO ? withoutLaps! : itinerary;
+    return withoutLaps
+      ? yield* selectByCoverage(itinerary, withoutLaps, workspace)
+      : itinerary;
   }
   if (!withoutLaps) {
     throw new PlanningError(

@@ -107,7 +107,7 @@ export function fitPassEnds(
 }
 
 /** Returns how far the machine can drive straight on from `exit`, up to `maxDistanceM`. */
-function measureFreeRun(
+export function measureFreeRun(
   exit: Pose,
   maxDistanceM: number,
   { freeSpace }: Workspace,

@@ -1,13 +1,13 @@
 import {
-  advancePose,
-  type Arc,
   computeCurveLength,
+  computeEndPose,
   createArc,
   type Curve,
   invertCurve,
   sliceCurve,
   splitByGear,
 } from '../curves/curve';
+import { measureFreeRun } from '../passes/passEnds';
 import type { Workspace } from '../workspace';
 import type { Leg } from './leg';
 
@@ -27,38 +27,44 @@ function splitOffStart(curve: Curve, lengthM: number): [Curve, Curve] {
   ];
 }
 
-/** Keeps working for up to `shortfallM` into each turn, where the passes stop that far short of the innermost lap. */
+/**
+ * Keeps working for up to `shortfallM` into each turn, or straight on at an end
+ * without one, where the passes stop that far short of the innermost lap.
+ */
 export function workIntoTurns(
   source: readonly Leg[],
   shortfallM: number,
-  { turnRadiusM, freeSpace }: Workspace,
+  workspace: Workspace,
 ): Leg[] {
   const legs = source.map(leg => ({ ...leg }));
-  const lengthM = Math.min(shortfallM, MAX_LENGTH_RADII * turnRadiusM);
+  const lengthM = Math.min(
+    shortfallM,
+    MAX_LENGTH_RADII * workspace.turnRadiusM,
+  );
+  function extendCurve(curve: Curve): Curve {
+    const exit = computeEndPose(curve);
+    const runM = measureFreeRun(exit, shortfallM, workspace);
+    return runM > 0 ? [...curve, createArc(exit, 0, runM)] : curve;
+  }
   legs.forEach((pass, index) => {
     if (pass.kind !== 'pass') {
       return;
     }
     const [before, after] = [legs[index - 1], legs[index + 1]];
-    if (after) {
+    if (after && after.kind !== 'manual') {
       const [tail, rest] = splitOffStart(after.curve, lengthM);
       [pass.curve, after.curve] = [pass.curve.concat(tail), rest];
+    } else {
+      pass.curve = extendCurve(pass.curve);
     }
-    if (before) {
+    if (before && before.kind !== 'manual') {
       const [head, rest] = splitOffStart(
         invertCurve(before.curve),
         lengthM,
       ).map(invertCurve);
       [before.curve, pass.curve] = [rest, head.concat(pass.curve)];
     } else {
-      const head: Arc = createArc(
-        advancePose(createArc(pass.curve[0], 0, -shortfallM)),
-        0,
-        shortfallM,
-      );
-      pass.curve = freeSpace.isArcClear(head)
-        ? [head, ...pass.curve]
-        : pass.curve;
+      pass.curve = invertCurve(extendCurve(invertCurve(pass.curve)));
     }
   });
   return legs;
