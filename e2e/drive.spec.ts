@@ -120,8 +120,6 @@ test('Pause is one tap away on another tab, and the job can be left for later', 
   await expect.poll(() => callTerminal(page, 'isEngaged')).toBe(false);
 
   await openTab(page, 'Drive');
-  await getButton(page, 'Adjust').click();
-  await getButton(page, 'Passes').click();
   await getButton(page, 'Leave this job for later').click();
   await expectJobState(page, 'Ready');
   await getButton(page, 'Unfinished jobs (1)').click();

@@ -4,7 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { Column } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useTheme } from '../../../shared/context/theme';
-import { useIsSteering } from '../hooks/useDriveState';
+import { useDriveState, useIsSteering } from '../hooks/useDriveState';
 import { JobAdjustments } from './JobAdjustments';
 import { JobHeading } from './JobHeading';
 import { JobNotice } from './JobNotice';
@@ -20,6 +20,7 @@ export function ActiveJobPanel({
   const { t } = useTranslation();
   const { isTablet, isLandscape } = useTheme();
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const isTurning = useDriveState(state => state.pauseCause === 'endOfPass');
   const closeButton = !useIsSteering() && (
     <Button variant="link" label={t('drive.switchJob')} onPress={onClose} />
   );
@@ -40,11 +41,7 @@ export function ActiveJobPanel({
     );
   }
   if (isAdjusting) {
-    return (
-      <JobAdjustments onClose={() => setIsAdjusting(false)}>
-        {closeButton}
-      </JobAdjustments>
-    );
+    return <JobAdjustments onClose={() => setIsAdjusting(false)} />;
   }
   return (
     <>
@@ -57,6 +54,7 @@ export function ActiveJobPanel({
           onPress={() => setIsAdjusting(true)}
         />
       </JobHeading>
+      {!isTurning && closeButton}
     </>
   );
 }

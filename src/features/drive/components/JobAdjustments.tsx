@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -8,11 +8,12 @@ import { PassControls } from './PassControls';
 
 const GROUPS = ['nudge', 'passes'] as const;
 
-/** Shows the nudge or the pass controls, so that the map keeps its room. `children` follow the pass controls. */
+/** Shows the nudge or the pass controls, so that the map keeps its room. */
 export function JobAdjustments({
   onClose,
-  children,
-}: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+}: {
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('nudge');
   return (
@@ -29,14 +30,7 @@ export function JobAdjustments({
         ))}
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      {group === 'nudge' ? (
-        <NudgeControls />
-      ) : (
-        <>
-          <PassControls />
-          {children}
-        </>
-      )}
+      {group === 'nudge' ? <NudgeControls /> : <PassControls />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
+import { useRecord } from '../../../shared/hooks/useRecords';
 import { useDriveState } from '../hooks/useDriveState';
 import { useJobLoader } from '../hooks/useJobLoader';
 import { JobStatistics } from './JobStatistics';
@@ -14,6 +15,7 @@ export function JobSummary({ job }: { job: ActiveJob }): ReactElement {
   const { t } = useTranslation();
   const { continueJob } = useJobLoader();
   const isCompleted = useDriveState(drive => drive.state === 'completed');
+  const machine = useRecord('machines', job.machineId).data;
   return (
     <>
       <Row>
@@ -35,7 +37,7 @@ export function JobSummary({ job }: { job: ActiveJob }): ReactElement {
       </Row>
       <JobStatistics names={['area', 'distance']} />
       <JobStatistics names={['duration', 'averageError']} />
-      {!isCompleted && (
+      {!isCompleted && machine !== null && (
         <Button
           variant="link"
           icon="backup-restore"

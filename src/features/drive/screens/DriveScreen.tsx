@@ -42,14 +42,18 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
   const field = job?.snapshot.field ?? records.field;
   const hasInstruments =
     phase === 'active' || (isTablet && phase === 'selection' && !!records.path);
+  const hasPose = useDriveState(drive => drive.pose !== null);
+  const isFollowing =
+    isRunning ||
+    (hasPose && phase === 'selection' && !records.isLoading && !field);
 
   useEffect(() => {
-    if (isRunning) {
+    if (isFollowing) {
       map.setCameraMode('follow');
     } else if (phase !== 'active') {
       map.setCameraMode('fit');
     }
-  }, [map, isRunning, phase]);
+  }, [map, isFollowing, phase]);
 
   function closeJob(): void {
     setChoice({});
