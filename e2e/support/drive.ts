@@ -112,11 +112,19 @@ export async function startFarmJob(page, farmOptions = {}) {
   await engageSteering(page);
 }
 
-/** Runs the simulation fast until steering ends. */
+/** Runs the simulation fast until steering ends, behind another tab, because software WebGL would slow it. */
 export async function driveToEndOfPass(page) {
+  await openTab(page, 'Machines');
   await setSimulationSpeed(page, FAST_SIMULATION_SPEED);
-  await expectJobState(page, /Paused|Completed/, PASS_TIMEOUT_MS);
+  await expect
+    .poll(() => getJobValue(page, 'state'), {
+      intervals: [200],
+      timeout: PASS_TIMEOUT_MS,
+    })
+    .not.toBe('running');
   await setSimulationSpeed(page, 1);
+  await openTab(page, 'Drive');
+  await expectJobState(page, /Paused|Completed/);
 }
 
 /** Drives a running job to completion, turning by hand and resuming where it asks. */

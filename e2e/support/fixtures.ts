@@ -78,7 +78,6 @@ export function setPreferences(page, changes) {
 /** `page` starts signed in to a new account, and fails the test on an uncaught error. */
 export const test = baseTest.extend({
   isSignedIn: [true, { option: true }],
-  // eslint-disable-next-line no-empty-pattern
   credentials: ({}, provide) => provide(createCredentials()),
   page: async ({ page, credentials, isSignedIn }, provide) => {
     const uncaughtErrors = [];
