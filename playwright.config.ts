@@ -5,6 +5,10 @@ import { getLaunchOptions, PHONE_VIEWPORT } from './dev/testing/chromium';
 const port = Number(process.env.FURROWLINE_DEV_PORT ?? 5173) + 1;
 const baseURL = `http://127.0.0.1:${port}`;
 
+// A test's page lives for seconds, so optimising all but its hottest code costs more than it saves.
+const V8_FLAGS =
+  '--js-flags=--invocation-count-for-maglev=10000 --no-turbofan --liftoff-only';
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -18,7 +22,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Asia/Tokyo',
     viewport: PHONE_VIEWPORT,
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions(V8_FLAGS),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

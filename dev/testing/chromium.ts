@@ -27,7 +27,7 @@ export const PHONE_VIEWPORT = { width: 360, height: 740 };
 export const TABLET_VIEWPORT = { width: 1280, height: 800 };
 
 /** Selects the browser at `CHROMIUM_PATH`, else one on `PATH`, else Playwright's own. */
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(...extraArguments: string[]): LaunchOptions {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap(directory =>
@@ -35,6 +35,6 @@ export function getLaunchOptions(): LaunchOptions {
     );
   return {
     executablePath: process.env.CHROMIUM_PATH ?? candidates.find(existsSync),
-    args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+    args: [`--disable-features=${DISABLED_FEATURES.join()}`, ...extraArguments],
   };
 }

@@ -1,6 +1,6 @@
 import type { Field } from '@furrowline/contracts';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
@@ -17,7 +17,7 @@ interface FieldCardProps {
   lastJobTimeMs: number | undefined;
 }
 
-export function FieldCard({
+export const FieldCard = memo(function FieldListCard({
   field,
   pathCount,
   lastJobTimeMs,
@@ -59,4 +59,4 @@ export function FieldCard({
       </Row>
     </Card>
   );
-}
+});

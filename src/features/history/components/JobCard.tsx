@@ -1,6 +1,6 @@
 import type { Job } from '@furrowline/contracts';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '../../../shared/components/Card';
 import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
@@ -8,7 +8,11 @@ import { FieldThumbnail } from '../../../shared/fields/FieldThumbnail';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { JobChips } from './JobChips';
 
-export function JobCard({ job }: { job: Job }): ReactElement {
+export const JobCard = memo(function JobListCard({
+  job,
+}: {
+  job: Job;
+}): ReactElement {
   const navigation = useNavigation();
   const { formatDateTime, formatDuration, formatQuantity } = useFormatter();
   return (
@@ -39,4 +43,4 @@ export function JobCard({ job }: { job: Job }): ReactElement {
       <JobChips job={job} />
     </Card>
   );
-}
+});

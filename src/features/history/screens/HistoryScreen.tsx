@@ -18,9 +18,16 @@ import { TotalsCard } from '../components/TotalsCard';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import { useJobList, useJobTotals } from '../hooks/useJobList';
 
-function ExportButton({ jobFilter }: { jobFilter: JobFilter }): ReactElement {
+function ExportButton({
+  jobFilter,
+}: {
+  jobFilter: JobFilter;
+}): ReactElement | null {
   const { t } = useTranslation();
   const exportJobList = useExportJobList();
+  if (!useJobTotals(jobFilter)?.jobCount) {
+    return null;
+  }
   return (
     <IconButton
       icon="share-variant-outline"
@@ -60,9 +67,9 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   const hasJobs = !!totals?.jobCount;
 
   useLayoutEffect(() => {
-    const exportButton = hasJobs && <ExportButton jobFilter={jobFilter} />;
+    const exportButton = <ExportButton jobFilter={jobFilter} />;
     navigation.setOptions({ headerRight: () => exportButton });
-  }, [navigation, hasJobs, jobFilter]);
+  }, [navigation, jobFilter]);
 
   return (
     <Screen>
