@@ -149,10 +149,11 @@ export function createMapLibreView(accessToken?: string): MapView {
         setLoadedMap(map);
       });
       // Releasing a WebGL context blocks the main thread, so the next screen is painted first.
-      return () =>
-        void requestIdleCallback(() => map.remove(), {
+      return () => {
+        requestIdleCallback(() => map.remove(), {
           timeout: MAX_REMOVAL_DELAY_MS,
         });
+      };
     }, []);
 
     useEffect(() => {

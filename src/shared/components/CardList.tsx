@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { createStyles, useTheme } from '../context/theme';
 
 interface CardListProps<T>
@@ -17,6 +17,20 @@ interface CardListProps<T>
   > {
   items: readonly T[];
   renderCard: (item: T) => ReactElement;
+}
+
+/** A browser delivers layout events late, and FlashList's handler from before a deletion throws. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return (
+    <View {...props} onLayout={event => currentHandler.current?.(event)} />
+  );
 }
 
 /**
@@ -43,6 +57,7 @@ export function CardList<T extends { id: string }>({
       renderItem={({ item }) => (
         <View style={styles.cell}>{renderCard(item)}</View>
       )}
+      CellRendererComponent={Cell}
       numColumns={isTablet && isLandscape ? 2 : 1}
       initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
       onViewableItemsChanged={({ viewableItems }) => {
