@@ -9,16 +9,8 @@ const filePath = path.join(directory, 'fields.geojson');
 
 const runPlan = (...options) =>
   spawnSync(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      path.join(__dirname, 'plan.ts'),
-      filePath,
-      '--turn-radius-m',
-      '3.5',
-      ...options,
-    ],
+    'npm',
+    ['run', '-s', 'plan', '--', filePath, '--turn-radius-m', '3.5', ...options],
     { encoding: 'utf8' },
   );
 
