@@ -256,6 +256,29 @@ describe('a field with little room', () => {
   );
 });
 
+it('reaches the laps without a manual turn when a pass ends in the tip of a wedge', () => {
+  const wedge = buildFieldGeometry([
+    [2, -1],
+    [22, -22],
+    [89, -14],
+    [97, -23],
+    [108, -11],
+    [6, 21],
+  ]);
+  const { summary } = planField(
+    wedge,
+    { headlandLapCount: 5 },
+    {
+      implementWidthM: 2,
+      overlapM: 0,
+      turnRadiusM: 3.5,
+      frontOverhangM: 0,
+      rearOverhangM: 0,
+    },
+  );
+  expect(summary.manualConnectionCount).toBe(0);
+});
+
 it.each([
   ['fieldTooLarge', buildFieldGeometry(buildBox(0, 0, 100, 10_100)), {}],
   ['fieldTooLarge', buildFieldGeometry(buildBox(0, 0, 8000, 8000)), {}],

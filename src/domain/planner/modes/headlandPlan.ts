@@ -1,9 +1,13 @@
 import { scaleProgress, type Task } from '../../tasks';
-import { createConnector } from '../connections/connector';
+import { type Connector, createConnector } from '../connections/connector';
 import { squareTurns } from '../connections/squareTurns';
-import { computeEndPose, type Curve } from '../curves/curve';
+import { computeEndPose, type Curve, invertCurve } from '../curves/curve';
 import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
-import { type HeadlandLevel, planHeadlandLevel } from '../headland/laps';
+import {
+  type HeadlandLevel,
+  type Lap,
+  planHeadlandLevel,
+} from '../headland/laps';
 import { erodeOutline } from '../headland/outline';
 import { skipNarrowHeadlands } from '../headland/turnProbe';
 import { createFinishCost } from '../objectives/finishCost';
@@ -11,7 +15,7 @@ import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
 import { selectLayout } from '../passes/layoutSelection';
 import { makeRoomForTurns } from '../passes/passEnds';
-import type { Itinerary } from '../route/leg';
+import { countManualLegs, type Itinerary, type Leg } from '../route/leg';
 import { workIntoTurns } from '../route/workIntoTurns';
 import type { Workspace } from '../workspace';
 
@@ -23,6 +27,31 @@ export interface HeadlandOptions {
 }
 
 const MAX_GAP_BESIDE_LAP_M = 0.04;
+
+/** Appends `laps` to `passLegs`, which are driven from their other end if the last pass faces a dead end. */
+function* appendLaps(
+  passLegs: readonly Leg[],
+  laps: readonly Lap[],
+  workspace: Workspace,
+  connector: Connector,
+): Task<Leg[]> {
+  function* continueLegs(legs: readonly Leg[]): Task<Leg[]> {
+    const exit =
+      legs.length > 0 ? computeEndPose(legs[legs.length - 1].curve) : null;
+    return legs.concat(yield* orderLaps(laps, exit, workspace, connector));
+  }
+
+  const legs = yield* continueLegs(passLegs);
+  if (legs.findIndex(({ kind }) => kind === 'manual') !== passLegs.length) {
+    return legs;
+  }
+  const invertedLegs = yield* continueLegs(
+    passLegs.map(leg => ({ ...leg, curve: invertCurve(leg.curve) })).reverse(),
+  );
+  return countManualLegs(invertedLegs) < countManualLegs(legs)
+    ? invertedLegs
+    : legs;
+}
 
 /** Plans the passes inside `levels`, with their ends `lapCount` laps from the edge, and then the laps of `levels`. */
 function* planInsideLevels(
@@ -78,16 +107,8 @@ function* planInsideLevels(
     0.9,
   );
 
-  const lastExit =
-    legs.length > 0 ? computeEndPose(legs[legs.length - 1].curve) : null;
   const allLegs = hasLaps
-    ? legs.concat(
-        yield* scaleProgress(
-          orderLaps(laps, lastExit, workspace, connector),
-          0.9,
-          1,
-        ),
-      )
+    ? yield* scaleProgress(appendLaps(legs, laps, workspace, connector), 0.9, 1)
     : yield* scaleProgress(
         squareTurns(legs, innerRegion, workspace.halfWidthM, connector),
         0.9,
