@@ -3,6 +3,7 @@ import { wrapAngleRad } from '../../geometry';
 import {
   advancePose,
   computeCurveLength,
+  computeSweepRad,
   type Curve,
   type Pose,
   splitByGear,
@@ -38,12 +39,8 @@ const MAX_ORDINARY_SWEEP_RAD = 1.25 * Math.PI;
 const MIN_GEAR_RUN_M = 0.6;
 
 function measureCrossingLength(curve: Curve, space: ConnectionSpace): number {
-  const sweepRad = curve.reduce(
-    (sumRad, arc) => sumRad + Math.abs(arc.curvature * arc.lengthM),
-    0,
-  );
   // An ordinary turn stays in the headland, unless it contains a long line.
-  const isLoop = sweepRad > MAX_ORDINARY_SWEEP_RAD;
+  const isLoop = computeSweepRad(curve) > MAX_ORDINARY_SWEEP_RAD;
   let lengthM = 0;
   for (let arcIndex = 0; arcIndex < curve.length; arcIndex++) {
     const arc = curve[arcIndex];

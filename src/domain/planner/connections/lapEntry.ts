@@ -1,7 +1,9 @@
 import type { Point } from '@furrowline/contracts';
+import { wrapAngleRad } from '../../geometry';
 import type { Task } from '../../tasks';
 import {
   computeCurveLength,
+  computeSweepRad,
   type Curve,
   flipPose,
   type Pose,
@@ -155,14 +157,19 @@ export function* joinLap(
       fixedCostM,
       minCostM,
     } of candidates) {
+      const station = loop.stations[stationIndex];
+      const minSteeringCostM = computeSteeringCostM(
+        Math.abs(wrapAngleRad(station.angleRad - departure.pose.angleRad)),
+        workspace.turnRadiusM,
+      );
       if (
-        minCostM >= bestCostM ||
+        minCostM + minSteeringCostM >= bestCostM ||
         (allowTransit && departure !== departures[0])
       ) {
         continue;
       }
       yield 0;
-      const target = flipPose(loop.stations[stationIndex]);
+      const target = flipPose(station);
       const connection = yield* connectAlongEdges(
         departure.pose,
         target,
@@ -170,13 +177,16 @@ export function* joinLap(
         connector,
         {
           allowTransit,
-          maxCostM: bestCostM - fixedCostM,
+          maxCostM: bestCostM - fixedCostM - minSteeringCostM,
         },
       );
       const costM = connection
         ? fixedCostM +
           connection.costM +
-          computeSteeringCostM(connection.curve, workspace.turnRadiusM)
+          computeSteeringCostM(
+            computeSweepRad(connection.curve),
+            workspace.turnRadiusM,
+          )
         : Infinity;
       if (connection && costM < bestCostM) {
         best = {

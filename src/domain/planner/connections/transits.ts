@@ -89,14 +89,22 @@ export function* createTransitPlanner(
     lane => -lane.stations.length,
   );
   const arrivalsByPose = new WeakMap<Pose, Arrival[]>();
+  const distancesByPose = new WeakMap<Pose, number[]>();
+
+  function measureLaneDistances(pose: Pose): number[] {
+    let distancesM = distancesByPose.get(pose);
+    if (!distancesM) {
+      distancesM = lanes.map(lane => findNearestStation(lane, pose).distanceM);
+      distancesByPose.set(pose, distancesM);
+    }
+    return distancesM;
+  }
 
   function* listArrivals(pose: Pose): Task<Arrival[]> {
     let arrivals = arrivalsByPose.get(pose);
     if (!arrivals) {
       arrivals = [];
-      const distancesM = lanes.map(
-        lane => findNearestStation(lane, pose).distanceM,
-      );
+      const distancesM = measureLaneDistances(pose);
       for (const lane of selectLowest(
         lanes,
         NEAR_LANE_COUNT,
@@ -180,8 +188,8 @@ export function* createTransitPlanner(
     let arrivals = targetArrivals.length > 0 ? yield* listArrivals(exit) : [];
     const viaLanes = longestLanes.filter(
       lane =>
-        findNearestStation(lane, exit).distanceM +
-          findNearestStation(lane, otherExit).distanceM <
+        measureLaneDistances(exit)[lane.index] +
+          measureLaneDistances(otherExit)[lane.index] <
         computeDistance(exit, otherExit) + 2 * headlandWidthM,
     );
     const targets = [

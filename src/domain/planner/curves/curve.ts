@@ -67,6 +67,15 @@ export function computeCurveLength(curve: Curve): number {
   return lengthM;
 }
 
+/** Returns the total change of direction along `curve`, left and right alike. */
+export function computeSweepRad(curve: Curve): number {
+  let sweepRad = 0;
+  for (let index = 0; index < curve.length; index++) {
+    sweepRad += Math.abs(curve[index].curvature * curve[index].lengthM);
+  }
+  return sweepRad;
+}
+
 export function hasLength(arc: Arc): boolean {
   return Math.abs(arc.lengthM) > MIN_ARC_LENGTH_M;
 }

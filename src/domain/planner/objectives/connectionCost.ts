@@ -1,5 +1,4 @@
 // Connection costs are in metres of non-working travel.
-import type { Curve } from '../curves/curve';
 
 const GEAR_CHANGE_COST_M = 0.25;
 const STEERING_COST_FACTOR = 5;
@@ -24,13 +23,9 @@ export function computeCrossingCostM(crossingLengthM: number): number {
 
 /** Makes the machine merge into a lap instead of looping onto it. */
 export function computeSteeringCostM(
-  curve: Curve,
+  sweepRad: number,
   turnRadiusM: number,
 ): number {
-  const sweepRad = curve.reduce(
-    (sumRad, arc) => sumRad + Math.abs(arc.curvature * arc.lengthM),
-    0,
-  );
   return STEERING_COST_FACTOR * turnRadiusM * Math.min(sweepRad, 2 * Math.PI);
 }
 

@@ -14,22 +14,22 @@ export interface TerminalCosts {
   finishCostsM: number[];
 }
 
-/** Links tried at each depth of an exchange; it replaces at most one more link than there are depths. */
-const BREADTH_BY_DEPTH = [10, 6, 3, 2];
 const MIN_GAIN_M = 0.05;
 const EFFORT_PER_STEP = 500;
 
 /**
- * Improves a tour by sequential exchanges of up to five links, as in Lin-Kernighan.
+ * Improves a tour by sequential exchanges, as in Lin-Kernighan, trying `breadthByDepth[depth]` links at each depth.
  * Moves are found with lower bounds, and only their links are refined.
  */
 export function* improveTour(
   graph: LinkGraph,
   initialEntries: readonly number[],
   { startCostsM, finishCostsM }: TerminalCosts,
+  breadthByDepth: readonly number[],
 ): Task<{ entries: number[]; costM: number }> {
   const { exits, neighbourLinks, getLink, effort } = graph;
   const endCount = exits.length;
+  const maxOpenEndCount = 2 * breadthByDepth.length;
   const tour = createTour(initialEntries);
   const { mates } = tour;
   let nextYieldEffort = 0;
@@ -44,29 +44,42 @@ export function* improveTour(
   }
 
   const mateCostsM = Array.from(mates, (mate, end) => getCostM(end, mate));
+  // Both describe the exchange being searched: its ends, and a lower bound on the link from each end to its first.
+  const isInExchange = new Uint8Array(mates.length);
+  const closingCostsM = new Float64Array(mates.length);
 
   function canClose(ends: number[], gainM: number): boolean {
     const first = ends[0];
     const last = ends[ends.length - 1];
+    const distanceM =
+      first < endCount && last < endCount
+        ? computeDistance(exits[first], exits[last])
+        : 0;
+    closingCostsM[last] = distanceM < gainM ? getCostM(first, last) : distanceM;
     return (
-      (first >= endCount ||
-        last >= endCount ||
-        computeDistance(exits[first], exits[last]) < gainM) &&
-      gainM - getCostM(first, last) > MIN_GAIN_M &&
-      isExchangeValid(tour, ends)
+      gainM - closingCostsM[last] > MIN_GAIN_M && isExchangeValid(tour, ends)
     );
   }
 
   /** Links the last of `ends` to `next`, which frees the mate of `next`. */
   function tryLink(ends: number[], next: number, gainM: number): boolean {
     effort.count++;
-    ends.push(next, mates[next]);
+    const last = mates[next];
+    const openGainM = gainM + mateCostsM[next];
+    const mayClose = openGainM - closingCostsM[last] > MIN_GAIN_M;
+    const mayExtend = last < endCount && ends.length < maxOpenEndCount;
+    if (!mayClose && !mayExtend) {
+      return false;
+    }
+    ends.push(next, last);
+    isInExchange[next] = isInExchange[last] = 1;
     if (
-      canClose(ends, gainM + mateCostsM[next]) ||
-      extendExchange(ends, gainM + mateCostsM[next])
+      (mayClose && canClose(ends, openGainM)) ||
+      (mayExtend && extendExchange(ends, openGainM))
     ) {
       return true;
     }
+    isInExchange[next] = isInExchange[last] = 0;
     ends.pop();
     ends.pop();
     return false;
@@ -75,16 +88,13 @@ export function* improveTour(
   function extendExchange(ends: number[], gainM: number): boolean {
     const last = ends[ends.length - 1];
     const depth = ends.length / 2 - 1;
-    if (last >= endCount || depth === BREADTH_BY_DEPTH.length) {
-      return false;
-    }
     const links = neighbourLinks[last];
-    let breadth = BREADTH_BY_DEPTH[depth];
+    let breadth = breadthByDepth[depth];
     for (let index = 0; index < links.length && breadth > 0; index++) {
       const remainingGainM = gainM - links[index].costM;
       if (remainingGainM > MIN_GAIN_M) {
         const next = getOppositeEnd(links[index], last);
-        if (!ends.includes(next)) {
+        if (!isInExchange[next]) {
           breadth--;
           if (tryLink(ends, next, remainingGainM)) {
             return true;
@@ -96,13 +106,24 @@ export function* improveTour(
       const remainingGainM = gainM - getCostM(last, next);
       if (
         remainingGainM > MIN_GAIN_M &&
-        !ends.includes(next) &&
+        !isInExchange[next] &&
         tryLink(ends, next, remainingGainM)
       ) {
         return true;
       }
     }
     return false;
+  }
+
+  /** Returns the ends of a gainful exchange that removes the link at `end`. */
+  function findExchange(end: number): number[] | null {
+    const ends = [mates[end], end];
+    closingCostsM.fill(0);
+    isInExchange.fill(0);
+    isInExchange[end] = isInExchange[mates[end]] = 1;
+    return end < endCount && extendExchange(ends, mateCostsM[end])
+      ? ends
+      : null;
   }
 
   /** Refines the new links of an exchange for as long as it still gains. */
@@ -147,8 +168,8 @@ export function* improveTour(
         yield 1 - pendingEnds.size / mates.length;
       }
       pendingEnds.delete(end);
-      const ends = [mates[end], end];
-      if (extendExchange(ends, mateCostsM[end])) {
+      const ends = findExchange(end);
+      if (ends) {
         pendingEnds.add(end);
         if (yield* verifyExchange(ends)) {
           applyExchange(tour, ends);

@@ -1,6 +1,11 @@
 import { scaleProgress, type Task } from '../../tasks';
 import type { Connector } from '../connections/connector';
-import { type Curve, invertCurve, type Pose } from '../curves/curve';
+import {
+  computeCurveLength,
+  type Curve,
+  invertCurve,
+  type Pose,
+} from '../curves/curve';
 import { createConnectionLeg, type Leg } from '../route/leg';
 import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
@@ -29,6 +34,23 @@ const CONVERGED_COST_M = 0.1;
 const MAX_NEAR_END_COUNT = 96;
 /** No further tour is built once this much effort is spent. Unlike a time limit, it keeps the result deterministic. */
 const MULTI_START_EFFORT_BUDGET = 14_000;
+/** Links tried at each depth of an exchange. */
+const BROAD_SEARCH_BREADTHS = [10, 6, 3, 2];
+const SHALLOW_SEARCH_BREADTHS = [10, 5, 2];
+const DEEP_SEARCH_BREADTHS = [5, 3, 2, 2, 1, 1, 1, 1];
+const MIN_DEEP_SEARCH_PASS_COUNT = 16;
+const MIN_STAGGER_M = 0.05;
+
+/** Among many staggered pass ends, shallow searches followed by a deep one find a shorter tour, with less effort, than broad ones. */
+function needsDeepSearch(passes: readonly Curve[]): boolean {
+  const firstLengthM = computeCurveLength(passes[0]);
+  return (
+    passes.length >= MIN_DEEP_SEARCH_PASS_COUNT &&
+    passes.some(
+      pass => Math.abs(computeCurveLength(pass) - firstLengthM) > MIN_STAGGER_M,
+    )
+  );
+}
 
 function* buildLegs(
   passes: readonly Curve[],
@@ -94,6 +116,10 @@ export function* orderPasses(
     ),
   };
   const lastEnd = graph.exits.length - 1;
+  const isDeepSearch = needsDeepSearch(passes);
+  const breadths = isDeepSearch
+    ? SHALLOW_SEARCH_BREADTHS
+    : BROAD_SEARCH_BREADTHS;
 
   const tours: { entries: number[]; costM: number }[] = [];
   for (const firstEntry of isStartFixed ? [0] : [0, lastEnd, 1, lastEnd - 1]) {
@@ -109,9 +135,25 @@ export function* orderPasses(
       0.5,
     );
     tours.push(
-      yield* scaleProgress(improveTour(graph, entries, terminalCosts), 0.5, 1),
+      yield* scaleProgress(
+        improveTour(graph, entries, terminalCosts, breadths),
+        0.5,
+        0.8,
+      ),
     );
   }
-  const { entries, costM } = findMinimum(tours, tour => tour.costM)!;
+  const bestTour = findMinimum(tours, tour => tour.costM)!;
+  const { entries, costM } = isDeepSearch
+    ? yield* scaleProgress(
+        improveTour(
+          graph,
+          bestTour.entries,
+          terminalCosts,
+          DEEP_SEARCH_BREADTHS,
+        ),
+        0.8,
+        1,
+      )
+    : bestTour;
   return { legs: yield* buildLegs(passes, entries, graph, workspace), costM };
 }
