@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { buildServer } from '../../backend/src/buildServer';
 import { openPostgres } from '../../backend/src/repositories/postgres/openPostgres';
+import type { Repositories } from '../../backend/src/repositories/Repositories';
 import { createSmtpMailer } from '../../backend/src/services/mailer';
 import { buildControlServer } from './controlServer';
 import { seedDemoData } from './demo/seedDemoData';
@@ -30,6 +31,12 @@ interface DevServerOptions {
   isTemporary?: boolean;
 }
 
+export interface DevServer {
+  url: string;
+  repositories: Repositories;
+  close(): Promise<void>;
+}
+
 interface Closable {
   close(): PromiseLike<unknown>;
 }
@@ -47,7 +54,7 @@ async function openStorage({
 /** Starts the backend, its stand-ins and the browser app. The API is at `${url}/api`. */
 export async function startDevServer(
   options: DevServerOptions,
-): Promise<{ url: string; close(): Promise<void> }> {
+): Promise<DevServer> {
   const { port, databaseUrl, isProduction = false } = options;
   const url = `http://127.0.0.1:${port}`;
   const resources: Closable[] = [];
@@ -106,7 +113,11 @@ export async function startDevServer(
       proxyTargets,
       onClose: closeResources,
     });
-    return { url, close: () => webServer.close() };
+    return {
+      url,
+      repositories: storage.repositories,
+      close: () => webServer.close(),
+    };
   } catch (error) {
     await closeResources();
     throw error;

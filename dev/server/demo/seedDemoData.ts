@@ -1,19 +1,9 @@
 import path from 'node:path';
-import {
-  CATALOG_NAMES,
-  encodeTrackChunks,
-  MAX_CATALOG_ENTRY_COUNT,
-  packTrackChunks,
-  RESOURCES,
-} from '@furrowline/contracts';
+import { CATALOG_NAMES, MAX_CATALOG_ENTRY_COUNT } from '@furrowline/contracts';
 import { readCatalogFile } from '../../../backend/src/catalogs/readCatalogFile';
 import type { Repositories } from '../../../backend/src/repositories/Repositories';
 import { hashPassword } from '../../../backend/src/services/passwordService';
-import {
-  appendTrack,
-  saveSnapshot,
-} from '../../../backend/src/services/records/jobContentService';
-import { createRecord } from '../../../backend/src/services/records/recordService';
+import { storeRecords } from '../storeRecords';
 import { EMPTY_ACCOUNT, FARM_ACCOUNT } from './demoAccounts';
 import { createDemoFarm } from './demoFarm';
 import { simulateDemoJobs } from './demoJobs';
@@ -50,24 +40,10 @@ async function seedAccount(
   return accounts.insertAccount({ id, email, passwordHash });
 }
 
-async function seedFarm({ records: repository }: Repositories): Promise<void> {
+async function seedFarm(repositories: Repositories): Promise<void> {
   const farm = await createDemoFarm();
   const jobs = await simulateDemoJobs(farm);
-  const records = { ...farm, jobs: jobs.map(({ job }) => job) };
-  const scope = { repository, accountId: FARM_ACCOUNT.id, cursor: undefined };
-  for (const resource of RESOURCES) {
-    for (const record of records[resource]) {
-      await createRecord(
-        { ...scope, resource, id: record.id },
-        { record, vectors: {} },
-      );
-    }
-  }
-  for (const { job, snapshot, track } of jobs) {
-    const jobScope = { ...scope, resource: 'jobs', id: job.id } as const;
-    await saveSnapshot(jobScope, { revision: 1, snapshot });
-    await appendTrack(jobScope, packTrackChunks(encodeTrackChunks(track)));
-  }
+  await storeRecords(repositories, FARM_ACCOUNT.id, { ...farm, jobs });
 }
 
 /** Adds whichever demo data is absent, and never overwrites a user's changes. */

@@ -87,6 +87,9 @@ export async function replaceRecording(
   header: RecordingHeader | null,
 ): Promise<void> {
   const previous = await findRecording(database, target);
+  if (!previous && !header) {
+    return;
+  }
   const others = (await listRecordings(database)).filter(
     other => other.id !== previous?.id,
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -33,19 +34,20 @@ interface Outcome {
 const PROGRESS_STEP_COUNT = 20;
 const IDLE: Outcome = { request: null, status: 'idle' };
 
-/** Plans the memoised `request` without blocking the UI. A new request aborts the one before. */
+/** Plans the memoised `request` while its screen is in front, without blocking the UI. A new request aborts the one before. */
 export function useRoutePreview(request: PlanRequest | null): RoutePreview {
   const { t } = useTranslation();
   const { crashReporter } = usePlatform();
   const [outcome, setOutcome] = useState(IDLE);
   const isCurrent = outcome.request === request;
-  const isCancelled = isCurrent && outcome.status === 'cancelled';
+  const isSettled = isCurrent && outcome.status !== 'planning';
+  const shouldPlan = useIsFocused() && !isSettled;
 
   useEffect(() => {
     if (!request) {
       setOutcome(IDLE);
     }
-    if (!request || isCancelled) {
+    if (!request || !shouldPlan) {
       return;
     }
     const controller = new AbortController();
@@ -79,7 +81,7 @@ export function useRoutePreview(request: PlanRequest | null): RoutePreview {
       },
     );
     return () => controller.abort();
-  }, [request, isCancelled, crashReporter]);
+  }, [request, shouldPlan, crashReporter]);
 
   const { status, plan = null, progress = null, errorCode } = outcome;
   const errorMessage = errorCode
