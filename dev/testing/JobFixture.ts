@@ -8,6 +8,7 @@ import type {
 } from '@furrowline/contracts';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import type { JobBlocker } from '../../src/domain/job/blockers';
+import { createFootprintContainment } from '../../src/domain/planner';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { OpenDatabase } from '../../src/platform/ports/database';
 import { createBatteryMonitor } from '../../src/services/battery/createBatteryMonitor';
@@ -39,6 +40,8 @@ const plane = createLocalPlane(TEST_ORIGIN);
 const DRIVE_TIMEOUT_MS = 4 * 3_600_000;
 /** Long enough for a status to reach the controller. */
 const SETTLE_MS = 200;
+/** Steering error allowed at the implement's corner, on a line planned along the very edge. */
+const STEERING_TOLERANCE_M = 0.05;
 
 export interface JobFixtureOptions {
   seed?: number;
@@ -154,6 +157,25 @@ export class JobFixture {
 
   getPosition(): Point {
     return plane.toPoint(this.terminal.getPose());
+  }
+
+  /** Returns a growing list of the true positions at which the terminal steers outside the field. */
+  recordExcursions(): Point[] {
+    const { terminal } = this;
+    const { containsPose } = createFootprintContainment(
+      this.field,
+      TEST_ORIGIN,
+      this.state.job!.snapshot.vehicle,
+      STEERING_TOLERANCE_M,
+    );
+    const excursions: Point[] = [];
+    terminal.events.on('report', ({ engaged }) => {
+      const position = this.getPosition();
+      if (engaged && !containsPose(position, terminal.getPose().headingDeg)) {
+        excursions.push(position);
+      }
+    });
+    return excursions;
   }
 
   waitForGuidance(): Promise<void> {

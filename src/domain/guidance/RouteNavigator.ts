@@ -21,13 +21,19 @@ import {
   findOffsetToMachine,
   measureLateralOffsetM,
 } from './nudge';
-import { type EngageLimits, findPassEntry, type PassEntry } from './passEntry';
+import {
+  type EngageLimits,
+  findPassEntry,
+  type PassEntry,
+  validateEntry,
+} from './passEntry';
 import {
   createPassFitter,
   type PassFitter,
   toFittedStation,
   toPlannedStation,
 } from './passFitting';
+import { planJoin } from './passJoin';
 import { isNearPlanEnd, recordPlanProgress } from './planProgress';
 import { measureRemainingWork, type RemainingWork } from './remainingTime';
 import {
@@ -187,25 +193,24 @@ export class RouteNavigator implements RouteContext {
 
   /** Returns the plan with which to engage, or null when no pass is within reach and aligned. */
   createInitialPlan(): SteeringPlan | null {
-    const { entry } = this;
+    const { entry, motion } = this;
     this.isPlanStale = false;
-    if (!entry?.isAligned) {
+    if (!entry?.isAligned || !motion) {
       return null;
     }
     const { pass, stationM, turn } = entry;
     const plan = buildSteeringPlan(this, pass, Math.max(0, stationM));
-    return turn
-      ? {
-          ...plan,
-          legs: turn.legs.concat(plan.legs),
-          startStationM: turn.stationM,
-        }
-      : plan;
+    if (turn) {
+      const legs = turn.legs.concat(plan.legs);
+      return { ...plan, legs, startStationM: turn.stationM };
+    }
+    const join = planJoin(this.model, entry, motion);
+    return join === 'passTooShort' ? plan : { ...plan, join };
   }
 
   /** Returns a new plan when the current one is stale or about to run out. A turn is never changed midway. */
   createReplacementPlan(): SteeringPlan | null {
-    if (!this.position) {
+    if (!this.position || !this.motion) {
       return null;
     }
     const { plan, legIndex, stationM } = this.position;
@@ -214,10 +219,18 @@ export class RouteNavigator implements RouteContext {
     if (!isDue || !isWorkingSegment(segment)) {
       return null;
     }
-    const refitted = this.fitPass(pass) ?? pass;
-    const startM = toFittedStation(refitted, toPlannedStation(pass, stationM));
     this.isPlanStale = false;
-    return buildSteeringPlan(this, refitted, Math.max(0, startM));
+    const plannedM = toPlannedStation(pass, stationM);
+    // Without room for a join, a new offset applies from the next pass.
+    for (const candidate of [this.fitPass(pass) ?? pass, pass]) {
+      const startM = Math.max(0, toFittedStation(candidate, plannedM));
+      const target = { pass: candidate, stationM: startM };
+      const join = planJoin(this.model, target, this.motion);
+      if (join !== 'passTooShort') {
+        return { ...buildSteeringPlan(this, candidate, startM), join };
+      }
+    }
+    return buildSteeringPlan(this, pass, stationM);
   }
 
   nudgeRoute(deltaM: number): void {
@@ -275,10 +288,12 @@ export class RouteNavigator implements RouteContext {
     const { selectedPassNumber } = this;
     this.pendingTurn ??=
       selectedPassNumber === null ? findPendingTurn(this) : [];
-    return (
-      findTurnEntry(this.pendingTurn, motion) ??
-      findPassEntry(this, motion, this.limits, selectedPassNumber)
-    );
+    const turnEntry = findTurnEntry(this.pendingTurn, motion);
+    if (turnEntry) {
+      return turnEntry;
+    }
+    const entry = findPassEntry(this, motion, this.limits, selectedPassNumber);
+    return entry && validateEntry(this.model, entry, motion);
   }
 
   private setProgress(progress: WorkProgress): void {

@@ -22,6 +22,7 @@ import { getPoseAt, type MeasuredLine, measureLine } from './measuredLine';
 
 /** Consecutive chords that share one entry of the spatial index. */
 const CHORD_GROUP_SIZE = 16;
+const JOIN_TOLERANCE_M = 0.1;
 
 export interface ChordReference {
   segmentIndex: number;
@@ -43,6 +44,10 @@ export interface RouteModel {
   /** A replayed recording is driven only in its recorded direction. */
   isReplay: boolean;
   containment: FootprintContainment;
+  /** Allows for the steering error of a machine that leaves a pass along the very edge. */
+  joinContainment: FootprintContainment;
+  /** Tests a footprint of zero length, as wide as the implement. */
+  leadingEdgeContainment: FootprintContainment;
   /** Returns a superset of the working chords within `radiusM` of `point`. */
   findChords(point: Point, radiusM: number): ChordReference[];
   /** Returns the segments that join the end of `from` to the start of `to`, or null for a manual turn. */
@@ -143,6 +148,17 @@ export function createRouteModel(
     workingIndexes,
     isReplay,
     containment: createFootprintContainment(field, origin, vehicle),
+    joinContainment: createFootprintContainment(
+      field,
+      origin,
+      vehicle,
+      JOIN_TOLERANCE_M,
+    ),
+    leadingEdgeContainment: createFootprintContainment(field, origin, {
+      ...vehicle,
+      frontOverhangM: 0,
+      rearOverhangM: 0,
+    }),
     findChords: createChordSearch(segments, workingIndexes),
     planConnection: hasAutomaticTurns
       ? createLazyConnectionPlanner(field, origin, vehicle)

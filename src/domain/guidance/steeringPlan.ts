@@ -20,6 +20,13 @@ export interface Leg {
   pass: FittedPass;
 }
 
+/** A line that leads from the machine onto a pass, and follows it to its end. */
+export interface PassJoin {
+  line: MeasuredLine;
+  /** Station on the pass beside the start of `line`; negative on the lead-in. */
+  startStationM: number;
+}
+
 /** The segments that the terminal is given: the current pass and what follows it automatically. */
 export interface SteeringPlan {
   legs: Leg[];
@@ -27,6 +34,8 @@ export interface SteeringPlan {
   startStationM: number;
   /** False when the plan is cut short, to be extended at the next pass. */
   isComplete: boolean;
+  /** Steered instead of the first leg. */
+  join?: PassJoin | null;
 }
 
 export interface PlanPosition {
@@ -38,7 +47,7 @@ export interface PlanPosition {
 /** Working length planned beyond the current pass, which leaves time to upload an extension. */
 const LOOK_AHEAD_M = 60;
 /** The largest step between two segments that the terminal steers across smoothly. */
-const MAX_JOINT_STEP_M = 0.15;
+export const MAX_JOINT_STEP_M = 0.15;
 /** The largest change of shift per metre of a connection, which bounds its change of curvature. */
 const MAX_SHIFT_GRADIENT = 0.03;
 
@@ -149,4 +158,31 @@ export function buildSteeringPlan(
     pass = next;
     lookAheadM += next.line.lengthM;
   }
+}
+
+/** Returns the segments that the terminal steers, and the distance along the first at which it starts. */
+export function getSteeredRoute({ legs, join, startStationM }: SteeringPlan): {
+  segments: RouteSegment[];
+  distanceM: number;
+} {
+  return {
+    segments: legs.map(({ segment }, index) =>
+      join && index === 0 ? { ...segment, points: join.line.points } : segment,
+    ),
+    distanceM: join ? 0 : startStationM,
+  };
+}
+
+/** Converts a distance along a segment of `getSteeredRoute` to a station on its leg. */
+export function toLegStation(
+  { legs, join }: SteeringPlan,
+  legIndex: number,
+  distanceM: number,
+): number {
+  if (!join || legIndex > 0) {
+    return distanceM;
+  }
+  const { line, startStationM } = join;
+  const ratio = (legs[0].line.lengthM - startStationM) / line.lengthM;
+  return Math.max(0, startStationM + distanceM * ratio);
 }

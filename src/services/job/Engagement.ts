@@ -1,6 +1,8 @@
-import type {
-  PlanPosition,
-  SteeringPlan,
+import {
+  getSteeredRoute,
+  type PlanPosition,
+  type SteeringPlan,
+  toLegStation,
 } from '../../domain/guidance/steeringPlan';
 import type { JobBlocker } from '../../domain/job/blockers';
 import { isPlanInside } from '../../domain/job/routeValidity';
@@ -101,7 +103,11 @@ export class Engagement {
       plan && {
         plan,
         legIndex: routeProgress.segmentIndex,
-        stationM: routeProgress.distanceM,
+        stationM: toLegStation(
+          plan,
+          routeProgress.segmentIndex,
+          routeProgress.distanceM,
+        ),
       }
     );
   }
@@ -152,12 +158,10 @@ export class Engagement {
 
   private async uploadPlan(plan: SteeringPlan): Promise<number> {
     this.pendingPlan = plan;
+    const { segments, distanceM } = getSteeredRoute(plan);
     const routeRevision = await this.dependencies.terminal.uploadRoute(
-      {
-        origin: this.session.job.snapshot.route.origin,
-        segments: plan.legs.map(leg => leg.segment),
-      },
-      { segmentIndex: 0, distanceM: plan.startStationM },
+      { origin: this.session.job.snapshot.route.origin, segments },
+      { segmentIndex: 0, distanceM },
     );
     this.held = { routeRevision, plan };
     this.pendingPlan = null;

@@ -1,14 +1,7 @@
 import { DEFAULT_PATH_OPTIONS } from '@furrowline/contracts';
 import { JobFixture } from '../../../dev/testing/JobFixture';
-import {
-  buildPosition,
-  buildRectangle,
-  TEST_ORIGIN,
-} from '../../../dev/testing/records';
-import { createFootprintContainment } from '../../domain/planner';
+import { buildPosition, buildRectangle } from '../../../dev/testing/records';
 
-/** Steering error allowed at the implement's corner, on a line planned along the very edge. */
-const STEERING_TOLERANCE_M = 0.05;
 const FIELD = { boundary: buildRectangle(30, 40) };
 const PRESET = {
   id: '00000000-0000-4000-8000-000000000004',
@@ -51,22 +44,9 @@ async function createObservedJob(path, preset = {}, field = FIELD) {
     path,
     machine: { presets: [{ ...PRESET, ...preset }] },
   });
-  const { terminal, controller, state } = fixture;
-  const { containsPose } = createFootprintContainment(
-    fixture.field,
-    TEST_ORIGIN,
-    state.job.snapshot.vehicle,
-    STEERING_TOLERANCE_M,
-  );
-  const excursions = [];
+  const excursions = fixture.recordExcursions();
   const cueKinds = [];
-  terminal.events.on('report', ({ engaged }) => {
-    const position = fixture.getPosition();
-    if (engaged && !containsPose(position, terminal.getPose().headingDeg)) {
-      excursions.push(position);
-    }
-  });
-  controller.store.subscribe(({ guidance }, previous) => {
+  fixture.controller.store.subscribe(({ guidance }, previous) => {
     if (guidance?.cue && guidance.cue.kind !== previous.guidance?.cue?.kind) {
       cueKinds.push(guidance.cue.kind);
     }
