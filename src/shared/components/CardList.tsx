@@ -4,6 +4,9 @@ import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createStyles, useTheme } from '../context/theme';
 
+/** In points: FlashList's default on a phone, which it doubles in a browser. */
+const DRAW_DISTANCE = 250;
+
 interface CardListProps<T>
   extends Pick<
     FlashListProps<T>,
@@ -58,6 +61,7 @@ export function CardList<T extends { id: string }>({
         <View style={styles.cell}>{renderCard(item)}</View>
       )}
       CellRendererComponent={Cell}
+      drawDistance={DRAW_DISTANCE}
       numColumns={isTablet && isLandscape ? 2 : 1}
       initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
       onViewableItemsChanged={({ viewableItems }) => {
