@@ -22,7 +22,8 @@ import {
 import { applyScene } from './applyScene';
 import { PacedMap } from './PacedMap';
 
-const MAX_REMOVAL_DELAY_MS = 1000;
+/** Creating or releasing a WebGL context blocks the main thread, so the views around it are painted first. */
+const IDLE_OPTIONS = { timeout: 300 };
 const CONTAINER_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 const ATTRIBUTION_STYLE: CSSProperties = {
   position: 'absolute',
@@ -127,6 +128,7 @@ export function createMapLibreView(accessToken?: string): MapView {
     const containerRef = useRef<HTMLDivElement>(null);
     const mapRef = useRef<MapLibreMap>(null);
     const propsRef = useRef(props);
+    const cameraRef = useRef(props.initialCamera);
     const appliedScene = useRef<MapScene>([]);
     const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
 
@@ -137,22 +139,26 @@ export function createMapLibreView(accessToken?: string): MapView {
     useLayoutEffect(() => {
       // Keeps the worker alive between map screens.
       prewarm();
-      const map = createMap(containerRef.current!, () => propsRef.current);
-      mapRef.current = map;
-      map.once('style.load', () => {
-        // The container's background costs less than a layer that fills every tile.
-        map.removeLayer('background');
-        if (accessToken) {
-          addImagery(map, accessToken);
-        }
-        appliedScene.current = [];
-        setLoadedMap(map);
-      });
-      // Releasing a WebGL context blocks the main thread, so the next screen is painted first.
-      return () => {
-        requestIdleCallback(() => map.remove(), {
-          timeout: MAX_REMOVAL_DELAY_MS,
+      const callbackId = requestIdleCallback(() => {
+        const map = createMap(containerRef.current!, () => ({
+          ...propsRef.current,
+          initialCamera: cameraRef.current,
+        }));
+        mapRef.current = map;
+        map.once('style.load', () => {
+          // The container's background costs less than a layer that fills every tile.
+          map.removeLayer('background');
+          if (accessToken) {
+            addImagery(map, accessToken);
+          }
+          appliedScene.current = [];
+          setLoadedMap(map);
         });
+      }, IDLE_OPTIONS);
+      return () => {
+        const map = mapRef.current;
+        cancelIdleCallback(callbackId);
+        requestIdleCallback(() => map?.remove(), IDLE_OPTIONS);
       };
     }, []);
 
@@ -172,6 +178,7 @@ export function createMapLibreView(accessToken?: string): MapView {
       ref,
       () => ({
         setCamera(camera, durationMs) {
+          cameraRef.current = camera;
           // A jump cancels the drag that a pressed pointer is about to begin.
           if (durationMs === 0 || !containerRef.current?.matches(':active')) {
             mapRef.current?.jumpTo(toCameraOptions(camera));

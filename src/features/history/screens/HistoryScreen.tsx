@@ -38,6 +38,10 @@ function ExportButton({
   );
 }
 
+function createHeaderRight(jobFilter: JobFilter): () => ReactElement {
+  return () => <ExportButton jobFilter={jobFilter} />;
+}
+
 function NoJobs(): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
@@ -67,8 +71,7 @@ export function HistoryScreen(props: ScreenProps<'History'>): ReactElement {
   const hasJobs = !!totals?.jobCount;
 
   useLayoutEffect(() => {
-    const exportButton = <ExportButton jobFilter={jobFilter} />;
-    navigation.setOptions({ headerRight: () => exportButton });
+    navigation.setOptions({ headerRight: createHeaderRight(jobFilter) });
   }, [navigation, jobFilter]);
 
   return (
