@@ -4,6 +4,7 @@ import {
   getButton,
   getTextbox,
   openApp,
+  TABLET_VIEWPORT,
   test,
 } from './support/fixtures';
 import {
@@ -13,6 +14,8 @@ import {
   listMachines,
   pressRow,
 } from './support/machines';
+
+test.use({ viewport: TABLET_VIEWPORT });
 
 test('the wizard finds the hidden biases, and moving the antenna clears them', async ({
   page,

@@ -47,14 +47,6 @@ export async function openFieldEditor(page: Page) {
     .toBeGreaterThan(13);
 }
 
-/** Draws and saves a field from any tab, and ends on its screen. `corners` lie within 55 m of the tractor or phone. */
-export async function addField(page: Page, name: string, corners: LatLon[]) {
-  await openFieldEditor(page);
-  await tapPositions(page, corners);
-  await getTextbox(page, 'Name').fill(name);
-  await saveField(page);
-}
-
 export async function saveField(page: Page) {
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Add path')).toBeVisible();
