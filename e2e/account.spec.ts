@@ -4,6 +4,7 @@ import { captureSharedFile } from './support/files';
 import {
   expect,
   getButton,
+  getText,
   getTextbox,
   openApp,
   test,
@@ -41,7 +42,7 @@ async function logInAtProvider(page, email, buttonName?) {
 async function openAccountDeletion(page) {
   await getButton(page, 'Settings').click();
   await getButton(page, 'Delete account').click();
-  await expect(page.getByText('This cannot be undone')).toBeVisible();
+  await expect(getText(page, 'This cannot be undone')).toBeVisible();
 }
 
 /** Whether any file in the browser's private file system contains `text`. */
@@ -68,17 +69,17 @@ test.describe('signed out', () => {
   }) => {
     const { account } = await registerAccount(request);
     await getButton(page, 'Create account').click();
-    await expect(page.getByText('8 characters or more')).toBeVisible();
+    await expect(getText(page, '8 characters or more')).toBeVisible();
     await getTextbox(page, 'Email').fill('taro@');
     await getTextbox(page, 'Password').fill('short');
     await getButton(page, 'Create account').click();
-    await expect(page.getByText('Enter an address such as')).toBeVisible();
-    await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+    await expect(getText(page, 'Enter an address such as')).toBeVisible();
+    await expect(getText(page, 'Use at least 8 characters')).toBeVisible();
 
     await getTextbox(page, 'Email').fill(` ${account.email.toUpperCase()}`);
     await getTextbox(page, 'Password').fill(credentials.password);
     await getButton(page, 'Create account').click();
-    await expect(page.getByText('already has an account')).toBeVisible();
+    await expect(getText(page, 'already has an account')).toBeVisible();
 
     await getTextbox(page, 'Email').fill(credentials.email);
     await getTextbox(page, 'Password').press('Enter');
@@ -96,17 +97,17 @@ test.describe('signed out', () => {
     const newCredentials = { email: account.email, password: 'new password' };
     await setFaultMode(page, 'offline');
     await submitSignIn(page, newCredentials);
-    await expect(page.getByText('Cannot reach the server')).toBeVisible();
+    await expect(getText(page, 'Cannot reach the server')).toBeVisible();
     await setFaultMode(page, 'none');
     await getButton(page, 'Sign in').click();
-    await expect(page.getByText('email or password is wrong')).toBeVisible();
+    await expect(getText(page, 'email or password is wrong')).toBeVisible();
 
     await getButton(page, 'Forgot password?').click();
     await getButton(page, 'Send code').click();
     await getTextbox(page, 'Code').fill('00000000');
     await getTextbox(page, 'New password').fill(newCredentials.password);
     await getButton(page, 'Save and sign in').click();
-    await expect(page.getByText('That code is wrong')).toBeVisible();
+    await expect(getText(page, 'That code is wrong')).toBeVisible();
 
     const inbox = await request.get('/dev-api/mails', {
       params: { to: account.email },
@@ -125,7 +126,7 @@ test.describe('signed out', () => {
     credentials: { email },
   }) => {
     await (await openProvider(page)).close();
-    await expect(page.getByText('was not completed')).toBeVisible();
+    await expect(getText(page, 'was not completed')).toBeVisible();
 
     await logInAtProvider(page, email);
     const accountId = await waitForAccountId(page);
@@ -140,7 +141,7 @@ test.describe('signed out', () => {
       'Confirm with single sign-on',
     );
     await getButton(page, 'Delete for good').click();
-    await expect(page.getByText('That was a different user')).toBeVisible();
+    await expect(getText(page, 'That was a different user')).toBeVisible();
     await logInAtProvider(page, email, 'Confirm with single sign-on');
     await getButton(page, 'Delete for good').click();
     await logInAtProvider(page, email);
@@ -168,7 +169,7 @@ test('a 401 after one refresh returns to sign-in with the reason', async ({
   const accountId = await waitForAccountId(page);
   await setFaultMode(page, 'unauthorized');
   await openApp(page);
-  await expect(page.getByText('Please sign in again')).toBeVisible();
+  await expect(getText(page, 'Please sign in again')).toBeVisible();
   await expect(getTextbox(page, 'Email')).toHaveValue(credentials.email);
   await setFaultMode(page, 'none');
   await submitSignIn(page, credentials);
@@ -191,7 +192,7 @@ test('unsent work of an account that the backend lacks can be exported, then era
   await setFaultMode(page, 'none');
   await openApp(page);
 
-  await expect(page.getByText('no longer on the server')).toBeVisible();
+  await expect(getText(page, 'no longer on the server')).toBeVisible();
   const exportRow = page.getByRole('button', { name: /^Export backup/ });
   expect((await captureSharedFile(page, exportRow)).text).toContain(field.id);
   await getButton(page, 'Erase from this device').click();
@@ -219,10 +220,10 @@ test('deletion needs the password, and erases the account from the server and th
     await getTextbox(page, 'Password').fill(password);
     await getButton(page, 'Delete account').click();
     await getButton(page, 'Delete for good').click();
-    await expect(page.getByText(expectedText)).toBeVisible();
+    await expect(getText(page, expectedText)).toBeVisible();
   }
   await submitSignIn(page, credentials);
-  await expect(page.getByText('email or password is wrong')).toBeVisible();
+  await expect(getText(page, 'email or password is wrong')).toBeVisible();
   await expect(async () =>
     expect(await isStoredOnDevice(page, field.name)).toBe(false),
   ).toPass({ timeout: 20_000 });

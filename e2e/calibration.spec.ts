@@ -2,6 +2,7 @@ import { TERMINAL_DEFINITIONS } from '../dev/simulator/terminalDefinitions';
 import {
   expect,
   getButton,
+  getText,
   getTextbox,
   openApp,
   TABLET_VIEWPORT,
@@ -24,7 +25,7 @@ test('the wizard finds the hidden biases, and moving the antenna clears them', a
   await pressRow(page, 'Blue tractor');
   await callTerminal(page, 'setFix', 'float');
   await getButton(page, 'Calibrate').click();
-  await expect(page.getByText('Measuring needs RTK fixed')).toBeVisible();
+  await expect(getText(page, 'Measuring needs RTK fixed')).toBeVisible();
   await expect(getButton(page, 'Next')).toBeDisabled();
   await callTerminal(page, 'setFix', 'fixed');
   await completeCalibration(page);

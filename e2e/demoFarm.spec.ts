@@ -1,7 +1,7 @@
 import { FARM_ACCOUNT } from '../dev/server/demo/demoAccounts';
 import { submitSignIn } from './support/account';
 import { expectJobState, getSavedPointCount } from './support/drive';
-import { expect, getButton, openTab, test } from './support/fixtures';
+import { expect, getButton, getText, openTab, test } from './support/fixtures';
 import { expectMapSource } from './support/map';
 
 test.use({ isSignedIn: false });
@@ -10,7 +10,7 @@ test('the demo tractor steers two taps after sign-in, and History holds its earl
   page,
 }) => {
   await submitSignIn(page, FARM_ACCOUNT);
-  await expect(page.getByText('Red tractor')).toBeVisible();
+  await expect(getText(page, 'Red tractor')).toBeVisible();
   await openTab(page, 'Drive');
   await page.waitForFunction(
     () => window.furrowlineDev.services.jobController.store.getState().guidance,

@@ -9,7 +9,14 @@ import {
   startFarmJob,
 } from './support/drive';
 import { getFarmPosition, openField } from './support/fields';
-import { expect, getButton, openApp, openTab, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
 import { callTerminal } from './support/machines';
 import { expectMapSource, getMapCamera } from './support/map';
 import { seedRecords } from './support/seed';
@@ -59,7 +66,7 @@ test('Drive suggests the field that the tractor is in, and works it to the summa
   await expectMapSource(page, 'track');
   await completeJob(page);
 
-  await expect(page.getByText('Job completed')).toBeVisible();
+  await expect(getText(page, 'Job completed')).toBeVisible();
   await expect(page.getByTestId('drive-distance')).toHaveText(
     /^(2\d|3[01]) m$/,
   );
@@ -155,7 +162,7 @@ test('a nudge to the east survives turning round and a restart', async ({
   await getButton(page, 'Adjust').click();
   await getButton(page, 'Passes').click();
   await selectJob(page, { 'Next pass': 'Pass 4' });
-  await expect(page.getByText('To pass 4')).toBeVisible();
+  await expect(getText(page, 'To pass 4')).toBeVisible();
 });
 
 test('the camera follows heading up or north up, and reversing does not flip it', async ({
@@ -173,7 +180,7 @@ test('the camera follows heading up or north up, and reversing does not flip it'
   await expect.poll(getBearingDeg).toBe(90);
 
   await callTerminal(page, 'driveByHand', -1, 0);
-  await expect(page.getByText('Reverse', { exact: true })).toBeVisible();
+  await expect(getText(page, 'Reverse', { exact: true })).toBeVisible();
   expect(await getBearingDeg()).toBe(90);
   await getButton(page, 'Switch to north up').click();
   await expect.poll(getBearingDeg).toBe(0);
@@ -203,7 +210,7 @@ test('a path opened from its field overrides the suggestion, and a planning erro
   });
   await openField(page, 'Distant paddy');
   await page.getByRole('button', { name: 'Drive path' }).click();
-  await expect(page.getByText(/km to the start/)).toBeVisible();
+  await expect(getText(page, /km to the start/)).toBeVisible();
   await expect(getButton(page, 'Field: Distant paddy')).toBeVisible();
 
   await selectJob(page, { Machine: 'Sprayer' });

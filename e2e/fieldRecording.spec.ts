@@ -10,7 +10,14 @@ import {
   saveField,
   startRecording,
 } from './support/fields';
-import { expect, getButton, openApp, openTab, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
 import { seedMachine } from './support/machines';
 
 function walkAlong(page: Page, waypoints: string, accuracyM = 3) {
@@ -31,7 +38,7 @@ test('a driven boundary that overshoots and crosses itself is saved as 0.30 ha',
 }) => {
   await seedMachine(page);
   await openFieldEditor(page);
-  await expect(page.getByText('RTK fixed')).toBeVisible();
+  await expect(getText(page, 'RTK fixed')).toBeVisible();
   await getButton(page, 'Walk or drive').click();
   await page.getByRole('radio', { name: 'Left' }).click();
   await startRecording(page);
@@ -55,9 +62,7 @@ test('a walk survives a crash, and its gap is joined only after a question', asy
   await startRecording(page);
   await walkAlong(page, '0,0 0,50 20,50');
   await walkAlong(page, '20,50 20,30', 60);
-  await expect(
-    page.getByText('Waiting for an accurate position'),
-  ).toBeVisible();
+  await expect(getText(page, 'Waiting for an accurate position')).toBeVisible();
   await walkAlong(page, '20,30 20,0');
   await expect(recordedLength).toHaveText('100 m');
 

@@ -12,6 +12,7 @@ import {
 import {
   expect,
   getButton,
+  getText,
   openTab,
   setDeviceState,
   test,
@@ -34,7 +35,7 @@ test('a field is drawn, corrected, saved and deleted', async ({ page }) => {
     ).toBeVisible();
     await getButton(page, 'Save').click();
     await expect(
-      page.getByText('The outline crosses itself.', { exact: true }),
+      getText(page, 'The outline crosses itself.', { exact: true }),
     ).toBeVisible();
     expect(await readFields(page)).toEqual([]);
   });
@@ -70,7 +71,7 @@ test('a field is drawn, corrected, saved and deleted', async ({ page }) => {
   await getButton(page, 'Field options').click();
   await getButton(page, 'Delete field').click();
   await getButton(page, 'Delete').click();
-  await expect(page.getByText('No fields yet')).toBeVisible();
+  await expect(getText(page, 'No fields yet')).toBeVisible();
 });
 
 test('a long list is searched, and without location the editor opens on the last field', async ({
@@ -81,10 +82,10 @@ test('a long list is searched, and without location the editor opens on the last
   );
   await seedRecords(page, { fields });
   await openTab(page, 'Fields');
-  await expect(page.getByText('40 fields · 12.00 ha in all')).toBeVisible();
+  await expect(getText(page, '40 fields · 12.00 ha in all')).toBeVisible();
   await page.getByRole('textbox', { name: 'Search' }).fill('ｐａｄｄｙ ３７');
-  await expect(page.getByText('1 field · 0.30 ha')).toBeVisible();
-  await expect(page.getByText('Paddy 37')).toBeVisible();
+  await expect(getText(page, '1 field · 0.30 ha')).toBeVisible();
+  await expect(getText(page, 'Paddy 37')).toBeVisible();
 
   await setDeviceState(page, {
     permissions: { bluetooth: true, location: false, notifications: true },

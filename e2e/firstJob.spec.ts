@@ -11,6 +11,7 @@ import {
   expect,
   getButton,
   getFigure,
+  getText,
   getTextbox,
   openTab,
   readFigure,
@@ -65,9 +66,9 @@ test('a newcomer does a whole job with visible controls only, and finds it after
     await pressPanelButtons(page, straight, 'Turn around', straight);
     await getButton(page, 'Next').click();
     await pressPanelButtons(page, 'Full left');
-    await expect(page.getByText('Turn the wheel fully right')).toBeVisible();
+    await expect(getText(page, 'Turn the wheel fully right')).toBeVisible();
     await pressPanelButtons(page, 'Full right');
-    await expect(page.getByText('All measured')).toBeVisible();
+    await expect(getText(page, 'All measured')).toBeVisible();
     await getButton(page, 'Save').click();
     await getButton(page, 'Drive with this machine').click();
     await pressPanelButtons(page, '1×');
@@ -75,7 +76,7 @@ test('a newcomer does a whole job with visible controls only, and finds it after
 
   await test.step('draw a field and make an A+ path', async () => {
     await getButton(page, 'Draw a field').click();
-    await expect(page.getByText('Tap each corner of the field')).toBeVisible();
+    await expect(getText(page, 'Tap each corner of the field')).toBeVisible();
     await tapPositions(page, getFarmPositions('-40,0 -10,0 -10,40 -40,40'));
     await saveField(page);
     await openPathEditor(page, 'A+');
@@ -89,15 +90,15 @@ test('a newcomer does a whole job with visible controls only, and finds it after
   });
 
   await test.step('steer two passes with a turn by hand between', async () => {
-    await expect(page.getByText('Too far from the pass')).toBeVisible();
+    await expect(getText(page, 'Too far from the pass')).toBeVisible();
     await pressPanelButtons(page, 'Move to the next pass');
-    await expect(page.getByText('Too far from the pass')).toBeHidden();
+    await expect(getText(page, 'Too far from the pass')).toBeHidden();
     for (const buttonName of ['Start', 'Resume']) {
       await getButton(page, buttonName).click();
       await expectJobState(page, 'Running');
       await pressPanelButtons(page, '30×');
       await expectJobState(page, 'Paused', MANOEUVRE_TIMEOUT_MS);
-      await expect(page.getByText('Turn by hand onto the next')).toBeVisible();
+      await expect(getText(page, 'Turn by hand onto the next')).toBeVisible();
       await pressPanelButtons(page, 'Drive there', '1×');
     }
     await expect(getFigure(page, 'drive-pass')).toHaveText(/^3 \/ 1[12]$/);
@@ -115,7 +116,7 @@ test('a newcomer does a whole job with visible controls only, and finds it after
   expect(averageErrorCm).toBeLessThan(5);
 
   await page.reload();
-  await expect(page.getByText('Calibrated', { exact: true })).toBeVisible();
+  await expect(getText(page, 'Calibrated', { exact: true })).toBeVisible();
   await openTab(page, 'Fields');
   await expect(page.getByTestId('field-card')).toHaveText(/0\.12 ha.*1 path/);
   await openLatestJob(page);

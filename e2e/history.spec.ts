@@ -10,6 +10,7 @@ import {
   createCredentials,
   expect,
   getButton,
+  getText,
   openSession,
   openTab,
   test,
@@ -118,22 +119,22 @@ test('a backup restores into another account, and reaches its backend', async ({
   await getButton(page, 'Settings').click();
   const { name, text } = await captureSharedFile(
     page,
-    page.getByText('Export backup'),
+    getText(page, 'Export backup'),
   );
 
   const otherPage = await browser.newPage();
   await openSession(otherPage, 'signUp', createCredentials());
   await getButton(otherPage, 'Settings').click();
-  await otherPage.getByText('Restore backup').click();
+  await getText(otherPage, 'Restore backup').click();
   await chooseFiles(otherPage, { [name]: text });
   await expect(otherPage.getByTestId('restore-jobs')).toHaveText('3');
   await getButton(otherPage, 'Restore').click();
-  await expect(otherPage.getByText('Export backup')).toBeVisible();
+  await expect(getText(otherPage, 'Export backup')).toBeVisible();
   await getButton(otherPage, 'Back').click();
   await openTab(otherPage, 'History');
 
   await expect(otherPage.getByTestId('total-area')).toHaveText('7.00 ha');
-  await expect(otherPage.getByText('deleted machine')).toHaveCount(1);
+  await expect(getText(otherPage, 'deleted machine')).toHaveCount(1);
   await expect
     .poll(() =>
       otherPage.evaluate(

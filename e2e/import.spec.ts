@@ -19,7 +19,7 @@ import {
   readPaths,
 } from './support/fields';
 import { captureSharedFile, chooseFiles, openImport } from './support/files';
-import { expect, getButton, test } from './support/fixtures';
+import { expect, getButton, getText, test } from './support/fixtures';
 import { expectMapSource, tapMap, waitForMap } from './support/map';
 import { seedRecords } from './support/seed';
 
@@ -77,7 +77,7 @@ test('a Shift_JIS file is read once its encoding is selected, and a distant line
   await expect(page.getByTestId('import-error')).toContainText('Shift_JIS');
 
   await page.getByRole('radio', { name: 'Shift_JIS' }).click();
-  await expect(page.getByText('999 m away from North paddy.')).toBeVisible();
+  await expect(getText(page, '999 m away from North paddy.')).toBeVisible();
   await page.getByRole('radio', { name: 'As recorded' }).click();
   await getButton(page, 'Import').click();
   await getButton(page, 'Import anyway').click();
@@ -115,7 +115,7 @@ test('an AgOpenGPS line moves by half the old spacing plus its nudge', async ({
   await openImport(page);
   await chooseFiles(page, AGOPENGPS_FILES);
   await getButton(page, 'Import').click();
-  await expect(page.getByText('Enter a number from 0 to 40 m')).toBeVisible();
+  await expect(getText(page, 'Enter a number from 0 to 40 m')).toBeVisible();
   await page
     .getByRole('textbox', { name: 'Pass spacing in AgOpenGPS' })
     .fill('3');
@@ -132,7 +132,7 @@ test('an AgOpenGPS line moves by half the old spacing plus its nudge', async ({
 test('a track becomes a field boundary', async ({ page }) => {
   await openImport(page);
   await chooseFiles(page, { 'edge.csv': buildCsv(buildSquare(0, 0, 100)) });
-  await expect(page.getByText('A path belongs to a field.')).toBeVisible();
+  await expect(getText(page, 'A path belongs to a field.')).toBeVisible();
   await getButton(page, 'Use as a field boundary').click();
   await getButton(page, 'Import').click();
   await expect(page.getByTestId('field-card')).toContainText('1.00 ha');
@@ -147,8 +147,8 @@ test('a path of another field is copied', async ({ page }) => {
   const path = buildPath({ fieldId: fields[0].id });
   await seedRecords(page, { fields, paths: [path] });
   await openImport(page, 'East paddy');
-  await page.getByText('Copy a path').click();
-  await page.getByText('AB line · North paddy').click();
+  await getText(page, 'Copy a path').click();
+  await getText(page, 'AB line · North paddy').click();
   await getButton(page, 'Import').click();
   await expect
     .poll(() => readPaths(page))
@@ -190,7 +190,7 @@ test('an exported path is imported again', async ({ page }) => {
     .click();
   const { name, text } = await captureSharedFile(
     page,
-    page.getByText('JSON', { exact: true }),
+    getText(page, 'JSON', { exact: true }),
   );
   await getButton(page, 'Back').click();
 

@@ -10,6 +10,7 @@ import {
   expect,
   getButton,
   getDeviceEvents,
+  getText,
   getTextbox,
   openApp,
   openTab,
@@ -28,13 +29,13 @@ import {
 import { seedRecords } from './support/seed';
 
 function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  return getText(page, text, { exact: true }).filter({ visible: true });
 }
 
 test('acceptance 1: a fresh account shows the empty state with the Add button', async ({
   page,
 }) => {
-  await expect(page.getByText('No machines yet')).toBeVisible();
+  await expect(getText(page, 'No machines yet')).toBeVisible();
   await expect(getButton(page, 'Add machine')).toBeVisible();
 });
 
@@ -90,7 +91,7 @@ test('acceptance 12: the jobs of a deleted machine are labelled "deleted machine
   expect(await listMachines(page)).toHaveLength(1);
   await getButton(page, 'Delete machine').click();
   await getButton(page, 'Delete').click();
-  await expect(page.getByText('No machines yet')).toBeVisible();
+  await expect(getText(page, 'No machines yet')).toBeVisible();
   await openTab(page, 'History');
   await expect(page.getByRole('button', { name: job.fieldName })).toContainText(
     'deleted machine',
@@ -114,7 +115,7 @@ test('refused and unanswered settings are kept, marked unsynced', async ({
       .poll(async () => (await listMachines(page))[0].settings)
       .toMatchObject({ steeringGain, syncedToTerminal: false });
     await expect(
-      page.getByText('Terminal did not accept settings'),
+      getText(page, 'Terminal did not accept settings'),
     ).toBeVisible();
     await expect(getVisibleText(page, 'Not sent to terminal')).toBeVisible();
   }
@@ -123,7 +124,7 @@ test('refused and unanswered settings are kept, marked unsynced', async ({
   await expect(getTextbox(page, 'Steering gain')).toHaveValue('1');
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, 'Sent to terminal')).toBeVisible();
-  await expect(page.getByText('Terminal did not accept settings')).toBeHidden();
+  await expect(getText(page, 'Terminal did not accept settings')).toBeHidden();
 });
 
 test('numbers are read as typed, and an error keeps the text', async ({
@@ -142,14 +143,14 @@ test('numbers are read as typed, and an error keeps the text', async ({
     await getTextbox(page, label).fill(text);
   }
   await getButton(page, 'Save').click();
-  await expect(page.getByText('Enter a number from 0.6 to 40 m')).toBeVisible();
+  await expect(getText(page, 'Enter a number from 0.6 to 40 m')).toBeVisible();
   for (const [label, text] of Object.entries(typedValues)) {
     await expect(getTextbox(page, label)).toHaveValue(text);
   }
   await getTextbox(page, 'Implement width').fill('２．４');
   await getButton(page, 'Save').click();
   await expect(
-    page.getByText('Another machine already has this name'),
+    getText(page, 'Another machine already has this name'),
   ).toBeVisible();
   await getTextbox(page, 'Name').fill('Blue 2');
   await getButton(page, 'Save').click();
@@ -174,7 +175,7 @@ test('denied Bluetooth blocks pairing, and a new terminal needs its button', asy
     });
   await setBluetoothPermission(false);
   await getButton(page, 'Add machine').click();
-  await expect(page.getByText('Bluetooth is not allowed')).toBeVisible();
+  await expect(getText(page, 'Bluetooth is not allowed')).toBeVisible();
   await getButton(page, 'Open settings').click();
   expect(await getDeviceEvents(page, 'settings')).toHaveLength(1);
 
@@ -184,12 +185,12 @@ test('denied Bluetooth blocks pairing, and a new terminal needs its button', asy
       true;
   });
   await getButton(page, 'Add machine').click();
-  await expect(page.getByText('Android 11 and older')).toBeVisible();
+  await expect(getText(page, 'Android 11 and older')).toBeVisible();
 
   await setBluetoothPermission(true);
   await getButton(page, 'Try again').click();
   await pressRow(page, 'FL-1003');
-  await expect(page.getByText('Press the pairing button')).toBeVisible();
+  await expect(getText(page, 'Press the pairing button')).toBeVisible();
   await callTerminal(page, 'pressBondingButton');
   await expect(getButton(page, 'Use this terminal')).toBeVisible();
   await getButton(page, 'Back').click();
@@ -202,7 +203,7 @@ test('a work preset is added, edited and deleted', async ({ page }) => {
   await page.getByRole('radio', { name: 'Puddling' }).click();
   await getTextbox(page, 'Overlap').fill('0.6');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('Enter a number from 0 to 0.5 m')).toBeVisible();
+  await expect(getText(page, 'Enter a number from 0 to 0.5 m')).toBeVisible();
   await getTextbox(page, 'Overlap').fill('0.15');
   await expect(page.getByTestId('pass-spacing')).toHaveText('2.25 m');
   await getButton(page, 'Save').click();

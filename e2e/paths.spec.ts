@@ -21,7 +21,13 @@ import {
   startRecording,
   tapPositions,
 } from './support/fields';
-import { expect, getButton, getFigure, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getFigure,
+  getText,
+  test,
+} from './support/fixtures';
 import { seedMachine } from './support/machines';
 import { dragOnMap, expectMapSource, waitForMap } from './support/map';
 import { seedRecords } from './support/seed';
@@ -53,13 +59,13 @@ test('acceptance 5: an A+ path at 90° and 100 m ends 100 m east of A', async ({
   await tapPositions(page, [getFarmPosition(10, 20)]);
   const heading = page.getByRole('textbox', { name: 'Heading' });
   await heading.fill('360');
-  await expect(page.getByText('Enter a number from 0 to 359.9°')).toBeVisible();
+  await expect(getText(page, 'Enter a number from 0 to 359.9°')).toBeVisible();
   await expect(getButton(page, 'Save')).toBeDisabled();
   await heading.fill('90');
   await page.getByRole('textbox', { name: 'Length' }).fill('１００');
 
   await expect(getFigure(page, 'line-length')).toHaveText('100 m');
-  await expect(page.getByText('Previewed for a 2 m implement')).toBeAttached();
+  await expect(getText(page, 'Previewed for a 2 m implement')).toBeAttached();
   await expectMapSource(page, 'route');
   await savePath(page, 'East');
   const [{ pointA, pointB }] = await readPaths(page);
@@ -73,11 +79,11 @@ test('acceptance 6: a rectangle partly outside the field is refused', async ({
   await openSeededField(page, '0,0 60,0 60,30 30,30 30,80 0,80');
   await openPathEditor(page, 'Rectangle');
   await tapPositions(page, getFarmPositions('5,5 55,5 25,60'));
-  await expect(page.getByText('Rectangle exceeds field')).toBeVisible();
+  await expect(getText(page, 'Rectangle exceeds field')).toBeVisible();
   await expect(getButton(page, 'Save')).toBeDisabled();
 
   await getButton(page, 'Largest rectangle').click();
-  await expect(page.getByText('Rectangle exceeds field')).toBeHidden();
+  await expect(getText(page, 'Rectangle exceeds field')).toBeHidden();
   await expect(getFigure(page, 'pass-angle')).toHaveText('0.0°');
   await savePath(page, 'Long side');
 });
@@ -88,7 +94,7 @@ test('a straight line is set from the tractor, edited, renamed and deleted', asy
   await seedMachine(page);
   await openSeededField(page, '-10,-10 20,-10 20,70 -10,70');
   await openPathEditor(page, 'Straight AB');
-  await expect(page.getByText('RTK fixed')).toBeVisible();
+  await expect(getText(page, 'RTK fixed')).toBeVisible();
   await getButton(page, 'Set A here').click();
   await driveThrough(page, [getFarmPosition(0, 30)]);
   await getButton(page, 'Set B here').click();
@@ -111,7 +117,7 @@ test('a straight line is set from the tractor, edited, renamed and deleted', asy
 
   await runPathCommand(page, 'Delete path');
   await getButton(page, 'Delete').click();
-  await expect(page.getByText('No paths yet')).toBeVisible();
+  await expect(getText(page, 'No paths yet')).toBeVisible();
 });
 
 test('a generated path takes its angle from an edge, a line or the user, and follows a boundary edit', async ({
@@ -161,7 +167,7 @@ test('a curve and a memory path are recorded by driving', async ({ page }) => {
     ['Memory', '7,40 7,50 5,60', /^1$/],
   ] as const) {
     await openPathEditor(page, modeName);
-    await expect(page.getByText('RTK fixed')).toBeVisible();
+    await expect(getText(page, 'RTK fixed')).toBeVisible();
     await startRecording(page);
     await driveThrough(page, getFarmPositions(waypoints));
     await finishRecording(page);
@@ -180,7 +186,7 @@ test('an imported line is switched from repeats to a replay', async ({
 }) => {
   const field = await openSeededField(page, '0,0 30,0 30,100 0,100');
   await getButton(page, 'Add path').click();
-  await page.getByText('Import AB curve').click();
+  await getText(page, 'Import AB curve').click();
   await expect(
     page.getByRole('heading', { name: 'Import', exact: true }),
   ).toBeVisible();
@@ -205,7 +211,7 @@ test('the field and path of a running job cannot be changed', async ({
   await expectJobState(page, 'Running');
   await openField(page, 'North paddy');
   await getButton(page, 'Edit field').click();
-  await expect(page.getByText('A job is running here')).toBeVisible();
+  await expect(getText(page, 'A job is running here')).toBeVisible();
   await runPathCommand(page, 'Delete path');
   await getButton(page, 'Field options').click();
   await getButton(page, 'Delete field').click();

@@ -4,6 +4,7 @@ import {
   expect,
   getButton,
   getDeviceEvents,
+  getText,
   openApp,
   openTab,
   setDeviceState,
@@ -30,7 +31,7 @@ test("acceptance 11: the phone icon opens the dialer with the dealer's number", 
     position: { lat: 35.9, lon: 126.9, accuracyM: 5 },
   });
   await openTab(page, 'Support');
-  await expect(page.getByText('Nearest to you', { exact: true })).toBeVisible();
+  await expect(getText(page, 'Nearest to you', { exact: true })).toBeVisible();
   await expect(getFirstCard(page)).toContainText(/김제점.*10\.[89]\d? km/);
   await getButton(page, 'Call 너른들 농기계 김제점').click();
   await getButton(page, 'Email 너른들 농기계 김제점').click();
@@ -47,21 +48,21 @@ test('without the device location, dealers are sorted from the terminal, a field
     permissions: { bluetooth: true, location: false, notifications: true },
   });
   await openTab(page, 'Support');
-  await expect(page.getByText('By region')).toBeVisible();
+  await expect(getText(page, 'By region')).toBeVisible();
   await getButton(page, 'Use my location').click();
   await expect(getButton(page, 'Open settings')).toBeVisible();
   await getButton(page, 'Cancel').click();
 
   await seedRecords(page, { fields: [buildField()] });
   await reopenSupport(page);
-  await expect(page.getByText('Nearest to your field')).toBeVisible();
+  await expect(getText(page, 'Nearest to your field')).toBeVisible();
   await expect(getFirstCard(page)).toContainText('新潟営業所');
 
   await page.evaluate(() =>
     window.furrowlineDev.services.terminal.connect('FL-1001'),
   );
   await reopenSupport(page);
-  await expect(page.getByText('Nearest to your machine')).toBeVisible();
+  await expect(getText(page, 'Nearest to your machine')).toBeVisible();
   await expect(getFirstCard(page)).toContainText('空知スマート農機');
 });
 
@@ -72,9 +73,9 @@ test('the lists and a manual that was opened once work offline', async ({
   const viewer = page.getByTitle('Quick start guide');
   await openTab(page, 'Support');
   await selectSection('Videos');
-  await expect(page.getByText('Calibrating a tractor')).toBeVisible();
+  await expect(getText(page, 'Calibrating a tractor')).toBeVisible();
   await selectSection('Manuals');
-  await page.getByText('Quick start guide').click();
+  await getText(page, 'Quick start guide').click();
   await expect(viewer).toBeVisible();
   const systemViewer = page.context().waitForEvent('page');
   await getButton(page, 'Open in another app').click();
@@ -84,10 +85,10 @@ test('the lists and a manual that was opened once work offline', async ({
   await setFaultMode(page, 'offline');
   await openApp(page);
   await openTab(page, 'Support');
-  await expect(page.getByText('Not updated since')).toBeVisible();
+  await expect(getText(page, 'Not updated since')).toBeVisible();
   await expect(getFirstCard(page)).toBeVisible();
   await selectSection('Manuals');
-  await page.getByText('Saved for offline use').click();
+  await getText(page, 'Saved for offline use').click();
   const content = await viewer.evaluate(async ({ src }) =>
     (await fetch(src)).text(),
   );
@@ -95,9 +96,9 @@ test('the lists and a manual that was opened once work offline', async ({
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Language: English').click();
-  await page.getByText('한국어').click();
-  await page.getByText('빠른 시작 안내서').click();
-  await expect(page.getByText('It has to be downloaded once')).toBeVisible();
+  await getText(page, '한국어').click();
+  await getText(page, '빠른 시작 안내서').click();
+  await expect(getText(page, 'It has to be downloaded once')).toBeVisible();
   await setFaultMode(page, 'none');
   await getButton(page, 'Try again').click();
   await expect(page.getByTitle('빠른 시작 안내서')).toBeVisible();

@@ -9,7 +9,14 @@ import {
   getSavedPointCount,
   startFarmJob,
 } from './support/drive';
-import { expect, getButton, openApp, openTab, test } from './support/fixtures';
+import {
+  expect,
+  getButton,
+  getText,
+  openApp,
+  openTab,
+  test,
+} from './support/fixtures';
 import { openLatestJob } from './support/history';
 import { expectMapSource } from './support/map';
 import { seedRecords } from './support/seed';
@@ -54,7 +61,7 @@ test('acceptance sync: a job recorded offline reaches another device, which neve
 }) => {
   await setOnline(page, false);
   await expect(
-    page.getByText('Offline. Work is saved on this device.'),
+    getText(page, 'Offline. Work is saved on this device.'),
   ).toBeVisible();
   await startFarmJob(page, {
     passCount: 2,
@@ -63,7 +70,7 @@ test('acceptance sync: a job recorded offline reaches another device, which neve
   });
   await expect.poll(() => getSavedPointCount(page)).toBeGreaterThan(4);
   await synchronize(otherPage);
-  await expect(otherPage.getByText('No machines yet')).toBeVisible();
+  await expect(getText(otherPage, 'No machines yet')).toBeVisible();
 
   const trackUpload = page.waitForResponse(
     response => response.url().includes('/track') && response.ok(),
@@ -72,7 +79,7 @@ test('acceptance sync: a job recorded offline reaches another device, which neve
   await trackUpload;
   // A launch interrupts the jobs that were running on that device, and no other.
   await openApp(otherPage);
-  await expect(otherPage.getByText('Kubota SL60')).toBeVisible();
+  await expect(getText(otherPage, 'Kubota SL60')).toBeVisible();
   await openTab(otherPage, 'History');
   await expect(otherPage.getByTestId('job-card')).toContainText('Running');
   await synchronize(otherPage);
@@ -123,10 +130,8 @@ test('a boundary and a machine name changed on two devices are both kept and rep
 
   await setOnline(page, true);
   await getButton(page, 'Review').click();
-  await expect(
-    page.getByText('so this one is now “Tractor (2)”'),
-  ).toBeVisible();
-  await expect(page.getByText('is kept as “North paddy (2)”')).toBeVisible();
+  await expect(getText(page, 'so this one is now “Tractor (2)”')).toBeVisible();
+  await expect(getText(page, 'is kept as “North paddy (2)”')).toBeVisible();
   for (const remainingCount of [1, 0]) {
     await getButton(page, 'Got it').first().click();
     await expect(getButton(page, 'Got it')).toHaveCount(remainingCount);
@@ -160,7 +165,7 @@ test('unsent changes survive a restart, and a rejected one can be sent again', a
     'Some changes were not accepted, 1 change not sent',
   );
   await getButton(page, 'Review').click();
-  await expect(page.getByText('Another machine has this name.')).toBeVisible();
+  await expect(getText(page, 'Another machine has this name.')).toBeVisible();
 
   await setFaultMode(page, 'none');
   await getButton(page, 'Send again').click();

@@ -23,6 +23,7 @@ import {
   getButton,
   getDeviceEvents,
   getFigure,
+  getText,
   openApp,
   openTab,
   readFigure,
@@ -118,10 +119,10 @@ async function startWithLunchBreak(page) {
 async function startWithFlatBattery(page) {
   await Promise.all([freezeAtDistance(page, 1), engageSteering(page)]);
   await setDeviceState(page, { batteryPercent: 20 });
-  await expect(page.getByText('Battery low: 20%')).toBeVisible();
+  await expect(getText(page, 'Battery low: 20%')).toBeVisible();
   await freezeAtDistance(page, 3);
   await setDeviceState(page, { batteryPercent: 5 });
-  await expect(page.getByText('Battery almost empty')).toBeVisible();
+  await expect(getText(page, 'Battery almost empty')).toBeVisible();
   expect(await getDeviceEvents(page, 'notification')).toHaveLength(1);
   await relaunchAndResume(page);
 }
@@ -149,7 +150,7 @@ test('three of twelve imported paddies are tilled offline, through a lunch break
   await chooseFiles(page, { '2026_012106.json': buildPaddyFile() });
   await getButton(page, 'Select all').click();
   await getButton(page, 'Import').click();
-  await expect(page.getByText('12 fields · 9,232 m² in all')).toBeVisible();
+  await expect(getText(page, '12 fields · 9,232 m² in all')).toBeVisible();
 
   let totalAreaM2 = 0;
   for (const [index, { name, areaM2, startJob }] of paddies.entries()) {
@@ -216,7 +217,7 @@ test("a sprayer follows the planter's wheel marks on the same AB line", async ({
 
   await openField(page, 'Strip');
   await openPathEditor(page, 'Straight AB');
-  await expect(page.getByText('RTK fixed').last()).toBeVisible();
+  await expect(getText(page, 'RTK fixed').last()).toBeVisible();
   await getButton(page, 'Set A here').click();
   await driveThrough(page, getFarmPositions('0,18'));
   await getButton(page, 'Set B here').click();

@@ -48,6 +48,13 @@ export async function readFigure(page, testId) {
   return parseFloat((await figure.textContent()).replaceAll(',', ''));
 }
 
+/** Like `getByText`, without the tabs and screens that are mounted behind the one in front. */
+export function getText(page, text, options = undefined) {
+  return page
+    .getByText(text, options)
+    .and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
 }

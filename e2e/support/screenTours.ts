@@ -5,6 +5,7 @@ import { chooseFiles } from './files';
 import {
   expect,
   getButton,
+  getText,
   getTextbox,
   openTab,
   setDeviceState,
@@ -55,10 +56,10 @@ function press(page, name) {
 
 async function tourMachines(page, inspect) {
   await openTab(page, 'Machines');
-  await expect(page.getByText(LONG_NAMES.machine)).toBeVisible();
+  await expect(getText(page, LONG_NAMES.machine)).toBeVisible();
   await inspect('machine list');
   await pressRow(page, LONG_NAMES.machine);
-  await expect(page.getByText('Work results')).toBeVisible();
+  await expect(getText(page, 'Work results')).toBeVisible();
   await inspect('machine');
   for (const [name, rowText] of [
     ['machine editor', 'Edit machine'],
@@ -79,7 +80,7 @@ async function tourMachines(page, inspect) {
   await press(page, 'Cancel');
   await press(page, 'Back');
   await press(page, 'Add machine');
-  await expect(page.getByText('FL-1001').last()).toBeVisible();
+  await expect(getText(page, 'FL-1001').last()).toBeVisible();
   await inspect('pairing');
   await press(page, 'Back');
 }
@@ -132,7 +133,7 @@ async function tourHistory(page, inspect) {
   await inspect('periods');
   await press(page, 'Close');
   await page.getByTestId('job-card').click();
-  await expect(page.getByText('Error by pass')).toBeVisible();
+  await expect(getText(page, 'Error by pass')).toBeVisible();
   await inspect('job');
   await getTextbox(page, 'Note').fill('Wet corner');
   await press(page, 'Back');
@@ -144,7 +145,7 @@ async function tourSupport(page, inspect) {
   await openTab(page, 'Support');
   await expect(page.getByRole('button', { name: /^Call/ })).not.toHaveCount(0);
   await inspect('dealers');
-  await page.getByText('Manuals').click();
+  await getText(page, 'Manuals').click();
   await inspect('manuals');
 }
 

@@ -7,7 +7,6 @@ import type { StackParamList } from '../shared/navigation/routes';
 import { createOpenTabAction } from '../shared/navigation/useOpenTab';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { OpenedAccount } from './openAccount';
-import { RecordPreloader } from './RecordPreloader';
 
 export function AccountView({
   account,
@@ -30,7 +29,6 @@ export function AccountView({
           navigationRef={navigationRef}
           onRouteChange={setRouteName}
         />
-        <RecordPreloader />
       </QueryClientProvider>
     </ServicesProvider>
   );

@@ -14,6 +14,7 @@ import type { TabParamList } from '../../shared/navigation/routes';
 import { SyncBanner } from '../../shared/sync/SyncBanner';
 import { SyncIndicator } from '../../shared/sync/SyncIndicator';
 import { TAB_ICONS, TAB_SCREENS } from './screens';
+import { useMountedTabCount } from './useMountedTabCount';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -65,6 +66,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors, scale, isLandscape } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const mountedTabCount = useMountedTabCount();
   return (
     <Tab.Navigator
       safeAreaInsets={{ left: 0, right: 0 }}
@@ -84,12 +86,12 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: (isLandscape ? 50 : 58) * scale + bottom },
       })}
     >
-      {TAB_SCREENS.map(({ name, component, titleKey }) => (
+      {TAB_SCREENS.map(({ name, component, titleKey }, index) => (
         <Tab.Screen
           key={name}
           name={name as keyof TabParamList}
           component={component as ComponentType}
-          options={{ headerShown: !!titleKey }}
+          options={{ headerShown: !!titleKey, lazy: index >= mountedTabCount }}
         />
       ))}
     </Tab.Navigator>

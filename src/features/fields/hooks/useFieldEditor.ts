@@ -14,6 +14,7 @@ import {
   validateFieldRings,
   type BoundaryProblem,
 } from '../../../domain/boundary/validateFieldRings';
+import type { NewRecord } from '../../../services/database/AccountDatabase';
 import { refreshPathPreviews } from '../../../services/paths/pathPreview';
 import { useFeedback } from '../../../shared/context/feedback';
 import { usePlatform } from '../../../shared/context/platform';
@@ -80,21 +81,21 @@ export function useFieldEditor(
       showToast(t(`fields.problem.${problem.code}`), 'danger');
       return;
     }
-    const shape = {
+    const buildShape = (): Omit<NewRecord<Field>, 'name'> => ({
       ...draft,
       ...geometry,
       areaHa: computeFieldAreaHa(geometry),
-    };
+    });
     const { id } = field
       ? await database.fields.update(
           field.id,
           {
             ...(isRenamed && { name }),
-            ...(isReshaped && shape),
+            ...(isReshaped && buildShape()),
           },
           openedField,
         )
-      : await database.fields.create({ name, ...shape });
+      : await database.fields.create({ name, ...buildShape() });
     if (field && isReshaped) {
       refreshPathPreviews(database, id).catch(crashReporter.captureError);
     }

@@ -18,7 +18,7 @@ interface PathSelection {
 
 /** Previews one of `paths`, which are newest first. A newly added path takes the selection. */
 export function useSelectedPath(
-  field: Field,
+  { boundary, obstacles, entrance }: Field,
   paths: readonly Path[],
 ): PathSelection {
   const machines = useMachines().data;
@@ -34,8 +34,8 @@ export function useSelectedPath(
     }
     const machine = selectPreviewMachine(machines, path.previewMachineId);
     const vehicle = createPreviewVehicle(machine, path.previewPresetId);
-    return { field, path, vehicle };
-  }, [field, path, machines]);
+    return { field: { boundary, obstacles, entrance }, path, vehicle };
+  }, [boundary, obstacles, entrance, path, machines]);
   return {
     path,
     preview: useRoutePreview(request),

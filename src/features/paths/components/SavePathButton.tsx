@@ -37,6 +37,11 @@ export function SavePathButton({
     name: string,
   ): Promise<void> {
     const fieldId = field.id;
+    await (path
+      ? database.paths.update(path.id, attributes, openedPath)
+      : database.paths.create({ ...attributes, name, fieldId, source: null }));
+    await onSaved(fieldId);
+    setUnnamedPath(null);
     if (attributes.previewMachineId) {
       await database.localValues.setJson(PLANNING_USAGE_KEY, {
         machineId: attributes.previewMachineId,
@@ -45,11 +50,6 @@ export function SavePathButton({
         startedAt: new Date(clock.getWallTimeMs()).toISOString(),
       } satisfies MachineUsage);
     }
-    await (path
-      ? database.paths.update(path.id, attributes, openedPath)
-      : database.paths.create({ ...attributes, name, fieldId, source: null }));
-    await onSaved(fieldId);
-    setUnnamedPath(null);
   }
 
   const save = useAction(async () => {

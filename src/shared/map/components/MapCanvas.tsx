@@ -15,9 +15,9 @@ interface MapCanvasProps {
   onPress: (position: LatLon) => void;
 }
 
-/** Holds back changes of `scene` while the screen is covered, so that a hidden map draws nothing. */
-function useFocusedScene(scene: MapScene): MapScene {
-  const [focusedScene, setFocusedScene] = useState(scene);
+/** Holds back changes of `scene` while the screen is covered, so that a hidden map draws nothing. Null until the first focus. */
+function useFocusedScene(scene: MapScene): MapScene | null {
+  const [focusedScene, setFocusedScene] = useState<MapScene | null>(null);
   if (useIsFocused() && !shallow(scene, focusedScene)) {
     setFocusedScene(scene);
   }
@@ -40,7 +40,7 @@ export function MapCanvas({
   );
   const grid = useMemo(() => buildGridSource(tile), [tile]);
   const focusedScene = useFocusedScene(scene);
-  if (!hasLayout) {
+  if (!hasLayout || !focusedScene) {
     return null;
   }
   return (
