@@ -44,13 +44,11 @@ export function handleError(
   if (error instanceof RateLimitError) {
     reply.header('retry-after', error.retryAfterS);
   }
-  reply
-    .code(statusCode)
-    .send({
-      code,
-      message: message.slice(0, MAX_MESSAGE_LENGTH),
-      details,
-    } satisfies ErrorResponse);
+  reply.code(statusCode).send({
+    code,
+    message: message.slice(0, MAX_MESSAGE_LENGTH),
+    details,
+  } satisfies ErrorResponse);
 }
 
 export function handleUnknownRoute({ method, url }: FastifyRequest): never {
