@@ -37,11 +37,7 @@ export function SavePathButton({
     name: string,
   ): Promise<void> {
     const fieldId = field.id;
-    await (path
-      ? database.paths.update(path.id, attributes, openedPath)
-      : database.paths.create({ ...attributes, name, fieldId, source: null }));
-    await onSaved(fieldId);
-    setUnnamedPath(null);
+    // Stored first, because the change of `paths` below refreshes its readers.
     if (attributes.previewMachineId) {
       await database.localValues.setJson(PLANNING_USAGE_KEY, {
         machineId: attributes.previewMachineId,
@@ -50,6 +46,11 @@ export function SavePathButton({
         startedAt: new Date(clock.getWallTimeMs()).toISOString(),
       } satisfies MachineUsage);
     }
+    await (path
+      ? database.paths.update(path.id, attributes, openedPath)
+      : database.paths.create({ ...attributes, name, fieldId, source: null }));
+    await onSaved(fieldId);
+    setUnnamedPath(null);
   }
 
   const save = useAction(async () => {
