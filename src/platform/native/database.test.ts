@@ -1,3 +1,4 @@
+import { createNodeDatabaseOpener } from '../../../dev/testing/database';
 import { createDatabaseOpener, type SqliteLibrary } from './database';
 
 test('opens the named file, returns blobs as bytes and commits a batch natively', async () => {
@@ -22,4 +23,13 @@ test('opens the named file, returns blobs as bytes and commits a batch natively'
   ]);
   await connection.close();
   expect(database.closeAsync).toHaveBeenCalled();
+});
+
+test('a connection needs no temporary directory', async () => {
+  const MEMORY_TEMP_STORE = 2;
+  const connection = await createNodeDatabaseOpener()('account.sqlite');
+  expect(await connection.execute('SELECT * FROM pragma_temp_store')).toEqual([
+    { temp_store: MEMORY_TEMP_STORE },
+  ]);
+  await connection.close();
 });

@@ -23,6 +23,9 @@ function convertBlobs(row: Record<string, Scalar>): SqlRow {
 export function createDatabaseOpener(sqlite: SqliteLibrary): OpenDatabase {
   return async fileName => {
     const database = await sqlite.openAsync({ name: fileName });
+    // Android 12 and older give SQLite no temporary directory, so a statement
+    // journal that spills to a file fails its transaction with a disk I/O error.
+    await database.execute('PRAGMA temp_store = MEMORY');
     return {
       async execute(sql, parameters) {
         const { rows } = await database.execute(sql, parameters);
