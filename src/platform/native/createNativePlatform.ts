@@ -71,6 +71,7 @@ export function createNativePlatform(): Platform {
     battery: createBattery(
       DeviceInfo,
       new NativeEventEmitter(NativeModules.RNDeviceInfo),
+      isAndroid,
     ),
     clock: systemClock,
     connectivity: createConnectivity(NetInfo),

@@ -7,16 +7,25 @@ import { createPermissions } from './permissions';
 import { createSecureStorage } from './secureStorage';
 import { createSound } from './sound';
 
-test('battery reports an unknown level as null, never as empty', async () => {
-  const addListener = jest.fn(() => ({ remove() {} }));
-  const levels = [];
-  createBattery({ getBatteryLevel: async () => -1 }, { addListener }).subscribe(
-    level => levels.push(level),
-  );
-  await new Promise(setImmediate);
-  [0, 0.2].forEach(level => addListener.mock.calls[0][1](level));
-  expect(levels).toEqual([null, null, 0.2]);
-});
+test.each([
+  [false, -1, null],
+  [false, 0, 0],
+  [true, 0, null],
+])(
+  'battery with isAndroid=%s reports a read of %d as %s, and an event of 0 as empty',
+  async (isAndroid, initialLevel, expectedLevel) => {
+    const addListener = jest.fn(() => ({ remove() {} }));
+    const levels = [];
+    createBattery(
+      { getBatteryLevel: async () => initialLevel },
+      { addListener },
+      isAndroid,
+    ).subscribe(level => levels.push(level));
+    await new Promise(setImmediate);
+    [0.2, 0, -1].forEach(level => addListener.mock.calls[0][1](level));
+    expect(levels).toEqual([expectedLevel, 0.2, 0, null]);
+  },
+);
 
 test('connectivity treats an unknown state as connected and polls no server', () => {
   const netInfo = { configure: jest.fn(), addEventListener: jest.fn() };
