@@ -1,18 +1,34 @@
 // The app on a real phone, with the simulated terminal in place of Bluetooth.
 // The developer menu (shake the phone) drives the tractor.
 import type { ReactElement } from 'react';
-import { DevSettings } from 'react-native';
+import { DevSettings, Platform as OperatingSystem } from 'react-native';
 import { AppRoot } from '../../src/app/AppRoot';
 import { createServices } from '../../src/app/createServices';
 import { createNativePlatform } from '../../src/platform/native/createNativePlatform';
+import type { Permissions } from '../../src/platform/ports/device';
 import { getNextPassPose } from '../nextPassPose';
 import { createSimulator } from '../simulator/createSimulator';
+
+function grantBluetooth(permissions: Permissions): Permissions {
+  return {
+    ...permissions,
+    checkPermission: async name =>
+      name === 'bluetooth' || permissions.checkPermission(name),
+    requestPermission: async name =>
+      name === 'bluetooth' || permissions.requestPermission(name),
+  };
+}
 
 const platform = createNativePlatform();
 const simulator = createSimulator({ clock: platform.clock });
 const pendingServices = createServices({
   ...platform,
   terminalLink: simulator.link,
+  // The iOS Simulator cannot grant Bluetooth. Android's foreground service needs the real grant.
+  permissions:
+    OperatingSystem.OS === 'ios'
+      ? grantBluetooth(platform.permissions)
+      : platform.permissions,
 });
 
 async function moveToNextPass(): Promise<void> {
