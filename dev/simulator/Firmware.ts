@@ -1,4 +1,9 @@
 import { normalizeHeadingDeg } from '../../src/domain/geodesy/angles';
+import {
+  type Controls,
+  KMH_PER_MPS,
+} from '../../src/domain/steering/bicycleModel';
+import { computePursuitControls } from '../../src/domain/steering/purePursuit';
 import type { Clock } from '../../src/platform/ports/common';
 import { hashConfiguration } from '../../src/services/terminal/configuration';
 import type {
@@ -16,7 +21,6 @@ import {
   type DisengageReason,
   type TerminalFault,
 } from '../../src/services/terminal/terminalStatus';
-import { computePursuitControls } from './purePursuit';
 import type { Random } from './random';
 import type { SensorReading } from './sensors';
 import {
@@ -27,7 +31,6 @@ import {
   updateLocation,
   type StoredRoute,
 } from './storedRoute';
-import { KMH_PER_MPS, type Controls } from './tractor';
 
 /** One boot of a terminal, as docs/terminal-protocol.md specifies it. It sees only frames and sensor readings. */
 export class Firmware {

@@ -6,15 +6,17 @@ import {
   listManoeuvres,
 } from '../../src/domain/planner/connections/manoeuvres';
 import { sampleCurve } from '../../src/domain/planner/curves/sampling';
-import { PathTracker } from './PathTracker';
-import { computePursuitControls } from './purePursuit';
 import {
+  type Controls,
   KMH_PER_MPS,
+  type PlanePose,
+} from '../../src/domain/steering/bicycleModel';
+import { PathTracker } from '../../src/domain/steering/PathTracker';
+import { computePursuitControls } from '../../src/domain/steering/purePursuit';
+import {
   LEFT_LOCK_DEG,
   RIGHT_LOCK_DEG,
   toPlanePose,
-  type Controls,
-  type PlanePose,
   type Pose,
   type Tractor,
 } from './tractor';

@@ -1,7 +1,8 @@
 import { toDegrees } from '../../src/domain/geodesy/angles';
+import { type Controls, STEP_S } from '../../src/domain/steering/bicycleModel';
 import type { FixType } from '../../src/services/terminal/terminalStatus';
 import type { Random } from './random';
-import { STEP_S, type Controls, type Pose, type Tractor } from './tractor';
+import type { Pose, Tractor } from './tractor';
 
 const POSITION_DEVIATION_M: Record<FixType, number> = {
   fixed: 0.008,

@@ -1,4 +1,8 @@
 import EventEmitter from 'eventemitter3';
+import {
+  type Controls,
+  KMH_PER_MPS,
+} from '../../src/domain/steering/bicycleModel';
 import type { Clock } from '../../src/platform/ports/common';
 import {
   LinkError,
@@ -22,9 +26,7 @@ import { createSensors, type SensorBiases } from './sensors';
 import {
   createTractor,
   getTractorPose,
-  KMH_PER_MPS,
   stepTractor,
-  type Controls,
   type Pose,
 } from './tractor';
 

@@ -3,10 +3,13 @@ import {
   createLocalPlane,
   type LocalPlane,
 } from '../../src/domain/geodesy/localPlane';
+import {
+  PathTracker,
+  type PathLocation,
+} from '../../src/domain/steering/PathTracker';
 import type { RouteWindow } from '../../src/services/terminal/protocol/messages';
 import { TerminalLimits } from '../../src/services/terminal/terminalLimits';
 import type { DisengageReason } from '../../src/services/terminal/terminalStatus';
-import { PathTracker, type PathLocation } from './PathTracker';
 import { toPlanePose, type Pose } from './tractor';
 
 const ACQUIRED_CROSS_TRACK_M = 0.3;

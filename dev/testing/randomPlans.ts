@@ -26,9 +26,9 @@ import {
 } from './planRequests';
 import { buildPosition } from './records';
 
-type Sampler = (min: number, max: number) => number;
+export type Sampler = (min: number, max: number) => number;
 
-function createSampler(seed: number): Sampler {
+export function createSampler(seed: number): Sampler {
   const { nextUniform } = createRandom(seed);
   return (min, max) => min + (max - min) * nextUniform();
 }

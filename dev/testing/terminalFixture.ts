@@ -1,8 +1,8 @@
 import type { ControlSettings, Machine, Route } from '@furrowline/contracts';
+import type { RouteProgress } from '../../src/domain/steering/routeWaypoints';
 import { computeConfigurationHash } from '../../src/services/terminal/configuration';
 import { createTerminalService } from '../../src/services/terminal/createTerminalService';
 import type { TerminalService } from '../../src/services/terminal/TerminalService';
-import type { RouteProgress } from '../../src/services/terminal/terminalStatus';
 import { createSimulator, type Simulator } from '../simulator/createSimulator';
 import type { LinkConditions } from '../simulator/radio';
 import type {

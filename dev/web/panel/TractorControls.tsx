@@ -1,6 +1,7 @@
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import type { SimulatedTerminal } from '../../simulator/simulatedTerminal';
-import { clamp, type Pose } from '../../simulator/tractor';
+import { clamp } from '../../../src/domain/steering/bicycleModel';
+import type { Pose } from '../../simulator/tractor';
 
 const MAX_FORWARD_SPEED_KMH = 15;
 const MAX_REVERSE_SPEED_KMH = 5;

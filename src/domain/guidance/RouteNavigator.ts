@@ -5,11 +5,9 @@ import type {
   Route,
 } from '@furrowline/contracts';
 import type { PauseCause } from '../job/jobStatus';
+import type { PursuitSettings } from '../steering/purePursuit';
 import { computeApproach, findTarget, type PassPosition } from './approach';
-import {
-  createCrossingPredictor,
-  type CrossingPredictor,
-} from './crossingPrediction';
+import { CrossingPredictor } from './CrossingPredictor';
 import { findCue } from './cues';
 import type { Guidance, MachineMotion } from './guidance';
 import { translatePoints } from './measuredLine';
@@ -21,32 +19,22 @@ import {
   findOffsetToMachine,
   measureLateralOffsetM,
 } from './nudge';
-import {
-  type EngageLimits,
-  findPassEntry,
-  type PassEntry,
-  validateEntry,
-} from './passEntry';
-import {
-  createPassFitter,
-  type PassFitter,
-  toFittedStation,
-  toPlannedStation,
-} from './passFitting';
-import { planJoin } from './passJoin';
+import { type EngageLimits, findPassEntry, type PassEntry } from './passEntry';
+import { createPassFitter, type PassFitter } from './passFitting';
 import { isNearPlanEnd, recordPlanProgress } from './planProgress';
+import {
+  type JoinRefusal,
+  selectInitialPlan,
+  selectReplacementPlan,
+} from './planSelection';
+import { createRefusalPreview, type RefusalPreview } from './refusalPreview';
 import { measureRemainingWork, type RemainingWork } from './remainingTime';
 import {
   createRouteModel,
   isWorkingSegment,
   type RouteModel,
 } from './routeModel';
-import {
-  buildSteeringPlan,
-  type Leg,
-  type PlanPosition,
-  type SteeringPlan,
-} from './steeringPlan';
+import type { Leg, PlanPosition, SteeringPlan } from './steeringPlan';
 import { findPendingTurn, findTurnEntry } from './turnEntry';
 import {
   INITIAL_PROGRESS,
@@ -64,10 +52,14 @@ export class RouteNavigator implements RouteContext {
   fitPass!: PassFitter;
   progress = INITIAL_PROGRESS;
   remainingWork!: RemainingWork;
-  /** While steering is off: the best pass within reach. */
-  entry: PassEntry | null = null;
+  /** While steering is off: why the machine cannot join the route from where it is. */
+  refusal: JoinRefusal | null = null;
 
-  private predictCrossing!: CrossingPredictor;
+  /** While steering is off: the best pass within reach. */
+  private entry: PassEntry | null = null;
+  private settings: PursuitSettings | null = null;
+  private previewRefusal: RefusalPreview | null = null;
+  private crossingPredictor: CrossingPredictor | null = null;
   private route: Route;
   private passSummary: ReturnType<typeof summarizePasses>;
   private selectedPassNumber: number | null = null;
@@ -94,8 +86,13 @@ export class RouteNavigator implements RouteContext {
   setField(field: FieldGeometry): void {
     this.model = createRouteModel(this.snapshot, field);
     this.fitPass = createPassFitter(this.model, this.progress.offset);
-    this.predictCrossing = createCrossingPredictor(this.model, field);
     this.pendingTurn = null;
+  }
+
+  /** Sets what the terminal steers with; null for a machine that cannot be steered. */
+  setSettings(settings: PursuitSettings | null): void {
+    this.settings = settings;
+    this.previewRefusal = settings && createRefusalPreview(this, settings);
   }
 
   getView(): NavigationView {
@@ -127,7 +124,9 @@ export class RouteNavigator implements RouteContext {
   locateMachine(motion: MachineMotion | null): void {
     const { selectedPassNumber } = this;
     const entry = motion && this.findEntry(motion);
-    const aligned = entry?.isAligned ? entry : null;
+    this.refusal = this.findRefusal(entry, motion);
+    const aligned =
+      !this.refusal || this.refusal === 'settingsUnsuitable' ? entry : null;
     this.motion = motion;
     this.entry = entry;
     this.active = aligned ?? findTarget(this, selectedPassNumber, motion);
@@ -164,12 +163,16 @@ export class RouteNavigator implements RouteContext {
     this.motion = motion;
     this.entry = null;
     this.selectedPassNumber = null;
+    this.crossingPredictor ??=
+      this.settings && new CrossingPredictor(this.settings, motion);
     this.active = { pass, stationM: isWorkingSegment(segment) ? stationM : 0 };
     this.guidance = {
       crossTrackCm: segment.reverse ? -crossTrackCm : crossTrackCm,
       distanceToSegmentEndM: line.lengthM - stationM,
       cue: findCue(position, motion, this.guidance?.cue?.kind),
-      predictedCrossing: this.predictCrossing(position, motion),
+      predictedCrossing:
+        this.crossingPredictor &&
+        this.crossingPredictor.predictCrossing(this.model, position, motion),
       approach: null,
     };
   }
@@ -185,52 +188,40 @@ export class RouteNavigator implements RouteContext {
       (cause === 'manualOverride' && isNearPlanEnd(model, position));
     this.position = null;
     this.recordedPosition = null;
+    this.crossingPredictor = null;
     this.editProgress(
       recordPlanProgress(model, this.progress, position, hasPassEnded),
     );
     return hasPassEnded;
   }
 
-  /** Returns the plan with which to engage, or null when no pass is within reach and aligned. */
-  createInitialPlan(): SteeringPlan | null {
-    const { entry, motion } = this;
+  /** Returns the plan with which to engage, or why there is none. */
+  createInitialPlan(): SteeringPlan | JoinRefusal {
+    const { entry, motion, settings } = this;
     this.isPlanStale = false;
-    if (!entry?.isAligned || !motion) {
-      return null;
-    }
-    const { pass, stationM, turn } = entry;
-    const plan = buildSteeringPlan(this, pass, Math.max(0, stationM));
-    if (turn) {
-      const legs = turn.legs.concat(plan.legs);
-      return { ...plan, legs, startStationM: turn.stationM };
-    }
-    const join = planJoin(this.model, entry, motion);
-    return join === 'passTooShort' ? plan : { ...plan, join };
+    return entry?.isAligned && motion && settings
+      ? selectInitialPlan(this, { settings, motion }, entry)
+      : 'tooFarFromRoute';
   }
 
   /** Returns a new plan when the current one is stale or about to run out. A turn is never changed midway. */
   createReplacementPlan(): SteeringPlan | null {
-    if (!this.position || !this.motion) {
+    const { position, motion, settings } = this;
+    if (!position || !motion || !settings) {
       return null;
     }
-    const { plan, legIndex, stationM } = this.position;
+    const { plan, legIndex, stationM } = position;
     const { pass, segment } = plan.legs[legIndex];
     const isDue = this.isPlanStale || (legIndex > 0 && !plan.isComplete);
     if (!isDue || !isWorkingSegment(segment)) {
       return null;
     }
     this.isPlanStale = false;
-    const plannedM = toPlannedStation(pass, stationM);
-    // Without room for a join, a new offset applies from the next pass.
-    for (const candidate of [this.fitPass(pass) ?? pass, pass]) {
-      const startM = Math.max(0, toFittedStation(candidate, plannedM));
-      const target = { pass: candidate, stationM: startM };
-      const join = planJoin(this.model, target, this.motion);
-      if (join !== 'passTooShort') {
-        return { ...buildSteeringPlan(this, candidate, startM), join };
-      }
-    }
-    return buildSteeringPlan(this, pass, stationM);
+    return selectReplacementPlan(
+      this,
+      { settings, motion },
+      { pass, stationM },
+    );
   }
 
   nudgeRoute(deltaM: number): void {
@@ -288,12 +279,22 @@ export class RouteNavigator implements RouteContext {
     const { selectedPassNumber } = this;
     this.pendingTurn ??=
       selectedPassNumber === null ? findPendingTurn(this) : [];
-    const turnEntry = findTurnEntry(this.pendingTurn, motion);
-    if (turnEntry) {
-      return turnEntry;
+    return (
+      findTurnEntry(this.pendingTurn, motion) ??
+      findPassEntry(this, motion, this.limits, selectedPassNumber)
+    );
+  }
+
+  private findRefusal(
+    entry: PassEntry | null,
+    motion: MachineMotion | null,
+  ): JoinRefusal | null {
+    if (!entry || !motion) {
+      return 'tooFarFromRoute';
     }
-    const entry = findPassEntry(this, motion, this.limits, selectedPassNumber);
-    return entry && validateEntry(this.model, entry, motion);
+    return entry.isAligned
+      ? this.previewRefusal?.(entry, motion) ?? null
+      : 'notAligned';
   }
 
   private setProgress(progress: WorkProgress): void {

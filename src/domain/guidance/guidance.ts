@@ -1,10 +1,29 @@
 import type { LatLon } from '@furrowline/contracts';
+import type { VehicleState } from '../steering/bicycleModel';
 import type { Pose } from './measuredLine';
 
 /** The machine in the plane of a route. `directionRad` is that of its front. */
 export interface MachineMotion extends Pose {
   speedMps: number;
   reverse: boolean;
+  /** Positive to the right. */
+  wheelAngleDeg: number;
+  /** The fix is `fixed`. */
+  hasFixedPosition: boolean;
+}
+
+export function toVehicleState(
+  { x, y, directionRad, speedMps, reverse, wheelAngleDeg }: MachineMotion,
+  { wheelbaseM }: { wheelbaseM: number },
+): VehicleState {
+  return {
+    x,
+    y,
+    angleRad: directionRad,
+    speedMps: reverse ? -speedMps : speedMps,
+    wheelAngleDeg,
+    wheelbaseM,
+  };
 }
 
 export type CueKind =
@@ -35,7 +54,7 @@ export interface Guidance {
   /** Distance left on the active segment. Null when no pass is within reach. */
   distanceToSegmentEndM: number | null;
   cue: Cue | null;
-  /** Set while the machine is predicted to leave the field within 3 s. */
+  /** Set while the machine is over an edge, or is predicted to cross one within 3 s. */
   predictedCrossing: 'boundary' | 'obstacle' | null;
   /** Set while steering is off and no pass is within reach and aligned. */
   approach: Approach | null;

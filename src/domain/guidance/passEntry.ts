@@ -4,7 +4,6 @@ import { computeSpacingM } from '../planner';
 import { getPoseAt, type Pose } from './measuredLine';
 import type { RouteContext } from './nextPass';
 import { type FittedPass, toFittedStation } from './passFitting';
-import { canStraighten, planJoin } from './passJoin';
 import type { ChordReference, RouteModel } from './routeModel';
 import type { Leg } from './steeringPlan';
 
@@ -195,19 +194,4 @@ export function findPassEntry(
     }
   }
   return bestEntry;
-}
-
-/** Returns `entry` as not aligned without room to straighten out, and null without room to close its error. */
-export function validateEntry(
-  model: RouteModel,
-  entry: PassEntry,
-  pose: Pose,
-): PassEntry | null {
-  if (!entry.isAligned || !canStraighten(model, entry, pose)) {
-    return { ...entry, isAligned: false };
-  }
-  return Math.abs(entry.crossTrackM) > ON_LINE_TOLERANCE_M &&
-    planJoin(model, entry, pose) === 'passTooShort'
-    ? null
-    : entry;
 }

@@ -18,11 +18,13 @@ import {
   type MachinePose,
 } from '../planner';
 import { toHeadingDeg } from '../planner/curves/heading';
+import { createEdgeIndex } from '../planner/footprint/edgeIndex';
+import { type FieldOutline, projectField } from '../planner/projectField';
+import { createEdgeOverlap, type EdgeOverlap } from './edgeOverlap';
 import { getPoseAt, type MeasuredLine, measureLine } from './measuredLine';
 
 /** Consecutive chords that share one entry of the spatial index. */
 const CHORD_GROUP_SIZE = 16;
-const JOIN_TOLERANCE_M = 0.1;
 
 export interface ChordReference {
   segmentIndex: number;
@@ -44,10 +46,9 @@ export interface RouteModel {
   /** A replayed recording is driven only in its recorded direction. */
   isReplay: boolean;
   containment: FootprintContainment;
-  /** Allows for the steering error of a machine that leaves a pass along the very edge. */
-  joinContainment: FootprintContainment;
-  /** Tests a footprint of zero length, as wide as the implement. */
-  leadingEdgeContainment: FootprintContainment;
+  edgeOverlap: EdgeOverlap;
+  /** Ignores the obstacles. */
+  boundaryOverlap: EdgeOverlap;
   /** Returns a superset of the working chords within `radiusM` of `point`. */
   findChords(point: Point, radiusM: number): ChordReference[];
   /** Returns the segments that join the end of `from` to the start of `to`, or null for a manual turn. */
@@ -137,8 +138,11 @@ export function createRouteModel(
   const hasAutomaticTurns =
     !isReplay &&
     segments.some(({ kind }) => kind === 'turn' || kind === 'transit');
+  const plane = createLocalPlane(origin);
+  const createOverlap = (outline: FieldOutline): EdgeOverlap =>
+    createEdgeOverlap(createEdgeIndex(projectField(outline, plane)), vehicle);
   return {
-    plane: createLocalPlane(origin),
+    plane,
     vehicle,
     segments,
     lines,
@@ -148,17 +152,8 @@ export function createRouteModel(
     workingIndexes,
     isReplay,
     containment: createFootprintContainment(field, origin, vehicle),
-    joinContainment: createFootprintContainment(
-      field,
-      origin,
-      vehicle,
-      JOIN_TOLERANCE_M,
-    ),
-    leadingEdgeContainment: createFootprintContainment(field, origin, {
-      ...vehicle,
-      frontOverhangM: 0,
-      rearOverhangM: 0,
-    }),
+    edgeOverlap: createOverlap(field),
+    boundaryOverlap: createOverlap({ ...field, obstacles: [] }),
     findChords: createChordSearch(segments, workingIndexes),
     planConnection: hasAutomaticTurns
       ? createLazyConnectionPlanner(field, origin, vehicle)

@@ -1,5 +1,6 @@
 import type { Point, RouteSegment } from '@furrowline/contracts';
 import { computeDistance, interpolatePoint } from '../geometry';
+import type { RouteProgress } from '../steering/routeWaypoints';
 import { type MeasuredLine, measureLine } from './measuredLine';
 import {
   findNextPass,
@@ -25,6 +26,8 @@ export interface PassJoin {
   line: MeasuredLine;
   /** Station on the pass beside the start of `line`; negative on the lead-in. */
   startStationM: number;
+  /** Length of the pass beside which `line` is still off it. */
+  curveLengthM: number;
 }
 
 /** The segments that the terminal is given: the current pass and what follows it automatically. */
@@ -42,6 +45,8 @@ export interface PlanPosition {
   plan: SteeringPlan;
   legIndex: number;
   stationM: number;
+  /** The same position on `getSteeredRoute(plan)`. */
+  routeProgress: RouteProgress;
 }
 
 /** Working length planned beyond the current pass, which leaves time to upload an extension. */

@@ -15,6 +15,8 @@ export type JobBlocker =
   | 'routeOutdated'
   | 'tooFarFromRoute'
   | 'notAligned'
+  /** The steering gain and look-ahead would take the machine over an edge, and the defaults would not. */
+  | 'settingsUnsuitable'
   | 'tooFast'
   /** The terminal refused or did not answer the route or the engage command. */
   | 'engageFailed';

@@ -1,8 +1,7 @@
 import type { Machine } from '@furrowline/contracts';
 import { DEFAULT_REAR_OVERHANG_M } from '../../domain/planner';
+import { DEFAULT_STEERING } from '../../domain/steering/purePursuit';
 import type { NewRecord } from '../../services/database/AccountDatabase';
-
-export const DEFAULT_STEERING = { steeringGain: 1, lookAheadM: 3 };
 
 /** A compact paddy tractor with a rotary tiller. */
 export const DEFAULT_MACHINE: NewRecord<Machine> = {

@@ -102,6 +102,7 @@ export class Engagement {
     return (
       plan && {
         plan,
+        routeProgress,
         legIndex: routeProgress.segmentIndex,
         stationM: toLegStation(
           plan,
@@ -128,8 +129,8 @@ export class Engagement {
     }
     this.assertTapIsValid();
     const plan = navigator.createInitialPlan();
-    if (!plan) {
-      return 'tooFarFromRoute';
+    if (typeof plan === 'string') {
+      return plan;
     }
     if (this.isOutsideField(plan)) {
       return 'routeOutdated';

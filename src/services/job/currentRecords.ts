@@ -10,7 +10,10 @@ import {
 } from '../../domain/job/routeValidity';
 import { createVehicleProfile } from '../../domain/planner';
 import type { AccountDatabase } from '../database/AccountDatabase';
-import { computeConfigurationHash } from '../terminal/configuration';
+import {
+  buildConfiguration,
+  computeConfigurationHash,
+} from '../terminal/configuration';
 import type { ActiveJob } from './JobController';
 import type { JobSession } from './jobSession';
 
@@ -79,6 +82,9 @@ export async function refreshCurrentRecords(
   if (!isSameJson(field, session.current.field)) {
     navigator.setField(field);
   }
+  navigator.setSettings(
+    machine?.calibrated ? buildConfiguration(machine) : null,
+  );
   const isFieldEdited = !isSameJson(field, job.snapshot.field);
   session.current = {
     machine,

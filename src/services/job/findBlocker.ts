@@ -18,7 +18,7 @@ interface CheckOptions extends EngageOptions {
 
 /** Returns the first condition of Start and Resume that is not met. */
 export function findBlocker(
-  { current, navigator: { entry } }: JobSession,
+  { current, navigator: { refusal } }: JobSession,
   { monitor, isBatteryCritical, isStorageFailing }: DeviceConditions,
   { overwriteTerminalSettings = false, holdLostFix = false }: CheckOptions = {},
 ): JobBlocker | null {
@@ -38,7 +38,7 @@ export function findBlocker(
   }
   const maxSpeedKmh =
     machine.settings.maxSpeedKmh + TerminalLimits.disengageSpeedMarginKmh;
-  const checks: [JobBlocker, boolean][] = [
+  const checks: [JobBlocker | null, boolean][] = [
     ['terminalFault', status.fault !== null],
     [
       'noFix',
@@ -53,8 +53,7 @@ export function findBlocker(
         !overwriteTerminalSettings,
     ],
     ['routeOutdated', current.isRouteOutdated],
-    ['tooFarFromRoute', !entry],
-    ['notAligned', !entry?.isAligned],
+    [refusal, refusal !== null],
     ['tooFast', status.speedKmh > maxSpeedKmh],
   ];
   return checks.find(([, isBlocked]) => isBlocked)?.[0] ?? null;

@@ -1,12 +1,20 @@
+import { monitorEdges } from '../../../dev/testing/edgeMonitor';
 import { JobFixture } from '../../../dev/testing/JobFixture';
 import { buildPosition, buildRectangle } from '../../../dev/testing/records';
+import { createCalibratedMachine } from '../../../dev/testing/terminalFixture';
 
 const EDGE_PASS_X = 1.2;
-const JOIN_DURATION_MS = 16_000;
+const JOIN_DURATION_MS = 18_000;
 
 /** Parks the machine with the pass at `passX` selected. The passes run north, 2.4 m apart, from y = 1.5 to 77.4. */
-async function createParkedJob(x, y, headingDeg, passX = EDGE_PASS_X) {
+async function createParkedJob(
+  x,
+  y,
+  headingDeg,
+  { passX = EDGE_PASS_X, ...settings } = {},
+) {
   const fixture = await JobFixture.createReady({
+    machine: createCalibratedMachine(undefined, settings),
     field: { boundary: buildRectangle(12, 80) },
     path: {
       pointA: buildPosition(EDGE_PASS_X, 10),
@@ -21,14 +29,16 @@ async function createParkedJob(x, y, headingDeg, passX = EDGE_PASS_X) {
 
 describe('Start beside an edge', () => {
   it.each([
-    [2.7, 20, -44, 'notAligned'],
-    [2.7, 1.5, -44, 'notAligned'],
-    [1.2, 20, -44, 'notAligned'],
-    [2.2, 68, 0, 'tooFarFromRoute'],
+    [2.2, 20, -44, 'notAligned', { lookAheadM: 20 }],
+    [3.2, 20, -44, 'notAligned', { lookAheadM: 8, steeringGain: 0.1 }],
+    [1.2, 20, -44, 'notAligned', {}],
+    [2.6, 71, 0, 'tooFarFromRoute', {}],
+    [1.3, 20, -8, 'settingsUnsuitable', { lookAheadM: 20, steeringGain: 0.1 }],
   ])(
-    'is refused at (%d, %d), heading %d, with %s',
-    async (x, y, headingDeg, blocker) => {
-      const fixture = await createParkedJob(x, y, headingDeg);
+    'is refused at (%d, %d), heading %d, with %s for settings %j',
+    async (x, y, headingDeg, blocker, settings) => {
+      const fixture = await createParkedJob(x, y, headingDeg, settings);
+      expect(fixture.state.blocker).toBe(blocker);
       expect(await fixture.tapStart()).toBe(blocker);
       expect(fixture.terminal.isEngaged()).toBe(false);
     },
@@ -44,7 +54,7 @@ describe('Start beside an edge', () => {
   ])(
     'is accepted at x = %d, heading %d, with the rear at the end of the field',
     async (x, headingDeg, passX) => {
-      const fixture = await createParkedJob(x, 1.5, headingDeg, passX);
+      const fixture = await createParkedJob(x, 1.5, headingDeg, { passX });
       expect(await fixture.tapStart()).toBeNull();
     },
   );
@@ -67,6 +77,59 @@ describe('Start beside an edge', () => {
       expect(excursions).toEqual([]);
     },
   );
+
+  it.each([
+    { lookAheadM: 8 },
+    { lookAheadM: 20, steeringGain: 3, maxSpeedKmh: 12 },
+    { lookAheadM: 2, steeringGain: 0.2 },
+    { lookAheadM: 1, steeringGain: 2, maxSpeedKmh: 4 },
+  ])('joins the pass inside the field with settings %j', async settings => {
+    const fixture = await createParkedJob(2.6, 30, -20, settings);
+    const edges = monitorEdges(fixture);
+    await fixture.engage();
+    await fixture.waitForDisengagement();
+
+    expect(fixture.getPosition().x).toBeCloseTo(EDGE_PASS_X, 1);
+    expect(edges.overshootM).toBeLessThan(0.1);
+  });
+
+  it('is refused with an alarm while the machine rolls towards the edge', async () => {
+    const fixture = await createParkedJob(6, 20, -44, { lookAheadM: 8 });
+    fixture.terminal.driveByHand(5, 0);
+    await fixture.waitUntil(() => fixture.getPosition().x < 3.2);
+
+    expect(await fixture.tapStart()).toBe('notAligned');
+    expect(fixture.terminal.isEngaged()).toBe(false);
+    expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+});
+
+describe('the crossing alarm', () => {
+  it('sounds when a wrong steering centre takes the implement 20 cm over the edge', async () => {
+    const fixture = await createParkedJob(EDGE_PASS_X, 5, 0);
+    const { id, calibration } = fixture.machine;
+    await fixture.database.machines.update(id, {
+      calibration: {
+        ...calibration,
+        steerCentreDeg: calibration.steerCentreDeg - 5,
+      },
+    });
+    const edges = monitorEdges(fixture);
+    await fixture.engage();
+    await fixture.clock.advance(JOIN_DURATION_MS);
+
+    expect(edges.overshootM).toBeCloseTo(0.23, 1);
+    expect(edges.silentOvershootM).toBeLessThan(0.17);
+    expect(fixture.state.guidance.predictedCrossing).toBe('boundary');
+    expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+
+  it('is silent for a machine that drives away from an edge under its implement', async () => {
+    const fixture = await createParkedJob(3.6, 1.1, 10, { passX: 3.6 });
+    await fixture.engage();
+    await fixture.clock.advance(5000);
+    expect(fixture.device.sounds).toEqual([]);
+  });
 });
 
 describe('a nudge beside an edge', () => {

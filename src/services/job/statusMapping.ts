@@ -6,6 +6,7 @@ import type { PlanPosition } from '../../domain/guidance/steeringPlan';
 import type { PauseCause } from '../../domain/job/jobStatus';
 import type { TrackSample } from '../../domain/job/trackRecorder';
 import { toAngleRad } from '../../domain/planner/curves/heading';
+import { KMH_PER_MPS } from '../../domain/steering/bicycleModel';
 import type { Clock } from '../../platform/ports/common';
 import {
   type DisengageReason,
@@ -52,8 +53,10 @@ export function toMachineMotion(
     x,
     y,
     directionRad: toAngleRad(status.headingDeg),
-    speedMps: status.speedKmh / 3.6,
+    speedMps: status.speedKmh / KMH_PER_MPS,
     reverse: status.reverse,
+    wheelAngleDeg: status.wheelAngleDeg,
+    hasFixedPosition: status.fix === 'fixed',
   };
 }
 

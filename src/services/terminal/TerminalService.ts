@@ -6,7 +6,8 @@ import type {
   LinkErrorCode,
   TerminalAdvertisement,
 } from '../../platform/ports/terminalLink';
-import type { RouteProgress, TerminalStatus } from './terminalStatus';
+import type { RouteProgress } from '../../domain/steering/routeWaypoints';
+import type { TerminalStatus } from './terminalStatus';
 
 /** `connected` means that a status arrived within the last 3 s. */
 export type ConnectionState =

@@ -1,10 +1,13 @@
 import type { LatLon, Route } from '@furrowline/contracts';
+import {
+  generateWaypoints,
+  type RouteProgress,
+  type RouteWaypoint,
+} from '../../domain/steering/routeWaypoints';
 import type { StatusReport } from './protocol/messages';
-import { generateWaypoints, type RouteWaypoint } from './routeWaypoints';
 import type { TerminalClient } from './TerminalClient';
 import { ignoreTerminalError, TerminalError } from './TerminalError';
 import { TerminalLimits } from './terminalLimits';
-import type { RouteProgress } from './terminalStatus';
 
 const WINDOW_WAYPOINT_COUNT = 24;
 
@@ -67,7 +70,7 @@ export function createRouteUploader(client: TerminalClient): RouteUploader {
       const upload: Upload = {
         routeRevision: ++lastRevision,
         origin: route.origin,
-        source: generateWaypoints(route, start),
+        source: generateWaypoints(route.segments, start),
         waypoints: [],
         acknowledgedCount: 0,
       };

@@ -1,4 +1,5 @@
 import type { LatLon } from '@furrowline/contracts';
+import type { RouteProgress } from '../../domain/steering/routeWaypoints';
 
 // The index of each value in these lists is its code on the wire.
 export const FIX_TYPES = ['none', 'single', 'float', 'fixed'] as const;
@@ -28,13 +29,6 @@ export const DISENGAGE_REASONS = [
 export type FixType = (typeof FIX_TYPES)[number];
 export type TerminalFault = (typeof TERMINAL_FAULTS)[number];
 export type DisengageReason = (typeof DISENGAGE_REASONS)[number];
-
-/** A position along a route. */
-export interface RouteProgress {
-  segmentIndex: number;
-  /** Distance from the first point of the segment. */
-  distanceM: number;
-}
 
 /** One 10 Hz report. `lat` and `lon` locate the rear axle's centre, and are meaningless when `fix` is `none`. */
 export interface TerminalStatus extends LatLon {

@@ -27,6 +27,11 @@ export function useBlockerRemedies(machineId: string | undefined): Remedies {
       label: t('common.openSettings'),
       onPress: openSettings.run,
     },
+    settingsUnsuitable: {
+      label: t('drive.remedy.openControlSettings'),
+      onPress: () =>
+        machineId && navigation.navigate('ControlSettings', { machineId }),
+    },
     routeOutdated: { label: t('drive.remedy.replan'), onPress: replanRoute },
   };
 }

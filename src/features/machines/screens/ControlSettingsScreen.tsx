@@ -1,6 +1,7 @@
 import { controlSettingsSchema, type Machine } from '@furrowline/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DEFAULT_STEERING } from '../../../domain/steering/purePursuit';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { QueryView } from '../../../shared/components/QueryView';
@@ -18,7 +19,6 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { MachineFormScreen } from '../components/MachineFormScreen';
 import { useControlSettingsForm } from '../hooks/useControlSettingsForm';
 import { useIsSynced } from '../hooks/useIsSynced';
-import { DEFAULT_STEERING } from '../machineDefaults';
 
 const SETTING_QUANTITIES = {
   steeringGain: 'scalar',

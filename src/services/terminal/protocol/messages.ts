@@ -1,4 +1,5 @@
-import type { LatLon, Point } from '@furrowline/contracts';
+import type { LatLon } from '@furrowline/contracts';
+import type { Waypoint } from '../../../domain/steering/routeWaypoints';
 import type { RefusalCode } from '../TerminalError';
 import type { TerminalStatus } from '../terminalStatus';
 
@@ -16,11 +17,6 @@ export interface TerminalConfiguration {
   /** Both limits are 0 on a machine that is not calibrated. */
   leftLimitDeg: number;
   rightLimitDeg: number;
-}
-
-export interface Waypoint extends Point {
-  /** Travel direction on the edge that ends at this waypoint. */
-  reverse: boolean;
 }
 
 export interface RouteWindow {

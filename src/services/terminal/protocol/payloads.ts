@@ -1,3 +1,4 @@
+import type { Waypoint } from '../../../domain/steering/routeWaypoints';
 import type { LatLon } from '@furrowline/contracts';
 import { REFUSAL_CODES } from '../TerminalError';
 import {
@@ -5,7 +6,7 @@ import {
   FIX_TYPES,
   TERMINAL_FAULTS,
 } from '../terminalStatus';
-import type { MessageType, Payloads, Waypoint } from './messages';
+import type { MessageType, Payloads } from './messages';
 import {
   defineSigned,
   defineStruct,

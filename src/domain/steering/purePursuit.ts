@@ -1,6 +1,6 @@
-import { toDegrees, toRadians } from '../../src/domain/geodesy/angles';
+import { toDegrees, toRadians } from '../geodesy/angles';
+import { clamp, KMH_PER_MPS, STEP_S, type Controls } from './bicycleModel';
 import type { PathLocation, PathTracker } from './PathTracker';
-import { clamp, KMH_PER_MPS, STEP_S, type Controls } from './tractor';
 
 const CREEP_SPEED_MPS = 0.15;
 const BRAKING_MPS2 = 0.7;
@@ -12,6 +12,8 @@ const MAX_APPROACH_ANGLE_RAD = toRadians(35);
 /** The machine almost stops while its wheels are this far from their target. */
 const STOP_WHEEL_ERROR_DEG = 20;
 const MIN_SPEED_RATIO = 0.1;
+
+export const DEFAULT_STEERING = { steeringGain: 1, lookAheadM: 3 };
 
 export interface PursuitSettings {
   steeringGain: number;

@@ -1,7 +1,5 @@
-import type { Point, Route } from '@furrowline/contracts';
-import { computeDistance, interpolatePoint } from '../../domain/geometry/point';
-import type { Waypoint } from './protocol/messages';
-import type { RouteProgress } from './terminalStatus';
+import type { Point, RouteSegment } from '@furrowline/contracts';
+import { computeDistance, interpolatePoint } from '../geometry/point';
 
 /** Consecutive edges are merged up to this length, which bounds the waypoints per metre. */
 const MERGED_EDGE_LENGTH_M = 0.4;
@@ -9,6 +7,18 @@ const MERGED_EDGE_LENGTH_M = 0.4;
 const MIN_EDGE_LENGTH_M = 0.05;
 /** A lateral step between two segments is spread over this many times its size. */
 const STEP_RAMP_RATIO = 8;
+
+/** A position along a route. */
+export interface RouteProgress {
+  segmentIndex: number;
+  /** Distance from the first point of the segment. */
+  distanceM: number;
+}
+
+export interface Waypoint extends Point {
+  /** Travel direction on the edge that ends at this waypoint. */
+  reverse: boolean;
+}
 
 /** A waypoint with the part of its segment that the edge ending at it spans. */
 export interface RouteWaypoint extends Waypoint {
@@ -45,9 +55,9 @@ function locateStart(
   };
 }
 
-/** Lazily yields the waypoints of `route` from `start` to its next `manual` segment or its end. */
+/** Lazily yields the waypoints of `segments` from `start` to the next `manual` segment or the end. */
 export function* generateWaypoints(
-  { segments }: Route,
+  segments: RouteSegment[],
   start: RouteProgress,
 ): Generator<RouteWaypoint, void> {
   let lastWaypoint: Point | null = null;

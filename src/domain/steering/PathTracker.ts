@@ -3,9 +3,9 @@ import {
   computeDirectionRad,
   computeDistance,
   wrapAngleRad,
-} from '../../src/domain/geometry/point';
-import type { Waypoint } from '../../src/services/terminal/protocol/messages';
-import { clamp, type PlanePose } from './tractor';
+} from '../geometry/point';
+import { clamp, type PlanePose } from './bicycleModel';
+import type { Waypoint } from './routeWaypoints';
 
 /** A corner is rounded over at most this distance on each side. */
 const MAX_BLEND_M = 1;
