@@ -27,6 +27,8 @@ export function createWebDatabase(isStorageFull: () => boolean): WebDatabase {
     // Each file access is slow there, so pages are larger and the cache holds 64 MiB.
     await connection.execute('PRAGMA page_size = 32768');
     await connection.execute('PRAGMA cache_size = -65536');
+    // Checkpoints at 4 MiB, as on a phone.
+    await connection.execute('PRAGMA wal_autocheckpoint = 128');
     return {
       execute: (...args) => trackCall(connection.execute(...args)),
       executeBatch: batch => trackCall(connection.executeBatch(batch)),
