@@ -17,33 +17,55 @@ const reactNativeLibraryOptions = {
 } as const;
 const checks = { bundlerTimings: false };
 
-/** Compiles Reanimated's worklets. Babel is slow, so it sees only files that can hold one. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: { include: /\.[jt]sx?$/, exclude: /\.cache/ },
-      code: /['"]worklet['"]|from 'react-native-(reanimated|gesture-handler)'|\b(runOnUI|scheduleOnUI)/,
+/** Runs one of the phone build's Babel plugins. Babel is slow, so it sees only the files that match `filter`. */
+function createBabelPlugin(
+  name: string,
+  options: object,
+  filter: { id: { include: RegExp; exclude: RegExp }; code: RegExp },
+): Plugin {
+  return {
+    name,
+    enforce: 'pre',
+    transform: {
+      filter,
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts')
+              ? ['typescript']
+              : ['typescript', 'jsx'],
+          },
+          plugins: [[name, options]],
+        });
+        return { code: result!.code!, map: result!.map };
+      },
     },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: {
-          plugins: filename.endsWith('.ts')
-            ? ['typescript']
-            : ['typescript', 'jsx'],
-        },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return { code: result!.code!, map: result!.map };
+  };
+}
+
+const compilerPlugin = createBabelPlugin(
+  'babel-plugin-react-compiler',
+  {},
+  {
+    id: {
+      include: /\/src\/(app|features|shared)\/.*\.tsx?$/,
+      exclude: /node_modules/,
     },
+    code: /\buse[A-Z]|\bReactElement\b/,
   },
-};
+);
+
+const workletsPlugin = createBabelPlugin(
+  'react-native-worklets/plugin',
+  { omitNativeOnlyData: true },
+  {
+    id: { include: /\.[jt]sx?$/, exclude: /\.cache/ },
+    code: /['"]worklet['"]|from 'react-native-(reanimated|gesture-handler)'|\b(runOnUI|scheduleOnUI)/,
+  },
+);
 
 export default defineConfig(({ mode }) => {
   const define = {
@@ -56,7 +78,11 @@ export default defineConfig(({ mode }) => {
     envPrefix: ['VITE_', 'MAPBOX_ACCESS_TOKEN'],
     cacheDir: path.join(projectDirectory, '.cache/vite'),
     define,
-    plugins: [workletsPlugin, react({ exclude: [/node_modules|\.cache/] })],
+    plugins: [
+      compilerPlugin,
+      workletsPlugin,
+      react({ exclude: [/node_modules|\.cache/] }),
+    ],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
       exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],

@@ -60,12 +60,12 @@ export function useTractor(path: Path | null, recording: Recording): Tractor {
   const [userChoice, selectMachine] = useState<MachineChoice>();
   const source = recording.header?.source;
   const recordedSelection = source?.kind === 'terminal' ? source : undefined;
+  const savedChoice = {
+    machineId: path?.previewMachineId,
+    presetId: path?.previewPresetId,
+  };
   const suggestion = useMachineSuggestion(
-    userChoice ??
-      recordedSelection ?? {
-        machineId: path?.previewMachineId,
-        presetId: path?.previewPresetId,
-      },
+    userChoice ?? recordedSelection ?? savedChoice,
   );
   const machine = suggestion.machine ?? undefined;
   const presetId = suggestion.preset?.id ?? null;
@@ -74,7 +74,8 @@ export function useTractor(path: Path | null, recording: Recording): Tractor {
     [machine, presetId],
   );
 
-  const connection = useTerminalConnection(machine?.terminalId);
+  const terminalId = machine?.terminalId;
+  const connection = useTerminalConnection(terminalId);
   const { connect } = connection;
   const isRequired = recording.status === 'recording' && !!recordedSelection;
   useIdleConnection(connect);
@@ -85,7 +86,7 @@ export function useTractor(path: Path | null, recording: Recording): Tractor {
   }, [isRequired, connect]);
 
   const selectStatus = ({ status }: TerminalState): TerminalStatus | null =>
-    status?.terminalId === machine?.terminalId && status?.fix !== 'none'
+    status && status.terminalId === terminalId && status.fix !== 'none'
       ? status
       : null;
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -30,9 +31,13 @@ export function useZodForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values> {
+  // `useForm` mutates one object, so code memoised on it would miss a new `formState`.
+  'use no memo';
   const { t } = useTranslation();
-  return useForm<Values>({
+  const form = useForm<Values>({
     resolver: zodResolver(schema, { error: issue => translateIssue(issue, t) }),
     defaultValues,
   });
+  const { formState } = form;
+  return useMemo(() => ({ ...form, formState }), [form, formState]);
 }

@@ -32,10 +32,9 @@ export function useAction<Arguments extends unknown[]>(
     } catch (error) {
       crashReporter.captureError(error);
       showToast(t('common.actionFailed'), 'danger');
-    } finally {
-      isLocked.current = false;
-      setIsPending(false);
     }
+    isLocked.current = false;
+    setIsPending(false);
   }
 
   return { run, isPending };

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { TerminalLimits } from '../../../services/terminal/terminalLimits';
 import { useParentMap } from '../../../shared/map';
 import type { ScreenPoint } from '../../../shared/map/projection';
@@ -56,7 +57,9 @@ export function useFollowCamera(
     implementWidthM,
   ]);
 
-  return isFollowing
-    ? computeFollowAnchor(store.getState(), orientation)
-    : undefined;
+  const anchor = useStore(
+    store,
+    useShallow(state => computeFollowAnchor(state, orientation)),
+  );
+  return isFollowing ? anchor : undefined;
 }

@@ -16,6 +16,8 @@ export function useInitialPositions(
   devicePosition: LatLon | null,
   lastField: Field | undefined,
 ): LatLon[] | undefined {
+  // Reads the terminal's store while rendering.
+  'use no memo';
   const tractorPositions = useFirstPosition(tractor.getStatus());
   const devicePositions = useFirstPosition(devicePosition);
   return tractorPositions ?? devicePositions ?? lastField?.boundary;

@@ -29,6 +29,8 @@ export function useHistoryFilter({
   route,
   navigation,
 }: ScreenProps<'History'>): HistoryFilter {
+  // Reads the clock while rendering.
+  'use no memo';
   const { clock } = usePlatform();
   const { machineId, fieldId } = route.params ?? {};
   const [period, setPeriod] = useState<Period>(null);

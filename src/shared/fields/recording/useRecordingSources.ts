@@ -11,6 +11,8 @@ export function useRecordingSources({
   recorder,
   segments,
 }: Recording): MapSource[] {
+  // Reads the recorder's store while rendering.
+  'use no memo';
   const points = segments.at(-1);
   const lastIndex = (points?.length ?? 1) - 1;
   const tailIndex = lastIndex - (lastIndex % MAX_TAIL_POINT_COUNT);

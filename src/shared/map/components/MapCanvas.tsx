@@ -29,6 +29,8 @@ export function MapCanvas({
   scene,
   onPress,
 }: MapCanvasProps): ReactElement | null {
+  // Reads `initialCamera` from the store while rendering.
+  'use no memo';
   const { MapView } = usePlatform();
   const { store, attachView, handleCameraChange } = useParentMap();
   const insets = useStore(store, state => state.insets);
