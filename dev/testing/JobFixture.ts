@@ -21,6 +21,7 @@ import type {
   JobSelection,
 } from '../../src/services/job/JobController';
 import { buildConfiguration } from '../../src/services/terminal/configuration';
+import { createRoutePlanner } from '../../src/services/paths/routePlanner';
 import { createTerminalService } from '../../src/services/terminal/createTerminalService';
 import type { TerminalService } from '../../src/services/terminal/TerminalService';
 import { createSimulator, type Simulator } from '../simulator/createSimulator';
@@ -137,6 +138,7 @@ export class JobFixture {
     const { clock, database } = this.scope;
     this.service = createTerminalService({ link: this.simulator.link, clock });
     this.controller = createJobController({
+      routePlanner: createRoutePlanner(),
       ...ports,
       clock,
       database,

@@ -5,6 +5,7 @@ import type { AuthService } from '../services/auth/createAuthService';
 import { createBatteryMonitor } from '../services/battery/createBatteryMonitor';
 import { openAccountDatabase } from '../services/database/openAccountDatabase';
 import { createJobController } from '../services/job/createJobController';
+import { createRoutePlanner } from '../services/paths/routePlanner';
 import { createSupportService } from '../services/support/createSupportService';
 import { createSyncService } from '../services/sync/createSyncService';
 import { createTerminalService } from '../services/terminal/createTerminalService';
@@ -71,6 +72,7 @@ export async function openAccount(
       sync,
       terminal,
       batteryMonitor,
+      routePlanner: createRoutePlanner(),
     };
     const jobController = register(
       createJobController({

@@ -8,16 +8,13 @@ import {
 import { v4 as generateUuid } from 'uuid';
 import { simplifyOutline } from '../../domain/boundary/outline';
 import { isUnfinished, type PauseCause } from '../../domain/job/jobStatus';
-import {
-  createVehicleProfile,
-  type PlanRequest,
-  planRoute,
-} from '../../domain/planner';
-import { runTask, type RunTaskOptions } from '../../domain/tasks';
+import { createVehicleProfile, type PlanRequest } from '../../domain/planner';
+import type { RunTaskOptions } from '../../domain/tasks';
 import type { Clock } from '../../platform/ports/common';
 import type { CrashReporter } from '../../platform/ports/device';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { RecordNotFoundError } from '../database/errors';
+import type { RoutePlanner } from '../paths/routePlanner';
 import { getGeometry, isLive, readJobInputs } from './currentRecords';
 import { readInheritedTracks, readJobChain } from './jobChain';
 import type { JobSelection } from './JobController';
@@ -35,6 +32,7 @@ export interface JobLoaderDependencies {
   deviceId: string;
   clock: Clock;
   crashReporter: CrashReporter;
+  routePlanner: RoutePlanner;
   /** Downloads what this device lacks of a job's snapshot and track. */
   downloadJob(jobId: string): Promise<unknown>;
 }
@@ -62,7 +60,7 @@ async function planSnapshot(
   context: LoadContext,
   request: PlanRequest,
 ): Promise<JobSnapshot> {
-  const { route } = await runTask(planRoute(request), context);
+  const { route } = await context.routePlanner.getPlan(request, context);
   return { ...request, route };
 }
 

@@ -1,6 +1,7 @@
 import type { BatteryMonitor } from '../../services/battery/BatteryMonitor';
 import type { AccountDatabase } from '../../services/database/AccountDatabase';
 import type { JobController } from '../../services/job/JobController';
+import type { RoutePlanner } from '../../services/paths/routePlanner';
 import type { SupportService } from '../../services/support/createSupportService';
 import type { SyncService } from '../../services/sync/SyncService';
 import type { TerminalService } from '../../services/terminal/TerminalService';
@@ -16,6 +17,7 @@ export interface AccountServices {
   sync: SyncService;
   terminal: TerminalService;
   batteryMonitor: BatteryMonitor;
+  routePlanner: RoutePlanner;
   jobController: JobController;
   driveStore: DriveStore;
 }

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   PlanningError,
-  planRoute,
   type PlanningErrorCode,
   type PlanRequest,
   type RoutePlan,
 } from '../../domain/planner';
-import { runTask } from '../../domain/tasks';
 import { usePlatform } from '../context/platform';
+import { useServices } from '../context/services';
+import { waitForPaint } from '../utils/waitForPaint';
 
 export interface RoutePreview {
   status: 'idle' | 'planning' | 'cancelled' | 'failed' | 'ready';
@@ -38,6 +38,7 @@ const IDLE: Outcome = { request: null, status: 'idle' };
 export function useRoutePreview(request: PlanRequest | null): RoutePreview {
   const { t } = useTranslation();
   const { crashReporter } = usePlatform();
+  const { routePlanner } = useServices();
   const [outcome, setOutcome] = useState(IDLE);
   const isCurrent = outcome.request === request;
   const isSettled = isCurrent && outcome.status !== 'planning';
@@ -69,19 +70,21 @@ export function useRoutePreview(request: PlanRequest | null): RoutePreview {
         reportOutcome({ status: 'planning', progress: ratio });
       }
     }
-    runTask(planRoute(request), { signal, onProgress }).then(
-      plan => reportOutcome({ status: 'ready', plan }),
-      error => {
-        const errorCode =
-          error instanceof PlanningError ? error.code : undefined;
-        if (!errorCode && !signal.aborted) {
-          crashReporter.captureError(error);
-        }
-        reportOutcome({ status: 'failed', errorCode });
-      },
-    );
+    waitForPaint()
+      .then(() => routePlanner.getPlan(request, { signal, onProgress }))
+      .then(
+        plan => reportOutcome({ status: 'ready', plan }),
+        error => {
+          const errorCode =
+            error instanceof PlanningError ? error.code : undefined;
+          if (!errorCode && !signal.aborted) {
+            crashReporter.captureError(error);
+          }
+          reportOutcome({ status: 'failed', errorCode });
+        },
+      );
     return () => controller.abort();
-  }, [request, shouldPlan, crashReporter]);
+  }, [request, shouldPlan, routePlanner, crashReporter]);
 
   const { status, plan = null, progress = null, errorCode } = outcome;
   const errorMessage = errorCode
