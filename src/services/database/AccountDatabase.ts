@@ -14,6 +14,8 @@ import type { Unsubscribe } from '../../platform/ports/common';
 import type { Replica } from './replica/Replica';
 
 export type TableName = Resource;
+/** Stored values that are not records: snapshots by job id, and local values by key. */
+export type ValueTableName = 'snapshots' | 'localValues';
 
 /** A record before it is stored. The repository generates `id` when it is absent. */
 export type NewRecord<T> = Omit<T, keyof BaseRecord> & { id?: string };
@@ -132,5 +134,9 @@ export interface AccountDatabase {
   insertBatch(batch: RecordBatch): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */
   subscribe(listener: (table: TableName) => void): Unsubscribe;
+  /** Reports each committed write of a value. Deletions are not reported. */
+  subscribeToValues(
+    listener: (table: ValueTableName, key: string) => void,
+  ): Unsubscribe;
   close(): Promise<void>;
 }

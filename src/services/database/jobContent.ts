@@ -46,6 +46,7 @@ export function writeSnapshot(
   upsertRows(transaction, 'job_snapshots', [
     { job_id: jobId, revision, data: serializeRecord(snapshot) },
   ]);
+  transaction.writtenValues.push(['snapshots', jobId]);
 }
 
 /** Returns at most `limit` chunks, starting with the one that holds sequence number `from`. */

@@ -13,10 +13,13 @@ export function createLocalValueRepository(
   store: SqlStore,
 ): LocalValueRepository {
   function setValue(key: string, value: SqlValue): Promise<void> {
-    return store.commitStatement('REPLACE INTO local_values VALUES (?, ?)', [
-      key,
-      value,
-    ]);
+    return store.runTransaction(transaction => {
+      transaction.addStatement('REPLACE INTO local_values VALUES (?, ?)', [
+        key,
+        value,
+      ]);
+      transaction.writtenValues.push(['localValues', key]);
+    });
   }
 
   return {

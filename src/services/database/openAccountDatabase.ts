@@ -63,6 +63,10 @@ export async function openAccountDatabase(
       store.events.on('change', listener);
       return () => store.events.off('change', listener);
     },
+    subscribeToValues(listener) {
+      store.events.on('valueWrite', listener);
+      return () => store.events.off('valueWrite', listener);
+    },
     close: store.close,
   };
 }

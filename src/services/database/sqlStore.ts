@@ -10,6 +10,7 @@ import type {
   SqlStatement,
   SqlValue,
 } from '../../platform/ports/database';
+import type { ValueTableName } from './AccountDatabase';
 import { createTaskQueue, type TaskPriority } from './taskQueue';
 
 export interface SqlReader {
@@ -22,6 +23,8 @@ export interface Transaction extends SqlReader {
   timestamp: string;
   /** Resources whose subscribers are notified after the commit. */
   changedResources: Set<Resource>;
+  /** Values whose subscribers are notified after the commit. */
+  writtenValues: SqlStoreEvents['valueWrite'][];
   /** Set by a task that changes how data is stored, but not what a reader sees. */
   isSilent: boolean;
   addStatement(sql: string, parameters?: SqlValue[]): void;
@@ -33,6 +36,7 @@ export type LocalEditKind = 'record' | 'trackPoint';
 
 interface SqlStoreEvents {
   change: [resource: Resource];
+  valueWrite: [table: ValueTableName, key: string];
   /** This device has committed something that the backend lacks. */
   localEdit: [kind: LocalEditKind];
 }
@@ -73,6 +77,7 @@ export function createSqlStore(
       select,
       isSilent: false,
       changedResources,
+      writtenValues: [],
       timestamp: new Date(timeMs).toISOString(),
       addStatement(sql, parameters = []) {
         statements.push([sql, parameters]);
@@ -90,6 +95,9 @@ export function createSqlStore(
     }
     if (!transaction.isSilent) {
       changedResources.forEach(resource => events.emit('change', resource));
+      transaction.writtenValues.forEach(value =>
+        events.emit('valueWrite', ...value),
+      );
       if (hasLocalEdit) {
         events.emit('localEdit', 'record');
       }

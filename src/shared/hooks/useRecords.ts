@@ -9,18 +9,24 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type {
   AccountDatabase,
   TableName,
+  ValueTableName,
 } from '../../services/database/AccountDatabase';
 import { useServices } from '../context/services';
 
 const RECENT_JOB_COUNT = 50;
 
+/** The first parameter is the id of the record that the query is about, if there is one. */
+type DatabaseQueryKey =
+  | [table: TableName, queryName: string, ...parameters: unknown[]]
+  | [table: ValueTableName, queryName: 'value', key: string];
+
 type RecordOf<Table extends TableName> = NonNullable<
   Awaited<ReturnType<AccountDatabase[Table]['get']>>
 >;
 
-/** Reads from the device database, and again whenever the table that starts `queryKey` changes. */
+/** Reads from the device database, and again whenever the table or value that `queryKey` names changes. */
 export function useDatabaseQuery<T>(
-  queryKey: [TableName, ...unknown[]],
+  queryKey: DatabaseQueryKey,
   readData: (database: AccountDatabase) => Promise<T>,
 ): UseQueryResult<T> {
   const { database } = useServices();

@@ -12,7 +12,7 @@ import {
   type MachineUsage,
 } from './machineSuggestion';
 
-/** Key of the local `MachineUsage` that is written before each path is saved. */
+/** Key of the local `MachineUsage` of the path that was saved last. */
 export const PLANNING_USAGE_KEY = 'planningUsage';
 
 /** Completes `choice` alike for the editors and Drive. */
@@ -23,8 +23,9 @@ export function useMachineSuggestion(
   const terminalId = useStore(terminal.store, state => state.terminalId);
   const machines = useMachines();
   const jobs = useRecentJobs();
-  const planning = useDatabaseQuery(['paths', PLANNING_USAGE_KEY], database =>
-    database.localValues.getJson<MachineUsage>(PLANNING_USAGE_KEY),
+  const planning = useDatabaseQuery(
+    ['localValues', 'value', PLANNING_USAGE_KEY],
+    database => database.localValues.getJson<MachineUsage>(PLANNING_USAGE_KEY),
   );
   const isLoading = [machines, jobs, planning].some(query => query.isPending);
   // Callers connect to the machine, which would make a provisional suggestion final.

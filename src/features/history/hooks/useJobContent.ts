@@ -33,8 +33,9 @@ export function useJobContent({
 }: Job): JobContent {
   const { database } = useServices();
   const download = useJobDownload(id);
-  const snapshotQuery = useDatabaseQuery(['jobs', 'snapshot', id], ({ jobs }) =>
-    jobs.getSnapshot(id),
+  const snapshotQuery = useDatabaseQuery(
+    ['snapshots', 'value', id],
+    ({ jobs }) => jobs.getSnapshot(id),
   );
   const trackQuery = useQuery({
     queryKey: ['jobs', 'trackView', id, trackPointCount],
@@ -53,18 +54,19 @@ export function useJobContent({
     gcTime: 0,
   });
   const snapshot = snapshotQuery.data;
-  const planSources = useMemo(
+  const boundary = snapshot ? snapshot.field.boundary : outline;
+  const fieldSource = useMemo(
+    () => buildFieldSource(snapshot ? snapshot.field : { boundary }),
+    [snapshot, boundary],
+  );
+  const routeSource = useMemo(
     () =>
-      snapshot
-        ? [
-            buildFieldSource(snapshot.field),
-            buildRouteSource(snapshot.route, {
-              spacingM: computeSpacingM(snapshot.vehicle),
-              isFaint: true,
-            }),
-          ]
-        : [buildFieldSource({ boundary: outline })],
-    [snapshot, outline],
+      snapshot &&
+      buildRouteSource(snapshot.route, {
+        spacingM: computeSpacingM(snapshot.vehicle),
+        isFaint: true,
+      }),
+    [snapshot],
   );
   const queries = [download, snapshotQuery, trackQuery];
 
@@ -83,7 +85,7 @@ export function useJobContent({
   }
 
   return {
-    scene: [...planSources, trackQuery.data?.source],
+    scene: [fieldSource, routeSource, trackQuery.data?.source],
     passErrors: trackQuery.data?.passErrors ?? [],
     status: getStatus(),
     reload: () => queries.forEach(query => query.refetch()),

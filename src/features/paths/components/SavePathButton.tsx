@@ -25,7 +25,7 @@ export function SavePathButton({
   onSaved,
 }: SavePathButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = usePlatform();
+  const { clock, crashReporter } = usePlatform();
   const { database, deviceId } = useServices();
   const confirmAccuracy = useBoundaryAccuracyNotice();
   const [openedPath] = useState(path ?? undefined);
@@ -37,20 +37,21 @@ export function SavePathButton({
     name: string,
   ): Promise<void> {
     const fieldId = field.id;
-    // Stored first, because the change of `paths` below refreshes its readers.
-    if (attributes.previewMachineId) {
-      await database.localValues.setJson(PLANNING_USAGE_KEY, {
-        machineId: attributes.previewMachineId,
-        presetId: attributes.previewPresetId,
-        deviceId,
-        startedAt: new Date(clock.getWallTimeMs()).toISOString(),
-      } satisfies MachineUsage);
-    }
     await (path
       ? database.paths.update(path.id, attributes, openedPath)
       : database.paths.create({ ...attributes, name, fieldId, source: null }));
     await onSaved(fieldId);
     setUnnamedPath(null);
+    if (attributes.previewMachineId) {
+      await database.localValues
+        .setJson(PLANNING_USAGE_KEY, {
+          machineId: attributes.previewMachineId,
+          presetId: attributes.previewPresetId,
+          deviceId,
+          startedAt: new Date(clock.getWallTimeMs()).toISOString(),
+        } satisfies MachineUsage)
+        .catch(crashReporter.captureError);
+    }
   }
 
   const save = useAction(async () => {
