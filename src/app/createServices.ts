@@ -31,7 +31,10 @@ export async function createServices(platform: Platform): Promise<AppServices> {
     createAuthService(platform),
     preferencesStore.persist.rehydrate(),
   ]);
-  const i18n = createI18n(preferencesStore.getState().language);
+  const i18n = createI18n(
+    preferencesStore.getState().language,
+    () => preferencesStore.getState().unitSystem,
+  );
   preferencesStore.subscribe(({ language }) => i18n.changeLanguage(language));
   const session = createSession({
     auth,

@@ -1,8 +1,10 @@
 import { createInstance, type i18n } from 'i18next';
+import type { UnitPreferences } from '../domain/units/units';
 import type { Language } from './languages';
 import { en } from './locales/en';
 import { ja } from './locales/ja';
 import { ko } from './locales/ko';
+import { formatStatedDistance, STATED_DISTANCES } from './statedDistances';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,7 +12,10 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language): i18n {
+export function createI18n(
+  language: Language,
+  getUnitSystem: () => UnitPreferences['unitSystem'] = () => 'metric',
+): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -21,7 +26,10 @@ export function createI18n(language: Language): i18n {
       ko: { translation: ko },
     },
     initAsync: false,
-    interpolation: { escapeValue: false },
+    interpolation: { escapeValue: false, defaultVariables: STATED_DISTANCES },
   });
+  instance.services.formatter!.add('distance', distanceM =>
+    formatStatedDistance(distanceM, getUnitSystem()),
+  );
   return instance;
 }

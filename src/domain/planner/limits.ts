@@ -1,9 +1,9 @@
+import { MAX_FIELD_EXTENT_M } from '../boundary/validateFieldRings';
 import { PlanningError, type PlanningErrorCode } from './PlanningError';
 
-// The texts of these error codes state the same limits.
-const MAX_FIELD_EXTENT_M = 10_000;
+// The text of `fieldTooLarge` states the same count.
 const MAX_PASS_LINE_COUNT = 3000;
-const MAX_CURVED_LENGTH_M = 200_000;
+export const MAX_CURVED_LENGTH_M = 200_000;
 
 function assertAtMost(
   code: PlanningErrorCode,
