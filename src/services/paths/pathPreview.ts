@@ -7,6 +7,7 @@ import type {
 import {
   computeSpacingM,
   createVehicleProfile,
+  DEFAULT_REAR_OVERHANG_M,
   PlanningError,
   planRoute,
   type PlanRequest,
@@ -20,7 +21,7 @@ export const DEFAULT_VEHICLE_PROFILE: VehicleProfile = {
   overlapM: 0,
   turnRadiusM: 3.5,
   frontOverhangM: 2.5,
-  rearOverhangM: 0,
+  rearOverhangM: DEFAULT_REAR_OVERHANG_M,
   allowReverse: false,
   maxSpeedKmh: 5,
 };
