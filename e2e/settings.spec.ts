@@ -68,9 +68,14 @@ test('Settings shows licences, and warns of unsent changes before signing out', 
   await seedMachine(page);
   await getButton(page, 'Settings').click();
   await pressRow(page, 'Licences');
-  await page.getByRole('button', { name: /MIT$/ }).first().click();
-  await expect(dialog).toContainText('Permission is hereby granted');
-  await getButton(dialog, 'Close').click();
+  for (const name of ['Hermes', 'zustand']) {
+    await getTextbox(page, 'Search').fill(name);
+    await pressRow(page, name);
+    await expect(dialog).toContainText(
+      /Copyright.*Permission is hereby granted/s,
+    );
+    await getButton(dialog, 'Close').click();
+  }
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Sign out').click();

@@ -1,10 +1,10 @@
-// Writes the notices of the Licences screen: one for each direct dependency, and
+// Writes the npm notices of the Licences screen: one for each direct dependency, and
 // for each package in the source maps given as arguments (see `npm run bundle`).
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { dependencies } from '../../package.json';
 
-const OUTPUT_PATH = 'src/features/settings/licences.json';
+const OUTPUT_PATH = 'src/features/settings/notices/packageNotices.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 /** Most gluestack packages state no licence of their own; this is their repository's. */
 const GLUESTACK_DEFAULTS = {

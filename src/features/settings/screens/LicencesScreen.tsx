@@ -7,37 +7,39 @@ import { Dialog } from '../../../shared/components/Dialog';
 import { ListRow } from '../../../shared/components/ListRow';
 import { QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
+import { Column } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-
-interface LicenceNotice {
-  /** The package's name. */
-  id: string;
-  licence: string;
-  text: string;
-}
+import { SearchInput } from '../../../shared/forms/SearchInput';
+import { filterBySearchText } from '../../../shared/utils/filterBySearchText';
+import type { LicenceNotice } from '../notices/listNotices';
 
 async function loadNotices(): Promise<LicenceNotice[]> {
-  const { packages, texts } = (await import('../licences.json')).default;
-  return packages.map(({ name, licence, textIndex }) => ({
-    id: name,
-    licence,
-    text: texts[textIndex],
-  }));
+  const { listNotices } = await import('../notices/listNotices');
+  return listNotices();
 }
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['licences'], queryFn: loadNotices });
   const [selection, setSelection] = useState<LicenceNotice | null>(null);
+  const [searchText, setSearchText] = useState('');
   return (
     <Screen>
       <QueryView query={query}>
         {notices => (
           <CardList
-            items={notices}
+            items={filterBySearchText(notices, searchText, ({ id }) => id)}
             ListHeaderComponent={
-              <Text variant="caption" color="secondaryText">
-                {t('settings.licences.introduction')}
+              <Column>
+                <Text variant="caption" color="secondaryText">
+                  {t('settings.licences.introduction')}
+                </Text>
+                <SearchInput value={searchText} onChangeText={setSearchText} />
+              </Column>
+            }
+            ListEmptyComponent={
+              <Text color="secondaryText" isCentered>
+                {t('common.noMatches')}
               </Text>
             }
             renderCard={notice => (
