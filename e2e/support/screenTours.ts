@@ -131,6 +131,12 @@ async function tourHistory(page, inspect) {
   await inspect('history');
   await pressRow(page, 'Date: ');
   await inspect('periods');
+  await pressRow(page, 'Range');
+  await page
+    .getByRole('button', { name: /^\w+ 28 / })
+    .last()
+    .click();
+  await inspect('calendar');
   await press(page, 'Close');
   await page.getByTestId('job-card').click();
   await expect(getText(page, 'Error by pass')).toBeVisible();

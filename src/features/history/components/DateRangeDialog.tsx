@@ -12,7 +12,10 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { usePlatform } from '../../../shared/context/platform';
-import { createStyles } from '../../../shared/context/theme';
+import { createStyles, useTheme } from '../../../shared/context/theme';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
+import { formatDateRange } from '../formatDateRange';
+import { FullScreenDialog } from './FullScreenDialog';
 import { MonthGrid } from './MonthGrid';
 
 interface DateRangeDialogProps {
@@ -29,9 +32,11 @@ export function DateRangeDialog({
 }: DateRangeDialogProps): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const { clock } = usePlatform();
+  const formatter = useFormatter();
+  const todayMs = usePlatform().clock.getWallTimeMs();
+  const Frame = useTheme().isTablet ? Dialog : FullScreenDialog;
   const [month, setMonth] = useState(() =>
-    startOfMonth(initialRange?.firstDay ?? clock.getWallTimeMs()),
+    startOfMonth(initialRange?.firstDay ?? todayMs),
   );
   const [endDays, setEndDays] = useState(
     initialRange ? [initialRange.firstDay, initialRange.lastDay] : [],
@@ -49,7 +54,7 @@ export function DateRangeDialog({
   }
 
   return (
-    <Dialog title={t('history.calendar.title')} onClose={onClose}>
+    <Frame title={t('history.calendar.title')} onClose={onClose}>
       <ScrollView style={styles.calendar}>
         <Row justify="space-between">
           <IconButton
@@ -72,21 +77,30 @@ export function DateRangeDialog({
         <MonthGrid
           month={month}
           range={range}
+          todayMs={todayMs}
           onPressDay={day =>
             setEndDays(endDays.length === 1 ? [...endDays, day] : [day])
           }
         />
       </ScrollView>
+      <Text
+        role="status"
+        variant="captionStrong"
+        color={range ? 'accentText' : 'secondaryText'}
+        isCentered
+      >
+        {range ? formatDateRange(range, formatter) : t('history.calendar.hint')}
+      </Text>
       <Button
         label={t('history.calendar.apply')}
         isDisabled={!range}
         onPress={applyRange}
       />
-    </Dialog>
+    </Frame>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   // Seven touch targets need more width than the dialog's padding leaves on a small phone.
-  calendar: { marginHorizontal: -spacing.sm },
+  calendar: { marginHorizontal: -spacing.xs },
 }));

@@ -13,6 +13,7 @@ import {
   useMachines,
   useRecord,
 } from '../../../shared/hooks/useRecords';
+import { formatDateRange } from '../formatDateRange';
 import type { HistoryFilter } from '../hooks/useHistoryFilter';
 import { DateRangeDialog } from './DateRangeDialog';
 
@@ -48,16 +49,13 @@ function RecordFilter({
 
 /** Spells out the active filters, which the narrow pickers truncate. */
 function FilterSummary({ filter }: { filter: HistoryFilter }): ReactElement {
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const { jobFilter, range } = filter;
   const machine = useRecord('machines', jobFilter.machineId).data;
   const field = useRecord('fields', jobFilter.fieldId).data;
-  const dates = new Set(
-    range ? [range.firstDay, range.lastDay].map(formatDate) : [],
-  );
   return (
     <Text variant="captionStrong" color="accentText">
-      {[machine?.name, field?.name, [...dates].join(' – ')]
+      {[machine?.name, field?.name, range && formatDateRange(range, formatter)]
         .filter(Boolean)
         .join(' · ')}
     </Text>

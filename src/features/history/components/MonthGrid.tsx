@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +18,14 @@ interface MonthGridProps {
   /** The first day of the month. */
   month: Date;
   range: DateRange | null;
+  todayMs: number;
   onPressDay: (day: Date) => void;
 }
 
 export function MonthGrid({
   month,
   range,
+  todayMs,
   onPressDay,
 }: MonthGridProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +42,11 @@ export function MonthGrid({
         aria-label={formatDate(day)}
         aria-selected={isSelected}
         onPress={() => onPressDay(day)}
-        style={[styles.day, isSelected && styles.selected]}
+        style={[
+          styles.day,
+          isSameDay(day, todayMs) && styles.today,
+          isSelected && styles.selected,
+        ]}
       >
         <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
           {day.getDate()}
@@ -87,5 +94,6 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     borderColor: colors.background,
     borderRadius: radii.card,
   },
+  today: { borderColor: colors.accentText },
   selected: { backgroundColor: colors.primary },
 }));

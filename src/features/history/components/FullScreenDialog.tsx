@@ -1,0 +1,50 @@
+import { useContext, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  DialogBannerContext,
+  type Dialog,
+} from '../../../shared/components/Dialog';
+import { Header } from '../../../shared/components/Header';
+import { IconButton } from '../../../shared/components/IconButton';
+import { ModalLayer } from '../../../shared/components/ModalLayer';
+import { createStyles } from '../../../shared/context/theme';
+
+/** Replaces `Dialog` for content that needs the whole width of a phone. */
+export function FullScreenDialog({
+  title,
+  onClose,
+  children,
+}: ComponentProps<typeof Dialog>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const banners = useContext(DialogBannerContext);
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+  return (
+    <ModalLayer onRequestClose={onClose}>
+      <View style={[styles.window, insets]}>
+        {banners}
+        <Header title={title}>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </Header>
+        <View style={styles.content}>{children}</View>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  window: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1, gap: spacing.md, padding: spacing.md },
+}));
