@@ -83,7 +83,22 @@ test('the lists and a manual that was opened once work offline', async ({
   await expectOpenedUrls(page, [expect.stringMatching(/quick-start-en\.pdf$/)]);
 
   await setFaultMode(page, 'offline');
+  await page.evaluate(async () => {
+    const { localValues } = window.furrowlineDev.services.database;
+    const catalogs = await localValues.getJson('support.catalogs');
+    catalogs.fetchedAtMs -= 3600_000;
+    await localValues.setJson('support.catalogs', catalogs);
+  });
   await openApp(page);
+  // Lists that are an hour old are refreshed when they are shown, and not at launch.
+  await expect(page.getByText('Manuals')).toBeAttached();
+  await openTab(page, 'History');
+  expect(
+    await page.evaluate(
+      () =>
+        window.furrowlineDev.services.support.store.getState().refreshStatus,
+    ),
+  ).toBe('idle');
   await openTab(page, 'Support');
   await expect(getText(page, 'Not updated since')).toBeVisible();
   await expect(getFirstCard(page)).toBeVisible();

@@ -15,7 +15,8 @@ import { fetchCatalog } from './fetchCatalog';
 import { createManualLibrary, type ManualLibrary } from './manualLibrary';
 
 const CACHE_KEY = 'support.catalogs';
-const MAX_CACHE_AGE_MS = 24 * 3600 * 1000;
+/** A launch or a reconnect downloads lists that are older. */
+const MAX_BACKGROUND_AGE_MS = 24 * 3600 * 1000;
 
 interface Catalogs {
   dealers: Dealer[];
@@ -34,6 +35,8 @@ export interface SupportService {
   manuals: ManualLibrary;
   /** Never rejects: a failure sets `refreshStatus` and keeps the cached lists. */
   refreshCatalogs(): Promise<void>;
+  /** Refreshes lists that are absent, older than `maxAgeMs`, or whose last refresh failed. */
+  refreshStaleCatalogs(maxAgeMs: number): Promise<void>;
   dispose(): void;
 }
 
@@ -102,13 +105,13 @@ export function createSupportService({
     return pendingRefresh;
   }
 
-  async function refreshIfStale(): Promise<void> {
+  async function refreshStaleCatalogs(maxAgeMs: number): Promise<void> {
     await cacheLoad;
     const { catalogs, refreshStatus } = store.getState();
     const isFresh =
       catalogs &&
       refreshStatus !== 'failed' &&
-      Math.abs(clock.getWallTimeMs() - catalogs.fetchedAtMs) < MAX_CACHE_AGE_MS;
+      Math.abs(clock.getWallTimeMs() - catalogs.fetchedAtMs) < maxAgeMs;
     if (!isFresh && !isDisposed) {
       await refreshCatalogs();
     }
@@ -116,7 +119,7 @@ export function createSupportService({
 
   const unsubscribe = connectivity.subscribe(isConnected => {
     if (isConnected) {
-      void refreshIfStale();
+      void refreshStaleCatalogs(MAX_BACKGROUND_AGE_MS);
     }
   });
 
@@ -124,6 +127,7 @@ export function createSupportService({
     store,
     manuals,
     refreshCatalogs,
+    refreshStaleCatalogs,
     dispose() {
       isDisposed = true;
       unsubscribe();

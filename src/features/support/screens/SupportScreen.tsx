@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../../shared/components/Button';
@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../../shared/forms/SegmentedControl';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { DealerMap } from '../components/DealerMap';
 import { SupportItemList } from '../components/SupportItemList';
+import { useFreshCatalogs } from '../hooks/useFreshCatalogs';
 
 const SECTIONS = ['dealer', 'manual', 'video'] as const;
 
@@ -22,10 +23,7 @@ export function SupportScreen(): ReactElement {
   const { support } = useServices();
   const { catalogs, refreshStatus } = useStore(support.store);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('dealer');
-
-  useEffect(() => {
-    void support.refreshCatalogs();
-  }, [support]);
+  useFreshCatalogs();
 
   const retryButton = (
     <Button
