@@ -1,7 +1,15 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../context/theme';
 import { Touchable } from './Touchable';
+
+/** True in the cell of a list, where a card grows to the height of its row. */
+export const CardCellContext = createContext(false);
 
 interface CardProps extends PropsWithChildren {
   /** Makes the whole card a button, so it must not contain another one. */
@@ -18,7 +26,13 @@ export function Card({
   ...props
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
+  const isInCell = useContext(CardCellContext);
+  const cardStyle = [
+    styles.card,
+    isInCell && styles.stretched,
+    isHighlighted && styles.highlighted,
+    style,
+  ];
   return onPress ? (
     <Touchable {...props} onPress={() => onPress()} style={cardStyle} />
   ) : (
@@ -35,5 +49,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  stretched: { flexGrow: 1 },
   highlighted: { backgroundColor: colors.card },
 }));

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createStyles, useTheme } from '../context/theme';
+import { CardCellContext } from './Card';
 
 /** In points: FlashList's default on a phone, which it doubles in a browser. */
 const DRAW_DISTANCE = 250;
@@ -44,6 +45,7 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
 export function CardList<T extends { id: string }>({
   items,
   renderCard,
+  numColumns,
   ...listProps
 }: CardListProps<T>): ReactElement | null {
   const styles = useStyles();
@@ -53,16 +55,21 @@ export function CardList<T extends { id: string }>({
     return null;
   }
   const restoredIndex = Math.min(firstVisibleIndex.current, items.length - 1);
+  const columnCount = numColumns ?? (isTablet && isLandscape ? 2 : 1);
   return (
     <FlashList
+      // After a rotation to one column, FlashList would keep the grid's row heights.
+      key={columnCount}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
-        <View style={styles.cell}>{renderCard(item)}</View>
+        <View style={styles.cardCell}>
+          <CardCellContext value>{renderCard(item)}</CardCellContext>
+        </View>
       )}
       CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
-      numColumns={isTablet && isLandscape ? 2 : 1}
+      numColumns={columnCount}
       initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
       onViewableItemsChanged={({ viewableItems }) => {
         firstVisibleIndex.current =
@@ -81,4 +88,5 @@ export function CardList<T extends { id: string }>({
 const useStyles = createStyles(({ spacing }) => ({
   content: { padding: spacing.md - spacing.xs },
   cell: { padding: spacing.xs },
+  cardCell: { flexGrow: 1, padding: spacing.xs },
 }));
