@@ -23,8 +23,10 @@ body,
   font: 16px/1.5 system-ui, sans-serif;
 }
 
-:lang(ko) {
+/* As on a phone, Korean breaks inside a word only where the word does not fit. */
+body :lang(ko) {
   word-break: keep-all;
+  overflow-wrap: anywhere;
 }
 
 #dev-panel {
@@ -81,16 +83,19 @@ body,
   overflow-wrap: anywhere;
 }
 
+/* Fits in the side margin of the screens, where it covers no text or control. */
 #dev-panel > button {
   position: fixed;
-  top: 0;
-  left: 50%;
-  padding: 0 10px;
+  top: 40%;
+  left: 0;
+  padding: 10px 0;
   border: 0;
-  border-radius: 0 0 6px 6px;
+  border-radius: 0 6px 6px 0;
   font-size: 10px;
-  opacity: 0.55;
-  transform: translateX(-50%);
+  line-height: 12px;
+  color: #ffffff;
+  background: #5c5c66;
+  writing-mode: vertical-rl;
 }
 
 @media (max-width: 1099px) {
