@@ -42,6 +42,17 @@ async function seedJobs(page) {
   return { machine };
 }
 
+/** Returns the direction in which each job list on screen last asked for another page. */
+function getPagingDirections(page) {
+  return page.evaluate(() =>
+    window.furrowlineDev.app.session.store
+      .getState()
+      .account.queryClient.getQueryCache()
+      .findAll({ queryKey: ['jobs', 'pages'], type: 'active' })
+      .map(({ state }) => state.fetchMeta?.fetchMore.direction ?? 'none'),
+  );
+}
+
 test('acceptance 10: a completed job shows its track, distance, area and duration', async ({
   page,
 }) => {
@@ -81,6 +92,9 @@ test('jobs are filtered with their totals, and exported as filtered', async ({
   expect(text).toMatch(
     /^\ufeffStarted,.*\r\n2020-04-02 09:00,.*,'=1\+1,.*\r\n$/,
   );
+
+  // The end of a short list is always in view, so a request for more would repeat without end.
+  expect(await getPagingDirections(page)).toEqual(['none']);
 });
 
 test('a job is annotated, exported and deleted', async ({ page }) => {
