@@ -129,6 +129,7 @@ test('a boundary and a machine name changed on two devices are both kept and rep
   await expectSyncStatus(page, 'Offline, 2 changes not sent');
 
   await setOnline(page, true);
+  await expectSyncStatus(page, 'Changes to review');
   await getButton(page, 'Review').click();
   await expect(getText(page, 'so this one is now “Tractor (2)”')).toBeVisible();
   await expect(getText(page, 'is kept as “North paddy (2)”')).toBeVisible();
@@ -166,6 +167,9 @@ test('unsent changes survive a restart, and a rejected one can be sent again', a
   );
   await getButton(page, 'Review').click();
   await expect(getText(page, 'Another machine has this name.')).toBeVisible();
+  await getButton(page, 'Open').click();
+  await expect(getText(page, 'Edit machine')).toBeVisible();
+  await getButton(page, 'Back').click();
 
   await setFaultMode(page, 'none');
   await getButton(page, 'Send again').click();

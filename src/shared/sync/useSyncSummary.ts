@@ -14,6 +14,7 @@ const APPEARANCES = {
   session: ['cloud-lock-outline', 'warningText'],
   device: ['cloud-alert-outline', 'dangerText'],
   rejected: ['cloud-alert-outline', 'dangerText'],
+  conflict: ['cloud-alert-outline', 'warningText'],
 } as const satisfies Record<string, [IconName, ColorName]>;
 
 export type SyncPhase = keyof typeof APPEARANCES;
@@ -36,6 +37,9 @@ function selectPhase(state: SyncState): SyncPhase {
   }
   if (state.rejectedEntries.length > 0) {
     return 'rejected';
+  }
+  if (state.conflicts.length > 0) {
+    return 'conflict';
   }
   if (state.unsentCount > 0) {
     return state.isSyncing ? 'syncing' : 'waiting';

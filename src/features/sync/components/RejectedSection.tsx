@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
+import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useSyncState } from '../../../shared/sync/useSyncSummary';
@@ -23,7 +24,13 @@ export function RejectedSection(): ReactElement | null {
   const { t } = useTranslation();
   const { sync } = useServices();
   const entries = useSyncState(state => state.rejectedEntries);
-  const retry = useAction(sync.retryRejectedEntries);
+  const { showToast } = useFeedback();
+  const retry = useAction(async () => {
+    await sync.retryRejectedEntries();
+    if (sync.store.getState().rejectedEntries.length > 0) {
+      showToast(t('sync.phase.rejected'), 'danger');
+    }
+  });
   if (entries.length === 0) {
     return null;
   }
@@ -36,6 +43,7 @@ export function RejectedSection(): ReactElement | null {
           <RecordCard
             key={id}
             resource={resource}
+            id={id}
             name={name}
             message={t(
               `sync.rejected.reason.${REASON_BY_CODE[code] ?? 'other'}`,
