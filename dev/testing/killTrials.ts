@@ -85,19 +85,25 @@ async function inspectDatabase(
   };
 }
 
-/** Kills a recording process `trialCount` times, and reopens its database after each. */
-export async function runKillTrials(
-  trialCount: number,
-): Promise<KillOutcome[]> {
-  const scriptPath = path.resolve(`.cache/recordingProcess.${process.pid}.js`);
+/** Bundles the script `name` of this directory, and returns the bundle's path. */
+export function bundleProcess(name: string): string {
+  const scriptPath = path.resolve(`.cache/${name}.${process.pid}.js`);
   buildSync({
-    entryPoints: [path.join(__dirname, 'recordingProcess.ts')],
+    entryPoints: [path.join(__dirname, `${name}.ts`)],
     outfile: scriptPath,
     bundle: true,
     platform: 'node',
     external: ['better-sqlite3'],
     logLevel: 'error',
   });
+  return scriptPath;
+}
+
+/** Kills a recording process `trialCount` times, and reopens its database after each. */
+export async function runKillTrials(
+  trialCount: number,
+): Promise<KillOutcome[]> {
+  const scriptPath = bundleProcess('recordingProcess');
   const { nextUniform } = createRandom(trialCount);
   const outcomes: KillOutcome[] = [];
   while (outcomes.length < trialCount) {

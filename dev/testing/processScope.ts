@@ -41,6 +41,7 @@ export function createProcessScope(
       jobs: guardRepository(database.jobs),
       tracks: guardRepository(database.tracks),
       localValues: guardRepository(database.localValues),
+      storageReserve: guardRepository(database.storageReserve),
       subscribe: listener =>
         database.subscribe(table => isAlive && listener(table)),
     },

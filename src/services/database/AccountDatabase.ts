@@ -112,6 +112,14 @@ export interface RecordingRepository {
   delete(recordingKey: string): Promise<void>;
 }
 
+/** Disk space that is set aside for the last writes of a job when storage runs out. */
+export interface StorageReserve {
+  /** Rejects when storage has no room for the reserve. */
+  allocate(): Promise<void>;
+  /** Frees the reserve, and runs `write` in its space. */
+  releaseFor(write: () => Promise<unknown>): Promise<void>;
+}
+
 export interface RecordBatch {
   machines?: Machine[];
   fields?: Field[];
@@ -128,6 +136,7 @@ export interface AccountDatabase {
   tracks: TrackRepository;
   localValues: LocalValueRepository;
   recordings: RecordingRepository;
+  storageReserve: StorageReserve;
   /** The sync service's access to this database. */
   replica: Replica;
   /** Stores every record of `batch` in one transaction, or none. */

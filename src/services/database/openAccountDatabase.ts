@@ -16,6 +16,7 @@ import {
 } from './recordRepositories';
 import { createReplica } from './replica/createReplica';
 import { createSqlStore, type SqlStore } from './sqlStore';
+import { createStorageReserve } from './storageReserve';
 import { createTrackRepository } from './trackRepository';
 
 export interface AccountDatabaseOptions {
@@ -48,7 +49,9 @@ export async function openAccountDatabase(
   options: AccountDatabaseOptions,
 ): Promise<AccountDatabase> {
   const store = await openSqlStore(options);
+  const storageReserve = createStorageReserve(options.openDatabase, store);
   return {
+    storageReserve,
     machines: createMachineRepository(store),
     fields: createFieldRepository(store),
     paths: createPathRepository(store),
@@ -67,7 +70,7 @@ export async function openAccountDatabase(
       store.events.on('valueWrite', listener);
       return () => store.events.off('valueWrite', listener);
     },
-    close: store.close,
+    close: () => storageReserve.close().finally(store.close),
   };
 }
 

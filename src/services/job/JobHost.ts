@@ -19,11 +19,11 @@ import { createJobSession, type JobData, type JobSession } from './jobSession';
 import { buildJobState, EMPTY_JOB_STATE } from './jobState';
 import { createJobWriter, type JobWriter } from './jobStorage';
 import { checkJobRecords } from './recordChanges';
+import { StorageGuard } from './StorageGuard';
 import {
   TerminalMonitor,
   type TerminalMonitorDependencies,
 } from './TerminalMonitor';
-import { createWriteQueue, type WriteQueue } from './writeQueue';
 
 export interface JobHostDependencies
   extends JobLoaderDependencies,
@@ -36,7 +36,7 @@ export interface JobHostDependencies
 export class JobHost {
   readonly store = createStore(() => EMPTY_JOB_STATE);
   readonly monitor: TerminalMonitor;
-  readonly queue: WriteQueue;
+  readonly storage: StorageGuard;
   readonly writer: JobWriter;
   runner: JobRunner | null = null;
   private loading: { controller: AbortController; progress: number } | null =
@@ -45,16 +45,16 @@ export class JobHost {
   constructor(private readonly dependencies: JobHostDependencies) {
     const { clock, database, crashReporter } = dependencies;
     this.monitor = new TerminalMonitor(dependencies, this.publishState);
-    this.queue = createWriteQueue(
+    this.storage = new StorageGuard(
+      database.storageReserve,
       clock,
       error => {
         this.runner?.pause('storageFailed');
-        this.publishState();
         crashReporter.captureError(error);
       },
       this.publishState,
     );
-    this.writer = createJobWriter(database, this.queue);
+    this.writer = createJobWriter(database, this.storage.queue);
   }
 
   readonly publishState = (): void => {
@@ -136,7 +136,7 @@ export class JobHost {
 
   /** A job that is read back while writes are outstanding would lack them. */
   async requireFlush(): Promise<void> {
-    if (!(await this.queue.flush())) {
+    if (!(await this.storage.flush())) {
       throw new Error('A job cannot be opened while its writes are failing');
     }
   }
@@ -148,9 +148,7 @@ export class JobHost {
       runner.handleTap(async () => {
         await refreshCurrentRecords(this.dependencies.database, runner.session);
         await this.connectTerminal(runner.session);
-        if (this.queue.isFailing()) {
-          await this.queue.flush();
-        }
+        await this.storage.allocateReserve();
         return findBlocker(runner.session, this.getConditions(), options);
       })
     );
@@ -183,7 +181,8 @@ export class JobHost {
       monitor: this.monitor,
       isBatteryCritical:
         this.dependencies.batteryMonitor.store.getState().isCritical,
-      isStorageFailing: this.queue.isFailing(),
+      isStorageFailing: this.storage.queue.isFailing(),
+      isReserveMissing: this.storage.isReserveMissing,
     };
   }
 
@@ -222,6 +221,10 @@ export class JobHost {
     this.connectTerminal(session).catch(error =>
       dependencies.crashReporter.captureError(error),
     );
+    if (session.status.state === 'ready') {
+      // The first allocation on a device must not delay Start.
+      void this.storage.allocateReserve();
+    }
     this.runner.handleTerminalChange();
   }
 }

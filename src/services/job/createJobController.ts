@@ -102,8 +102,8 @@ export function createJobController(
       await host.monitor.pendingDisengagement;
       subscriptions.forEach(unsubscribe => unsubscribe());
       host.monitor.clearDisengageWarning();
-      await host.queue.flush();
-      host.queue.dispose();
+      await host.storage.flush();
+      host.storage.queue.dispose();
     },
   };
 }

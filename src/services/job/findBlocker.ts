@@ -9,6 +9,7 @@ export interface DeviceConditions {
   monitor: TerminalMonitor;
   isBatteryCritical: boolean;
   isStorageFailing: boolean;
+  isReserveMissing: boolean;
 }
 
 interface CheckOptions extends EngageOptions {
@@ -19,7 +20,12 @@ interface CheckOptions extends EngageOptions {
 /** Returns the first condition of Start and Resume that is not met. */
 export function findBlocker(
   { current, navigator: { refusal } }: JobSession,
-  { monitor, isBatteryCritical, isStorageFailing }: DeviceConditions,
+  {
+    monitor,
+    isBatteryCritical,
+    isStorageFailing,
+    isReserveMissing,
+  }: DeviceConditions,
   { overwriteTerminalSettings = false, holdLostFix = false }: CheckOptions = {},
 ): JobBlocker | null {
   const { machine } = current;
@@ -45,7 +51,7 @@ export function findBlocker(
       !isSteerableFix(status.fix) || (holdLostFix && monitor.wasFixJustLost()),
     ],
     ['batteryCritical', isBatteryCritical],
-    ['storageFailed', isStorageFailing],
+    ['storageFailed', isStorageFailing || isReserveMissing],
     [
       'sharedTerminal',
       current.isTerminalShared &&
