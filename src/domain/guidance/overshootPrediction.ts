@@ -20,8 +20,9 @@ const SETTLED_LENGTH_M = 2;
 const WORST_CASE_ALLOWANCE_M = 0.1;
 /** Keeps a margin from the rate limit at which a high gain becomes unstable. */
 const SLOW_STEERING_RATE_DEG_PER_S = 40;
-/** An operator slows down for a larger change of direction. */
-const MAX_STRAIGHT_TURN_RAD = 0.2;
+/** An operator slows down `SLOWING_LENGTH_M` before a larger change of direction. */
+const MAX_STRAIGHT_TURN_RAD = 0.1;
+const SLOWING_LENGTH_M = 3;
 
 /** A machine that is about to be given a plan. */
 export interface JoinContext {
@@ -103,7 +104,7 @@ function measureStraightLengthM({
     if (
       Math.abs(wrapAngleRad(directionRad - startRad)) > MAX_STRAIGHT_TURN_RAD
     ) {
-      break;
+      return Math.max(0, lengthM - SLOWING_LENGTH_M);
     }
     lengthM += 1;
   }
