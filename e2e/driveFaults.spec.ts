@@ -3,6 +3,7 @@ import {
   buildFarm,
   engageSteering,
   expectJobState,
+  getJobValue,
   getSavedPointCount,
   moveToNextPass,
   startFarmJob,
@@ -134,4 +135,19 @@ test('a shared terminal is confirmed before Start, and an edited field is planne
   await expectMapSource(page, 'track');
   await engageSteering(page, 'Resume');
   await expectJobState(page, 'Running');
+});
+
+test('closing the app while its process lives on pauses the job with an alarm', async ({
+  page,
+}) => {
+  await startFarmJob(page);
+  await expectJobState(page, 'Running');
+  await page.evaluate(() => window.unmountFurrowline());
+
+  await expect.poll(() => callTerminal(page, 'isEngaged')).toBe(false);
+  expect((await callTerminal(page, 'getReport')).disengageReason).toBe(
+    'command',
+  );
+  expect(await getJobValue(page, 'state')).toBe('paused');
+  expect(await getDeviceEvents(page, 'sound')).toEqual(['alarm']);
 });

@@ -25,7 +25,11 @@ const lockNoticeTimer = setTimeout(
 void navigator.locks.request('furrowline-database', async () => {
   clearTimeout(lockNoticeTimer);
   const environment = await createDevEnvironment();
-  Object.assign(window, { furrowlineDev: environment });
+  Object.assign(window, {
+    furrowlineDev: environment,
+    // Android unmounts the app, and keeps its process, when the user closes it during a job.
+    unmountFurrowline: () => appRoot.unmount(),
+  });
   appRoot.render(
     <AppRoot pendingServices={Promise.resolve(environment.app)} />,
   );
