@@ -1,16 +1,10 @@
-import type {
-  FieldGeometry,
-  JobSnapshot,
-  Point,
-  Route,
-} from '@furrowline/contracts';
+import type { FieldGeometry, JobSnapshot, Point } from '@furrowline/contracts';
 import type { PauseCause } from '../job/jobStatus';
 import type { PursuitSettings } from '../steering/purePursuit';
 import { computeApproach, findTarget, type PassPosition } from './approach';
 import { CrossingPredictor } from './CrossingPredictor';
 import { findCue } from './cues';
 import type { Guidance, MachineMotion } from './guidance';
-import { translatePoints } from './measuredLine';
 import type { NavigationView } from './navigationView';
 import { findNextIndex, type RouteContext } from './nextPass';
 import {
@@ -60,7 +54,6 @@ export class RouteNavigator implements RouteContext {
   private settings: PursuitSettings | null = null;
   private previewRefusal: RefusalPreview | null = null;
   private crossingPredictor: CrossingPredictor | null = null;
-  private route: Route;
   private passSummary: ReturnType<typeof summarizePasses>;
   private selectedPassNumber: number | null = null;
   private motion: MachineMotion | null = null;
@@ -76,7 +69,6 @@ export class RouteNavigator implements RouteContext {
     private readonly snapshot: JobSnapshot,
     private readonly limits: EngageLimits,
   ) {
-    this.route = snapshot.route;
     this.setField(snapshot.field);
     this.passSummary = summarizePasses(this.model, this.progress);
     this.editProgress(this.progress);
@@ -106,7 +98,6 @@ export class RouteNavigator implements RouteContext {
       passCount,
       workedPassNumbers,
       skippedPassNumbers,
-      route: this.route,
       activeSegment: (leg ?? pass).segment,
       passNumber: pass.segment.passNumber,
       selectedPassNumber: this.selectedPassNumber,
@@ -301,13 +292,6 @@ export class RouteNavigator implements RouteContext {
     const { offset, segmentStates } = progress;
     if (offset !== this.progress.offset) {
       this.fitPass = createPassFitter(this.model, offset);
-      this.route = {
-        origin: this.route.origin,
-        segments: this.model.segments.map(segment => ({
-          ...segment,
-          points: translatePoints(segment.points, offset),
-        })),
-      };
     }
     if (segmentStates !== this.progress.segmentStates) {
       this.passSummary = summarizePasses(this.model, progress);

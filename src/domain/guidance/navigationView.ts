@@ -1,11 +1,9 @@
-import type { Route, RouteSegment } from '@furrowline/contracts';
+import type { RouteSegment } from '@furrowline/contracts';
 import type { Guidance } from './guidance';
 
 /** What the operator is shown of a route. */
 export interface NavigationView {
-  /** The planned route, translated by the nudge. Only `activeSegment` is clamped to the field. */
-  route: Route | null;
-  /** The segment being steered, or the pass that Start or Resume would take, in the plane of `route`. */
+  /** The segment being steered, or the pass that Start or Resume would take, in the plane of the route. */
   activeSegment: RouteSegment | null;
   /** Number of the active pass; on a connection, of the pass that it leads to. */
   passNumber: number;
@@ -22,7 +20,6 @@ export interface NavigationView {
 }
 
 export const EMPTY_NAVIGATION_VIEW: NavigationView = {
-  route: null,
   activeSegment: null,
   passNumber: 0,
   passCount: 0,

@@ -113,7 +113,7 @@ function fitConnection(
 }
 
 /** Returns the segments between two passes, or null when the operator turns by hand. */
-function connectPasses(
+export function connectPasses(
   model: RouteModel,
   from: FittedPass,
   to: FittedPass,

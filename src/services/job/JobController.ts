@@ -1,4 +1,10 @@
-import type { Job, JobSnapshot, JobState, Track } from '@furrowline/contracts';
+import type {
+  Job,
+  JobSnapshot,
+  JobState,
+  Route,
+  Track,
+} from '@furrowline/contracts';
 import type { StoreApi } from 'zustand/vanilla';
 import type { NavigationView } from '../../domain/guidance/navigationView';
 import type { JobBlocker } from '../../domain/job/blockers';
@@ -30,6 +36,8 @@ export interface JobControllerState extends NavigationView {
   /** Fraction in 0..1 while a job is being planned or opened; otherwise null. */
   loadProgress: number | null;
   job: ActiveJob | null;
+  /** The job's route, shifted by the nudge as far as the field allows. It follows a nudge later than `activeSegment`. */
+  route: Route | null;
   state: JobState | null;
   pauseCause: PauseCause | null;
   /** What would refuse Start or Resume now. Null while `running`. */

@@ -61,6 +61,7 @@ export class JobHost {
     const { store, runner, loading } = this;
     if (runner) {
       this.writer.saveProgress(runner.session);
+      runner.displayedRoute.refreshRoute(runner.session.navigator);
     }
     store.setState(
       buildJobState(
@@ -76,6 +77,7 @@ export class JobHost {
   /** Pauses and releases the job, and cancels any loading. */
   releaseJob(loadController?: AbortController): void {
     this.runner?.pause('operator');
+    this.runner?.displayedRoute.cancelFitting();
     this.runner = null;
     this.loading?.controller.abort();
     this.loading = loadController

@@ -13,6 +13,7 @@ import {
   isSteerableFix,
   type TerminalStatus,
 } from '../terminal/terminalStatus';
+import { DisplayedRoute } from './DisplayedRoute';
 import { Engagement, type EngagementDependencies } from './Engagement';
 import type { JobSession } from './jobSession';
 import type { JobWriter } from './jobStorage';
@@ -33,6 +34,7 @@ export interface JobRunnerDependencies extends EngagementDependencies {
 
 /** Runs the state machine of one job against the terminal, and records its track. */
 export class JobRunner {
+  readonly displayedRoute: DisplayedRoute;
   /** Exists from a tap on Start or Resume until steering ends or is refused. */
   private engagement: Engagement | null = null;
   private position: PlanPosition | null = null;
@@ -42,7 +44,13 @@ export class JobRunner {
   constructor(
     private readonly dependencies: JobRunnerDependencies,
     readonly session: JobSession,
-  ) {}
+  ) {
+    this.displayedRoute = new DisplayedRoute(
+      session.job.snapshot.route,
+      dependencies.onChange,
+      error => dependencies.crashReporter.captureError(error),
+    );
+  }
 
   get isRunning(): boolean {
     return this.session.status.state === 'running';

@@ -9,6 +9,7 @@ export const EMPTY_JOB_STATE: JobControllerState = {
   ...EMPTY_NAVIGATION_VIEW,
   loadProgress: null,
   job: null,
+  route: null,
   state: null,
   pauseCause: null,
   blocker: null,
@@ -49,6 +50,7 @@ export function buildJobState(
   return reuseIfEqual(previous, {
     loadProgress,
     job: session.job,
+    route: runner.displayedRoute.route,
     state,
     pauseCause,
     blocker: isEngageable(state)

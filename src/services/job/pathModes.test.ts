@@ -1,6 +1,7 @@
 import { DEFAULT_PATH_OPTIONS } from '@furrowline/contracts';
 import { JobFixture } from '../../../dev/testing/JobFixture';
 import { buildPosition, buildRectangle } from '../../../dev/testing/records';
+import { createFootprintContainment } from '../../domain/planner';
 
 const FIELD = { boundary: buildRectangle(30, 40) };
 const PRESET = {
@@ -128,6 +129,39 @@ describe('automatic turns', () => {
     );
     expect(excursions).toEqual([]);
   });
+
+  it.each([1.5, -1.5])(
+    'are drawn where they are steered after a nudge of %d m',
+    async offsetM => {
+      const { fixture } = await createObservedJob({ mode: 'auto' });
+      const { controller } = fixture;
+      await fixture.engage();
+      controller.nudgeRoute(offsetM);
+      await fixture.waitUntil(state => state.passNumber > 1);
+      const { route, job } = fixture.state;
+      const { containsPolyline } = createFootprintContainment(
+        fixture.field,
+        route.origin,
+        job.snapshot.vehicle,
+      );
+      expect(
+        route.segments.filter(
+          ({ kind, points, reverse }) =>
+            kind !== 'manual' && !containsPolyline(points, reverse),
+        ),
+      ).toEqual([]);
+
+      for (const kind of ['turn', 'pass']) {
+        await fixture.waitUntil(
+          state => state.passNumber > 2 && state.activeSegment.kind === kind,
+        );
+        expect(route.segments).toContainEqual(fixture.state.activeSegment);
+      }
+      expect(fixture.state.route).toBe(route);
+      controller.resetNudge();
+      expect(fixture.state.route).toBe(job.snapshot.route);
+    },
+  );
 
   it.each([false, true])(
     'resume in the middle of a turn with allowReverse %p',
