@@ -137,7 +137,12 @@ describe('automatic turns', () => {
       const { controller } = fixture;
       await fixture.engage();
       controller.nudgeRoute(offsetM);
-      await fixture.waitUntil(state => state.passNumber > 1);
+      // Fitting yields to real timers, which the virtual clock does not run.
+      await new Promise(resolve =>
+        controller.store.subscribe(
+          (state, previous) => state.route !== previous.route && resolve(),
+        ),
+      );
       const { route, job } = fixture.state;
       const { containsPolyline } = createFootprintContainment(
         fixture.field,
