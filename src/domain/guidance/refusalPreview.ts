@@ -6,10 +6,11 @@ import type { RouteContext } from './nextPass';
 import type { PassEntry } from './passEntry';
 import { type JoinRefusal, selectInitialPlan } from './planSelection';
 
-const MAX_PARKED_SPEED_MPS = 0.05;
 // Beyond the sensor noise of a parked machine.
+const MAX_PARKED_SPEED_MPS = 0.15;
 const MIN_MOVE_M = 0.25;
 const MIN_TURN_DEG = 2;
+const MIN_WHEEL_CHANGE_DEG = 10;
 
 /** Returns why a tap would be refused at `entry`, when that is known before the tap. */
 export type RefusalPreview = (
@@ -20,6 +21,7 @@ export type RefusalPreview = (
 function hasMoved(from: MachineMotion, to: MachineMotion): boolean {
   return (
     computeDistance(from, to) > MIN_MOVE_M ||
+    Math.abs(to.wheelAngleDeg - from.wheelAngleDeg) > MIN_WHEEL_CHANGE_DEG ||
     Math.abs(wrapAngleRad(to.directionRad - from.directionRad)) >
       toRadians(MIN_TURN_DEG)
   );

@@ -15,6 +15,7 @@ import {
 } from '../terminal/TerminalError';
 import type { TerminalService } from '../terminal/TerminalService';
 import type { TerminalStatus } from '../terminal/terminalStatus';
+import { waitForConnection } from '../terminal/waitForConnection';
 import type { JobSession } from './jobSession';
 
 /** A tap that has not led to an engage command by then is void: the operator no longer expects steering. */
@@ -114,18 +115,25 @@ export class Engagement {
   }
 
   private async sendCommands(): Promise<JobBlocker | null> {
-    const { terminal, database } = this.dependencies;
+    const { terminal, database, clock } = this.dependencies;
     const { navigator, current } = this.session;
     const { machine, configurationHash } = current;
     this.configurationHash = configurationHash;
     if (!machine || this.tapStatus?.terminalId !== machine.terminalId) {
       return 'terminalDisconnected';
     }
-    if (
-      this.tapStatus.configurationHash !== configurationHash &&
-      !(await syncMachineConfiguration(terminal, database, machine))
-    ) {
-      return 'settingsRejected';
+    if (this.tapStatus.configurationHash !== configurationHash) {
+      if (!(await syncMachineConfiguration(terminal, database, machine))) {
+        return 'settingsRejected';
+      }
+      // The join must start from a pose that the new antenna offsets and calibration have corrected.
+      await waitForConnection(
+        terminal.store,
+        clock,
+        machine.terminalId,
+        status =>
+          status.configurationHash === configurationHash || !this.isTapValid(),
+      );
     }
     this.assertTapIsValid();
     const plan = navigator.createInitialPlan();
@@ -148,11 +156,21 @@ export class Engagement {
     return current.isFieldEdited && !isPlanInside(navigator.model, plan);
   }
 
+  /** The terminal's time counts too, because the monotonic clock stops while the device sleeps. */
+  private isTapValid(): boolean {
+    const { clock, terminal } = this.dependencies;
+    const { status } = terminal.store.getState();
+    const terminalAgeMs =
+      status && this.tapStatus ? status.timeMs - this.tapStatus.timeMs : 0;
+    return (
+      !this.isCancelled &&
+      clock.getMonotonicTimeMs() <= this.deadlineMs &&
+      terminalAgeMs <= TAP_VALIDITY_MS
+    );
+  }
+
   private assertTapIsValid(): void {
-    if (
-      this.isCancelled ||
-      this.dependencies.clock.getMonotonicTimeMs() > this.deadlineMs
-    ) {
+    if (!this.isTapValid()) {
       throw new TerminalError('engage', 'cancelled');
     }
   }

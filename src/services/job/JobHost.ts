@@ -171,6 +171,7 @@ export class JobHost {
       runner.pause('recordsChanged');
       this.releaseJob();
     } else if (outcome === 'stale' && status.state === 'ready') {
+      runner.pause('recordsChanged');
       await this.loadJob(context => loadNewJob(context, job));
     } else if (!runner.isRunning) {
       this.monitor.selectMachine(runner.session.current.machine);

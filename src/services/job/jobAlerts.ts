@@ -33,6 +33,7 @@ export function startJobAlerts(
     const timeMs = clock.getMonotonicTimeMs();
     if (next.state !== 'running') {
       fixSoundTimeMs = Infinity;
+      crossingTimeMs = -Infinity;
       if (previous.state === 'running') {
         return getDisengagementSound(next);
       }

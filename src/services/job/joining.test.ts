@@ -93,6 +93,23 @@ describe('Start beside an edge', () => {
     expect(edges.overshootM).toBeLessThan(0.1);
   });
 
+  it('joins from the heading that the terminal reports once it has the calibration', async () => {
+    const fixture = await createParkedJob(1.8, 10, 0, {
+      lookAheadM: 12,
+      steeringGain: 0.5,
+    });
+    const { clock, service, machine } = fixture;
+    const calibration = { ...machine.calibration, headingBiasDeg: -6 };
+    await clock.waitFor(
+      service.writeConfiguration({ ...machine, calibration }),
+    );
+    await fixture.moveTo(1.8, 10, 356);
+    const edges = monitorEdges(fixture);
+    await fixture.engage();
+    await fixture.waitForDisengagement();
+    expect(edges.overshootM).toBeLessThan(0.1);
+  });
+
   it('is refused with an alarm while the machine rolls towards the edge', async () => {
     const fixture = await createParkedJob(6, 20, -44, { lookAheadM: 8 });
     fixture.terminal.driveByHand(5, 0);
@@ -122,6 +139,19 @@ describe('the crossing alarm', () => {
     expect(edges.silentOvershootM).toBeLessThan(0.17);
     expect(fixture.state.guidance.predictedCrossing).toBe('boundary');
     expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+
+  it('sounds again after a quick Pause and Resume', async () => {
+    const fixture = await createParkedJob(EDGE_PASS_X, 68, 0);
+    await fixture.engage();
+    await fixture.waitUntil(state => state.guidance.predictedCrossing);
+    fixture.controller.pause();
+    await fixture.clock.advance(300);
+    await fixture.engage();
+    await fixture.waitForDisengagement();
+    expect(fixture.device.sounds.filter(name => name === 'alarm')).toHaveLength(
+      2,
+    );
   });
 
   it('is silent for a machine that drives away from an edge under its implement', async () => {

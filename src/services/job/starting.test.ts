@@ -110,6 +110,39 @@ describe('Start', () => {
     expect(fixture.terminal.isEngaged()).toBe(false);
   });
 
+  it('does not engage after the device has slept since the tap', async () => {
+    const fixture = await createParkedJob();
+    const { clock, device } = fixture;
+    const { getMonotonicTimeMs } = clock;
+    let sleepTimeMs = null;
+    // Only the relaunched app copies the clock that stops.
+    clock.getMonotonicTimeMs = () => sleepTimeMs ?? getMonotonicTimeMs();
+    fixture.killApp();
+    await fixture.launchApp();
+    clock.getMonotonicTimeMs = getMonotonicTimeMs;
+    await fixture.controller.prepareJob(fixture.selection);
+    await fixture.waitForGuidance();
+    device.ports.permissions.requestPermission = () =>
+      new Promise(resolve => clock.setTimeout(() => resolve(true), 10_000));
+
+    sleepTimeMs = getMonotonicTimeMs();
+    expect(await fixture.tapStart()).toBe('engageFailed');
+    expect(fixture.terminal.isEngaged()).toBe(false);
+  });
+
+  it('sounds the alarm when a renamed field replaces the job during the upload', async () => {
+    const fixture = await createParkedJob({
+      linkConditions: { mtu: 23, writeLatencyMs: 30 },
+    });
+    fixture.controller.start();
+    await fixture.clock.advance(40);
+    await fixture.database.fields.update(fixture.field.id, { name: 'South' });
+    await fixture.clock.advance(5000);
+
+    expect(fixture.terminal.isEngaged()).toBe(false);
+    expect(fixture.device.sounds).toEqual(['alarm']);
+  });
+
   it.each(['pause', 'stop', 'closeJob'])(
     'is cancelled by %s during the upload',
     async method => {
