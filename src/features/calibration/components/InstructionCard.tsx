@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import {
   isStepComplete,
@@ -76,7 +77,7 @@ export function InstructionCard({
   }: InstructionStyle = INSTRUCTIONS[name];
   const distance = formatQuantity('distance', runLengthM);
   return (
-    <Card isHighlighted>
+    <Card isHighlighted style={styles.card}>
       <Column align="center" gap="xs" aria-live="polite">
         <Icon name={icon} size={48} color={color} />
         <Text role="heading" variant="heading" isCentered>
@@ -100,3 +101,7 @@ export function InstructionCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

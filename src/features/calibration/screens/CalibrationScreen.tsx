@@ -11,7 +11,6 @@ import { getInstallationKey } from '../../../domain/calibration/invalidation';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { QueryView } from '../../../shared/components/QueryView';
-import { ScrollScreen } from '../../../shared/components/Screen';
 import { Row } from '../../../shared/components/Stack';
 import { useRecord } from '../../../shared/hooks/useRecords';
 import { StepIndicator } from '../../../shared/machines/StepIndicator';
@@ -21,6 +20,7 @@ import { InstructionCard } from '../components/InstructionCard';
 import { LiveValues } from '../components/LiveValues';
 import { ResultCard } from '../components/ResultCard';
 import { TerminalReadiness } from '../components/TerminalReadiness';
+import { WizardLayout } from '../components/WizardLayout';
 import { useCalibrationSession } from '../hooks/useCalibrationSession';
 import { useSaveCalibration } from '../hooks/useSaveCalibration';
 
@@ -60,7 +60,17 @@ function CalibrationWizard({ machine }: { machine: Machine }): ReactElement {
     store.setState(startStep(CALIBRATION_STEPS[index], values));
 
   return (
-    <ScrollScreen
+    <WizardLayout
+      instruction={<InstructionCard store={store} />}
+      readings={
+        <>
+          <LiveValues
+            machine={machine}
+            steerCentreDeg={values.steerCentreDeg}
+          />
+          <ResultCard values={values} />
+        </>
+      }
       footer={
         <Row>
           <Button
@@ -90,9 +100,6 @@ function CalibrationWizard({ machine }: { machine: Machine }): ReactElement {
       {!saveCalibration.isPending && (
         <TerminalReadiness machine={machine} isPositionRequired={!isLastStep} />
       )}
-      <InstructionCard store={store} />
-      <LiveValues machine={machine} steerCentreDeg={values.steerCentreDeg} />
-      <ResultCard values={values} />
-    </ScrollScreen>
+    </WizardLayout>
   );
 }
