@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { computeFieldAreaHa } from '../../../domain/boundary/fieldRings';
 import { isAlreadySaved } from '../../../domain/formats/placement/importSelection';
+import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -81,6 +82,16 @@ export function ItemCard(props: ItemCardProps): ReactElement {
   const { details, warnings } = useItemTexts(props);
   const isSelected = draft.selectedIds.has(item.id);
   const name = draft.getName(item);
+  const closePathButton = 'points' in item && item.points.length > 2 && (
+    <Button
+      variant="secondary"
+      icon="vector-polygon"
+      label={t('import.closePath')}
+      onPress={() => draft.closePath(item)}
+    />
+  );
+  // The button then resolves the warning, so it comes first.
+  const isFieldMissing = draft.placements.get(item.id) === null;
   return (
     <Card testID="import-item" isHighlighted={isSelected} style={styles.card}>
       <Row gap="none">
@@ -120,6 +131,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
               </Text>
             </Row>
           ))}
+          {isExpanded && isFieldMissing && closePathButton}
           {isExpanded && (
             <TextInput
               label={t('common.name')}
@@ -132,6 +144,7 @@ export function ItemCard(props: ItemCardProps): ReactElement {
           {isExpanded && 'points' in item && (
             <PathOptions path={item} draft={draft} />
           )}
+          {isExpanded && !isFieldMissing && closePathButton}
         </Column>
       )}
     </Card>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedPath } from '../../../domain/formats/types';
-import { Button } from '../../../shared/components/Button';
 import { Picker } from '../../../shared/forms/Picker';
 import { SegmentedControl } from '../../../shared/forms/SegmentedControl';
 import type { ImportDraft } from '../hooks/useImportDraft';
@@ -40,14 +39,6 @@ export function PathOptions({ path, draft }: PathOptionsProps): ReactElement {
           }))}
           value={placement.field.id}
           onChange={targetId => draft.setTargetId(path.id, targetId)}
-        />
-      )}
-      {path.points.length > 2 && (
-        <Button
-          variant="secondary"
-          icon="vector-polygon"
-          label={t('import.closePath')}
-          onPress={() => draft.closePath(path)}
         />
       )}
     </>

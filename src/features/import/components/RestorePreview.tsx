@@ -12,6 +12,7 @@ import { restoreBackup } from '../../../services/import/restoreBackup';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconTile } from '../../../shared/components/IconTile';
 import { QueryView } from '../../../shared/components/QueryView';
 import { ScrollScreen } from '../../../shared/components/Screen';
@@ -92,12 +93,28 @@ export function RestorePreview({ backup }: { backup: Backup }): ReactElement {
   function renderPlan(plan: RestorePlan): ReactElement {
     const presentCount = sumCounts(plan, 'presentCount');
     const deletedCount = sumCounts(plan, 'deletedCount');
+    const addedCount = sumCounts(plan, 'addedCount');
+    if (addedCount === 0 && deletedCount === 0) {
+      return (
+        <EmptyState
+          icon="database-check-outline"
+          title={t('import.restore.completeTitle')}
+          message={t('import.restore.completeMessage')}
+        >
+          <Button
+            variant="secondary"
+            label={t('common.close')}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
+      );
+    }
     return (
       <ScrollScreen
         footer={
           <Button
             label={t('import.restore.action')}
-            isDisabled={sumCounts(plan, 'addedCount') === 0}
+            isDisabled={addedCount === 0}
             isLoading={restore.isPending}
             onPress={restore.run}
           />

@@ -58,6 +58,9 @@ export function SourceChooser({
   openFieldId,
 }: SourceChooserProps): ReactElement {
   const { t } = useTranslation();
+  const { result } = source;
+  const isEncodingWrong =
+    result?.kind === 'refusal' && result.error.code === 'wrongEncoding';
   return (
     <ScrollScreen
       footer={
@@ -69,6 +72,7 @@ export function SourceChooser({
       }
     >
       <RefusalBanner source={source} />
+      {isEncodingWrong && <EncodingControl source={source} />}
       <Section title={t('import.fromFiles')}>
         <Card>
           {FORMAT_GROUPS.map(([group, icon]) => (
@@ -85,7 +89,7 @@ export function SourceChooser({
             </Row>
           ))}
         </Card>
-        <EncodingControl source={source} />
+        {!isEncodingWrong && <EncodingControl source={source} />}
       </Section>
       <Section title={t('import.fromAccount')}>
         <EarlierPathRow
