@@ -7,6 +7,7 @@ import { ScrollScreen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useServices } from '../../../shared/context/services';
+import { ExportBackupRow } from '../../../shared/export/BackupRows';
 import { DeletionConfirmation } from '../components/DeletionConfirmation';
 
 export function AccountDeletionScreen(): ReactElement {
@@ -24,6 +25,7 @@ export function AccountDeletionScreen(): ReactElement {
         message={t('auth.deletion.warningMessage')}
       />
       <Text color="secondaryText">{t('auth.deletion.advice')}</Text>
+      <ExportBackupRow />
       {isSteering && (
         <Banner tone="danger" message={t('auth.deletion.stopJobFirst')} />
       )}

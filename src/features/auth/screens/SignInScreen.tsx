@@ -1,5 +1,5 @@
 import { loginRequestSchema } from '@furrowline/contracts';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuth, useAuthState } from '../../../shared/account/auth';
 import { Banner } from '../../../shared/components/Banner';
@@ -17,7 +17,7 @@ import { useAuthAction } from '../hooks/useAuthAction';
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const auth = useAuth();
   const { isSessionExpired, lastEmail, orphanedAccounts } = useAuthState();
   const action = useAuthAction();
@@ -25,6 +25,9 @@ export function SignInScreen({
     email: lastEmail ?? '',
     password: '',
   });
+  const { clearErrors } = form;
+  // A validation message keeps the language in which it was created.
+  useEffect(() => clearErrors(), [clearErrors, i18n.language]);
 
   function submitForm(): void {
     void action.run(form.handleSubmit(auth.signIn));
