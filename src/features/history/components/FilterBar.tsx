@@ -67,7 +67,7 @@ function FilterPickers({ filter }: { filter: HistoryFilter }): ReactElement {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const { jobFilter, period, range, setPeriod } = filter;
   return (
-    <Row align="flex-end">
+    <Row align="flex-start">
       <RecordFilter
         label={t('history.machine')}
         records={useMachines().data}
