@@ -37,6 +37,12 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
   );
 }
 
+/** After a rotation to one column, FlashList keeps each grid row's height as `minHeight`. */
+function SingleColumnCell({ style, ...props }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <Cell {...props} style={[style, styles.singleColumnCell]} />;
+}
+
 /**
  * A recycling list of cards, in two columns on a landscape tablet. A covered
  * screen has no height, where FlashList would mount every row, so the list
@@ -58,8 +64,6 @@ export function CardList<T extends { id: string }>({
   const columnCount = numColumns ?? (isTablet && isLandscape ? 2 : 1);
   return (
     <FlashList
-      // After a rotation to one column, FlashList would keep the grid's row heights.
-      key={columnCount}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => (
@@ -67,7 +71,7 @@ export function CardList<T extends { id: string }>({
           <CardCellContext value>{renderCard(item)}</CardCellContext>
         </View>
       )}
-      CellRendererComponent={Cell}
+      CellRendererComponent={columnCount > 1 ? Cell : SingleColumnCell}
       drawDistance={DRAW_DISTANCE}
       numColumns={columnCount}
       initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
@@ -88,5 +92,6 @@ export function CardList<T extends { id: string }>({
 const useStyles = createStyles(({ spacing }) => ({
   content: { padding: spacing.md - spacing.xs },
   cell: { padding: spacing.xs },
+  singleColumnCell: { minHeight: 0 },
   cardCell: { flexGrow: 1, padding: spacing.xs },
 }));
