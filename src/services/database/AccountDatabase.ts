@@ -14,8 +14,8 @@ import type { Unsubscribe } from '../../platform/ports/common';
 import type { Replica } from './replica/Replica';
 
 export type TableName = Resource;
-/** Stored values that are not records: snapshots by job id, and local values by key. */
-export type ValueTableName = 'snapshots' | 'localValues';
+/** Stored values that are not records: snapshots and tracks by job id, and local values by key. */
+export type ValueTableName = 'snapshots' | 'tracks' | 'localValues';
 
 /** A record before it is stored. The repository generates `id` when it is absent. */
 export type NewRecord<T> = Omit<T, keyof BaseRecord> & { id?: string };
@@ -143,7 +143,7 @@ export interface AccountDatabase {
   insertBatch(batch: RecordBatch): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */
   subscribe(listener: (table: TableName) => void): Unsubscribe;
-  /** Reports each committed write of a value. Deletions are not reported. */
+  /** Reports each committed write of a value. Deletions and recorded track points are not reported. */
   subscribeToValues(
     listener: (table: ValueTableName, key: string) => void,
   ): Unsubscribe;

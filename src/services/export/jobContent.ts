@@ -13,19 +13,22 @@ interface JobContent {
   track: Track;
   /** False when a part that another device recorded has not been uploaded, or could not be fetched. */
   isComplete: boolean;
+  isDownloadFailed: boolean;
 }
 
-/** Fetches what this device lacks of a job, unless the backend cannot be reached. */
+/** Fetches what this device lacks of a job. Resolves to false when the backend does not provide it. */
 export async function tryDownloadJob(
   { sync }: JobSource,
   jobId: string,
-): Promise<void> {
+): Promise<boolean> {
   try {
     await sync.downloadJob(jobId);
+    return true;
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
     }
+    return false;
   }
 }
 
@@ -33,11 +36,11 @@ export async function loadJobContent(
   source: JobSource,
   { id: jobId, trackPointCount }: Job,
 ): Promise<JobContent> {
-  await tryDownloadJob(source, jobId);
+  const isDownloadFailed = !(await tryDownloadJob(source, jobId));
   const [snapshot, track] = await Promise.all([
     source.database.jobs.getSnapshot(jobId),
     source.database.tracks.readTrack(jobId),
   ]);
   const isComplete = snapshot !== null && track.pointCount >= trackPointCount;
-  return { snapshot, track, isComplete };
+  return { snapshot, track, isComplete, isDownloadFailed };
 }

@@ -1,4 +1,4 @@
-import type { BaseRecord } from '@furrowline/contracts';
+import type { BaseRecord, Job } from '@furrowline/contracts';
 import {
   formatBackupLine,
   type BackupEntry,
@@ -12,6 +12,13 @@ import {
 import { loadJobContent, type JobSource } from './jobContent';
 
 const FLUSH_LENGTH = 256 * 1024;
+/** Jobs that are downloaded concurrently, and held in memory together. */
+const JOB_BATCH_SIZE = 8;
+/** Bounds the wait for an unreachable backend, where each download can take a whole timeout. */
+export const MAX_FAILED_DOWNLOAD_COUNT = 2 * JOB_BATCH_SIZE;
+const NO_DOWNLOADS: JobSource['sync'] = {
+  downloadJob: () => Promise.resolve(),
+};
 
 export interface BackupOptions extends RunTaskOptions {
   createdAt: string;
@@ -37,10 +44,49 @@ async function listWithReferenced<T extends BaseRecord>(
   return [...tombstones.filter(record => record !== null), ...records];
 }
 
+async function writeJobs(
+  { database, sync }: JobSource,
+  jobs: Job[],
+  writeEntry: (entry: BackupEntry) => Promise<void>,
+  { signal, onProgress }: RunTaskOptions,
+): Promise<BackupResult> {
+  let incompleteJobCount = 0;
+  let failedDownloadCount = 0;
+  for (let start = 0; start < jobs.length; start += JOB_BATCH_SIZE) {
+    const batch = jobs.slice(start, start + JOB_BATCH_SIZE);
+    const source = {
+      database,
+      sync:
+        failedDownloadCount < MAX_FAILED_DOWNLOAD_COUNT ? sync : NO_DOWNLOADS,
+    };
+    const contents = await Promise.all(
+      batch.map(job => loadJobContent(source, job)),
+    );
+    for (const [index, content] of contents.entries()) {
+      const { snapshot, track } = content;
+      if (signal?.aborted) {
+        throw new TaskAbortedError();
+      }
+      if (snapshot) {
+        await writeEntry({
+          type: 'job',
+          record: batch[index],
+          snapshot,
+          track,
+        });
+      }
+      incompleteJobCount += Number(!content.isComplete);
+      failedDownloadCount += Number(content.isDownloadFailed);
+      onProgress?.((start + index + 1) / jobs.length);
+    }
+  }
+  return { incompleteJobCount };
+}
+
 /** Writes the whole account. */
 export async function writeBackup(
   source: JobSource,
-  { createdAt, appendText, signal, onProgress }: BackupOptions,
+  { createdAt, appendText, ...options }: BackupOptions,
 ): Promise<BackupResult> {
   const { database } = source;
   let pendingText = '';
@@ -75,25 +121,9 @@ export async function writeBackup(
   for (const record of paths) {
     await writeEntry({ type: 'path', record });
   }
-  let incompleteJobCount = 0;
-  for (const [index, record] of jobs.entries()) {
-    const { snapshot, track, isComplete } = await loadJobContent(
-      source,
-      record,
-    );
-    if (signal?.aborted) {
-      throw new TaskAbortedError();
-    }
-    if (snapshot) {
-      await writeEntry({ type: 'job', record, snapshot, track });
-    }
-    if (!isComplete) {
-      incompleteJobCount++;
-    }
-    onProgress?.((index + 1) / jobs.length);
-  }
+  const result = await writeJobs(source, jobs, writeEntry, options);
   await writeEntry({ type: 'trailer', entryCount });
-  return { incompleteJobCount };
+  return result;
 }
 
 /** Writes what this device holds of an account that is not signed in. */
@@ -102,6 +132,7 @@ export async function writeLocalBackup(
   options: BackupOptions,
 ): Promise<BackupResult> {
   const database = await openAccountDatabase(databaseOptions);
-  const sync = { downloadJob: () => Promise.resolve() };
-  return writeBackup({ database, sync }, options).finally(database.close);
+  return writeBackup({ database, sync: NO_DOWNLOADS }, options).finally(
+    database.close,
+  );
 }

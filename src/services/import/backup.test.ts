@@ -10,7 +10,7 @@ import {
   buildTrack,
 } from '../../../dev/testing/records';
 import { ApiError } from '../api/ApiError';
-import { writeBackup } from '../export/writeBackup';
+import { MAX_FAILED_DOWNLOAD_COUNT, writeBackup } from '../export/writeBackup';
 import { readBackup } from './readBackup';
 import { restoreBackup } from './restoreBackup';
 
@@ -169,4 +169,16 @@ test('keeps and counts a job whose track is incomplete', async () => {
   expect(
     (await readBackup(createPickedFile('a.jsonl', text))).jobs,
   ).toHaveLength(2);
+});
+
+test('an export stops downloading from an unreachable backend, and keeps every local job', async () => {
+  const jobCount = 3 * MAX_FAILED_DOWNLOAD_COUNT;
+  const { database } = await createAccount({ jobCount, pointCount: 2 });
+  const downloadJob = jest.fn(() =>
+    Promise.reject(new ApiError({ code: 'network', message: 'Timeout' })),
+  );
+  expect(await exportText(database, downloadJob)).toEqual(
+    await exportText(database),
+  );
+  expect(downloadJob).toHaveBeenCalledTimes(MAX_FAILED_DOWNLOAD_COUNT);
 });

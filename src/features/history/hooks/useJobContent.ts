@@ -38,7 +38,7 @@ export function useJobContent({
     ({ jobs }) => jobs.getSnapshot(id),
   );
   const trackQuery = useQuery({
-    queryKey: ['jobs', 'trackView', id, trackPointCount],
+    queryKey: ['tracks', 'value', id, trackPointCount],
     async queryFn() {
       const track = await database.tracks.readTrack(id);
       return {
@@ -47,9 +47,6 @@ export function useJobContent({
         passErrors: computePassErrors(track),
       };
     },
-    // Points never change, so a whole track is not read again when a job is edited.
-    staleTime: ({ state }) =>
-      state.data?.pointCount === trackPointCount ? 'static' : 0,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -42,7 +42,6 @@ export async function saveDownloadedSnapshot(
   const job = await readReplicaRecord(transaction, { resource: 'jobs', id });
   if (job?.record.deletedAt === null && revision > job.snapshotRevision) {
     writeSnapshot(transaction, id, revision, snapshot);
-    transaction.changedResources.add('jobs');
   }
 }
 
@@ -60,6 +59,6 @@ export async function saveDownloadedChunks(
   const newChunks = trimTrackChunks(chunks, job.pointCount);
   if (newChunks[0]?.firstSequenceNumber === job.pointCount) {
     insertChunks(transaction, id, newChunks);
-    transaction.changedResources.add('jobs');
+    transaction.writtenValues.push(['tracks', id]);
   }
 }
