@@ -173,3 +173,27 @@ test('local values and recordings stay out of the outbox', async () => {
   expect(await recordings.readPoints('curve')).toEqual([]);
   expect(await database.replica.listOutbox()).toEqual([]);
 });
+
+test('the field list follows each commit, and unchanged fields keep their identity', async () => {
+  const { fields } = database;
+  await database.insertBatch({
+    fields: ['A', 'B', 'C'].map(name => buildField({ name })),
+  });
+  const [unchanged, renamed, deleted] = await fields.list();
+
+  await Promise.all([
+    fields.update(renamed.id, { name: 'D' }),
+    fields.list(),
+    fields.update(renamed.id, { name: 'E' }),
+    fields.delete(deleted.id),
+    fields.create(buildField({ name: 'F' })),
+  ]);
+  isStorageFull = true;
+  await expect(fields.update(unchanged.id, { name: 'G' })).rejects.toThrow(
+    /full/,
+  );
+
+  const list = await fields.list();
+  expect(list.map(({ name }) => name)).toEqual(['A', 'E', 'F']);
+  expect(list[0]).toBe(unchanged);
+});

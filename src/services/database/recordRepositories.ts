@@ -6,6 +6,7 @@ import {
   type Resource,
 } from '@furrowline/contracts';
 import type { PathRepository, RecordRepository } from './AccountDatabase';
+import { createCachedLister } from './listCache';
 import {
   listLiveRecords,
   readLocalRecord,
@@ -82,6 +83,7 @@ export function createFieldRepository(
 ): RecordRepository<Field> {
   return {
     ...createRecordRepository(store, 'fields'),
+    list: createCachedLister(store, 'fields'),
     delete: id =>
       store.runTransaction(async transaction => {
         const paths = await transaction.select<{ id: string }>(

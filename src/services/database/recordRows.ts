@@ -13,6 +13,9 @@ export interface LocalRecord<R extends Resource = Resource> {
   vectors: RecordVectors;
 }
 
+export const LIVE_OLDEST_FIRST =
+  'deleted_at IS NULL ORDER BY created_at, rowid';
+
 const INDEX_COLUMNS: {
   [R in Resource]: (record: RecordByResource[R]) => SqlRow;
 } = {
@@ -69,7 +72,7 @@ export function listLiveRecords<R extends Resource>(
 ): Promise<RecordByResource[R][]> {
   return selectJson(
     reader,
-    `SELECT data FROM ${resource} WHERE deleted_at IS NULL ORDER BY created_at, rowid`,
+    `SELECT data FROM ${resource} WHERE ${LIVE_OLDEST_FIRST}`,
   );
 }
 

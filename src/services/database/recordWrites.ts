@@ -71,7 +71,7 @@ export function insertRecords<R extends Resource>(
     resource,
     records.map(record => record.id),
   );
-  transaction.changedResources.add(resource);
+  records.forEach(({ id }) => transaction.markChanged(resource, id));
   return records;
 }
 
@@ -129,7 +129,7 @@ export function replaceRecord<R extends Resource>(
 ): void {
   upsertRows(transaction, resource, [convertRecordToRow(resource, local)]);
   addToOutbox(transaction, resource, [local.record.id]);
-  transaction.changedResources.add(resource);
+  transaction.markChanged(resource, local.record.id);
 }
 
 /** Throws when a name of `candidates` repeats among them or belongs to another live machine. */

@@ -21,13 +21,13 @@ export interface SqlReader {
 export interface Transaction extends SqlReader {
   /** The start of the transaction, as an ISO timestamp. */
   timestamp: string;
-  /** Resources whose subscribers are notified after the commit. */
-  changedResources: Set<Resource>;
   /** Values whose subscribers are notified after the commit. */
   writtenValues: SqlStoreEvents['valueWrite'][];
   /** Set by a task that changes how data is stored, but not what a reader sees. */
   isSilent: boolean;
   addStatement(sql: string, parameters?: SqlValue[]): void;
+  /** Notifies the subscribers of `resource` after the commit. */
+  markChanged(resource: Resource, id: string): void;
   /** Returns `vectors` after an edit of `groups` on this device. */
   stampEdit(vectors: RecordVectors, groups: string[]): RecordVectors;
 }
@@ -35,7 +35,7 @@ export interface Transaction extends SqlReader {
 export type LocalEditKind = 'record' | 'trackPoint';
 
 interface SqlStoreEvents {
-  change: [resource: Resource];
+  change: [resource: Resource, ids: Set<string>];
   valueWrite: [table: ValueTableName, key: string];
   /** This device has committed something that the backend lacks. */
   localEdit: [kind: LocalEditKind];
@@ -71,16 +71,19 @@ export function createSqlStore(
   ): Promise<T> {
     const timeMs = clock.getWallTimeMs();
     const statements: SqlStatement[] = [];
-    const changedResources = new Set<Resource>();
+    const changedIds = new Map<Resource, Set<string>>();
     let hasLocalEdit = false;
     const transaction: Transaction = {
       select,
       isSilent: false,
-      changedResources,
       writtenValues: [],
       timestamp: new Date(timeMs).toISOString(),
       addStatement(sql, parameters = []) {
         statements.push([sql, parameters]);
+      },
+      markChanged(resource, id) {
+        const ids = changedIds.get(resource) ?? new Set();
+        changedIds.set(resource, ids.add(id));
       },
       stampEdit(vectors, groups) {
         hasLocalEdit = true;
@@ -94,7 +97,9 @@ export function createSqlStore(
       await connection.executeBatch(statements);
     }
     if (!transaction.isSilent) {
-      changedResources.forEach(resource => events.emit('change', resource));
+      changedIds.forEach((ids, resource) =>
+        events.emit('change', resource, ids),
+      );
       transaction.writtenValues.forEach(value =>
         events.emit('valueWrite', ...value),
       );

@@ -110,7 +110,7 @@ export async function applyRemoteRecords(
       remote_state: JSON.stringify(remote),
     });
     if (!local || isVisibleChange(local, merged.record, remote)) {
-      transaction.changedResources.add(resource);
+      transaction.markChanged(resource, id);
     }
     if (local && !getUploadStep(resource, { ...local, ...merged, remote })) {
       settledIds.push(id);
