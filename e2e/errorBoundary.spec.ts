@@ -17,6 +17,7 @@ test('a rendering error ends steering, is reported, and can be retried', async (
   // The formatter throws on an unknown unit.
   await setPreferences(page, { areaUnit: 'unknown' });
   await expect(getText(page, 'Something went wrong')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Take the wheel');
   await expect.poll(() => callTerminal(page, 'isEngaged')).toBe(false);
   expect(await getDeviceEvents(page, 'sound')).toContain('alarm');
   expect(await getDeviceEvents(page, 'error')).not.toEqual([]);

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,7 +7,6 @@ import { DialogJobBanners } from '../features/drive';
 import { useAuth } from '../shared/account/auth';
 import { Button } from '../shared/components/Button';
 import { DialogBannerContext } from '../shared/components/Dialog';
-import { EmptyState } from '../shared/components/EmptyState';
 import { LoadFailure } from '../shared/components/LoadFailure';
 import { LoadingState } from '../shared/components/LoadingState';
 import { FeedbackProvider } from '../shared/context/feedback';
@@ -15,6 +14,7 @@ import { usePlatform } from '../shared/context/platform';
 import { ServicesProvider } from '../shared/context/services';
 import { createStyles, useTheme } from '../shared/context/theme';
 import { AccountView } from './AccountView';
+import { CrashView } from './CrashView';
 import type { Session } from './createSession';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -26,9 +26,12 @@ function SessionView({ session }: { session: Session }): ReactElement {
   if (account) {
     return <AccountView account={account} />;
   }
-  if (status === 'failed') {
+  if (status === 'failed' || status === 'appOutdated') {
     return (
-      <LoadFailure onRetry={session.retry}>
+      <LoadFailure
+        isAppOutdated={status === 'appOutdated'}
+        onRetry={session.retry}
+      >
         <Button
           variant="link"
           label={t('settings.signOut.action')}
@@ -46,7 +49,6 @@ function SessionView({ session }: { session: Session }): ReactElement {
 
 /** Clears the status bar and the side insets for every screen, and catches their errors. */
 export function AppFrame({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const isDark = useTheme().name === 'dark';
   const { crashReporter, sound } = usePlatform();
@@ -57,6 +59,7 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
     </ServicesProvider>
   );
 
+  const [wasSteering, setWasSteering] = useState(false);
   const pauseJob = useCallback(() => {
     const { jobController } = session.store.getState().account?.services ?? {};
     const isRunning = jobController?.store.getState().state === 'running';
@@ -64,6 +67,7 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
     jobController?.pause();
     if (isRunning) {
       sound.playSound('alarm');
+      setWasSteering(true);
     }
   }, [session, sound]);
 
@@ -82,13 +86,13 @@ export function AppFrame({ session }: { session: Session }): ReactElement {
         <ErrorBoundary
           onError={handleError}
           renderFallback={retry => (
-            <EmptyState
-              icon="alert-circle-outline"
-              title={t('common.crash.title')}
-              message={t('common.crash.message')}
-            >
-              <Button isLarge label={t('common.retry')} onPress={retry} />
-            </EmptyState>
+            <CrashView
+              wasSteering={wasSteering}
+              onRetry={() => {
+                setWasSteering(false);
+                retry();
+              }}
+            />
           )}
         >
           <DialogBannerContext value={dialogBanners}>

@@ -1,16 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AuthService } from '../services/auth/createAuthService';
+import { UnsupportedSchemaVersionError } from '../services/database/errors';
 import type { OpenedAccount } from './openAccount';
 
 export interface SessionState {
-  status: 'loading' | 'signedOut' | 'failed' | 'ready';
+  /** `appOutdated`: a later app version wrote the account's database. */
+  status: 'loading' | 'signedOut' | 'failed' | 'appOutdated' | 'ready';
   /** Set while `status` is `ready`. */
   account: OpenedAccount | null;
 }
 
 export interface Session {
   store: Omit<StoreApi<SessionState>, 'setState'>;
-  /** Opens the account again after `failed`. */
+  /** Opens the account again after a failure. */
   retry(): void;
 }
 
@@ -50,11 +52,17 @@ export function createSession({
   }
 
   async function loadAccount(accountId: string): Promise<void> {
+    let status: SessionState['status'] = 'ready';
     try {
       openedAccount = await openAccount(accountId);
+    } catch (error) {
+      status =
+        error instanceof UnsupportedSchemaVersionError
+          ? 'appOutdated'
+          : 'failed';
+      throw error;
     } finally {
       if (getAccountId() === accountId) {
-        const status = openedAccount ? 'ready' : 'failed';
         store.setState({ status, account: openedAccount });
       }
     }

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 import { createStore } from 'zustand/vanilla';
+import { UnsupportedSchemaVersionError } from '../services/database/errors';
 import { createSession } from './createSession';
 import { signOutWhenExpired } from './signOutWhenExpired';
 
@@ -61,6 +62,13 @@ test('an account that fails to open can be retried', async () => {
   session.retry();
   await flushPromises();
   expect(session.store.getState().status).toBe('ready');
+});
+
+test('a database from a later version is told apart from other failures', async () => {
+  const { session, openAccount } = startSession(createAuth('a'));
+  openAccount.mockRejectedValueOnce(new UnsupportedSchemaVersionError(9, 1));
+  await flushPromises();
+  expect(session.store.getState().status).toBe('appOutdated');
 });
 
 test('an expired session ends only after the job pauses and its points are stored', () => {
