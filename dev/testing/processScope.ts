@@ -43,7 +43,7 @@ export function createProcessScope(
       localValues: guardRepository(database.localValues),
       storageReserve: guardRepository(database.storageReserve),
       subscribe: listener =>
-        database.subscribe(table => isAlive && listener(table)),
+        database.subscribe((...change) => isAlive && listener(...change)),
     },
     kill: () => (isAlive = false),
   };

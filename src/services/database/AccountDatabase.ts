@@ -142,7 +142,9 @@ export interface AccountDatabase {
   /** Stores every record of `batch` in one transaction, or none. */
   insertBatch(batch: RecordBatch): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */
-  subscribe(listener: (table: TableName) => void): Unsubscribe;
+  subscribe(
+    listener: (table: TableName, ids: Set<string>) => void,
+  ): Unsubscribe;
   /** Reports each committed write of a value. Deletions and recorded track points are not reported. */
   subscribeToValues(
     listener: (table: ValueTableName, key: string) => void,

@@ -84,7 +84,7 @@ test('an invalid or failed write stores neither the record nor an outbox entry',
   expect(await database.replica.listOutbox()).toEqual([
     { resource: 'fields', id: field.id },
   ]);
-  expect(listener.mock.calls).toEqual([['fields']]);
+  expect(listener.mock.calls).toEqual([['fields', new Set([field.id])]]);
 });
 
 test('simultaneous updates of different attributes both apply', async () => {
