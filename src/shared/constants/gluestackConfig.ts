@@ -42,7 +42,7 @@ const components = {
     },
   },
   InputField: { theme: { color: '$text', _web: { outlineWidth: 0 } } },
-  Progress: { theme: { backgroundColor: '$border' } },
+  Progress: { theme: { backgroundColor: '$progressTrack' } },
   ProgressFilledTrack: { theme: { backgroundColor: '$accentText' } },
 };
 

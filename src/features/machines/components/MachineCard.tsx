@@ -29,13 +29,16 @@ export function MachineCard({
         <IconTile icon={MACHINE_ICONS[machine.type]} />
         <Column isFlexible gap="none">
           <Text variant="subheading">{machine.name}</Text>
-          <Text variant="caption" color="secondaryText">
-            {[
-              t(`machines.type.${machine.type}`),
-              formatQuantity('dimension', machine.implementWidthM),
-              machine.terminalId,
-            ].join(' · ')}
-          </Text>
+          {/* Two texts, so that a line never breaks at the ID's hyphen. */}
+          <Row isWrapping gap="xs">
+            <Text variant="caption" color="secondaryText">
+              {t(`machines.type.${machine.type}`)} ·{' '}
+              {formatQuantity('dimension', machine.implementWidthM)} ·
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {machine.terminalId}
+            </Text>
+          </Row>
         </Column>
         {onPress && <Icon name="chevron-right" color="secondaryText" />}
       </Row>
