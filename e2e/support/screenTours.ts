@@ -158,7 +158,12 @@ async function tourSupport(page, inspect) {
 async function tourSettings(page, inspect) {
   await press(page, 'Settings');
   await inspect('settings');
-  for (const name of ['Sync', 'Offline maps', 'Delete account']) {
+  for (const name of [
+    'Sync',
+    'Offline maps',
+    'Restore backup',
+    'Delete account',
+  ]) {
     await pressRow(page, name);
     await expect(page.getByRole('heading', { name }).first()).toBeVisible();
     await inspect(name);

@@ -94,7 +94,7 @@ export function RestoreBackupRow(): ReactElement {
     <ListRow
       icon="database-import-outline"
       title={t('export.backup.restore')}
-      onPress={() => navigation.navigate('Import')}
+      onPress={() => navigation.navigate('Restore')}
     />
   );
 }

@@ -26,6 +26,7 @@ export type StackParamList = {
   FieldEditor: { fieldId?: string } | undefined;
   PathEditor: { fieldId: string; mode: PathMode; pathId?: string };
   Import: { fieldId?: string } | undefined;
+  Restore: undefined;
   JobDetail: { jobId: string };
   Manual: { itemId: string };
   Settings: undefined;

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeImportError } from '../../../services/import/importMessages';
-import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Icon, type IconName } from '../../../shared/components/Icon';
@@ -12,6 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import type { ImportSource } from '../hooks/useImportSource';
 import { EarlierPathRow } from './EarlierPathRow';
 import { EncodingControl } from './EncodingControl';
+import { RefusalBanner } from './RefusalBanner';
 
 const FORMAT_GROUPS = [
   ['lines', 'vector-polyline'],
@@ -19,34 +18,6 @@ const FORMAT_GROUPS = [
   ['guidance', 'tractor'],
   ['backup', 'database-import-outline'],
 ] as const satisfies [string, IconName][];
-
-function RefusalBanner({
-  source,
-}: {
-  source: ImportSource;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  if (source.result?.kind !== 'refusal') {
-    return null;
-  }
-  const { error } = source.result;
-  const { fileName } = error.location;
-  const assumeWgs84 = {
-    label: t('import.assumeWgs84'),
-    onPress: () => source.changeOptions({ assumeWgs84: true }),
-  };
-  return (
-    <Banner
-      testID="import-error"
-      tone="danger"
-      title={
-        fileName ? t('import.fileRefused', { fileName }) : t('import.refused')
-      }
-      message={describeImportError(error, t)}
-      action={error.code === 'missingProjection' ? assumeWgs84 : undefined}
-    />
-  );
-}
 
 interface SourceChooserProps {
   source: ImportSource;

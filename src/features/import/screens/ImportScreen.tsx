@@ -5,12 +5,15 @@ import { ScrollScreen } from '../../../shared/components/Screen';
 import { ProgressCard } from '../../../shared/export/ProgressCard';
 import { useFields } from '../../../shared/hooks/useRecords';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { BackupChooser } from '../components/BackupChooser';
 import { ImportPreview } from '../components/ImportPreview';
 import { RestorePreview } from '../components/RestorePreview';
 import { SourceChooser } from '../components/SourceChooser';
 import { useImportSource } from '../hooks/useImportSource';
 
-export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
+export function ImportScreen({
+  route,
+}: ScreenProps<'Import' | 'Restore'>): ReactElement {
   const { t } = useTranslation();
   const source = useImportSource();
   const fieldsQuery = useFields();
@@ -46,5 +49,9 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
       </QueryView>
     );
   }
-  return <SourceChooser source={source} openFieldId={openFieldId} />;
+  return route.name === 'Restore' ? (
+    <BackupChooser source={source} />
+  ) : (
+    <SourceChooser source={source} openFieldId={openFieldId} />
+  );
 }
