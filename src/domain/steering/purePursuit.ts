@@ -8,6 +8,8 @@ const LATERAL_ACCELERATION_MPS2 = 0.3;
 const PREVIEW_TIME_S = 0.4;
 const MIN_PREVIEW_M = 0.15;
 const MIN_LOOK_AHEAD_M = 0.8;
+/** Per unit of gain. With less, the wheels reach their rate limit and the machine weaves. */
+const MIN_LOOK_AHEAD_TIME_S = 0.6;
 const MAX_APPROACH_ANGLE_RAD = toRadians(35);
 /** The machine almost stops while its wheels are this far from their target. */
 const STOP_WHEEL_ERROR_DEG = 20;
@@ -63,7 +65,9 @@ export function computePursuitControls(
   );
   const lookAheadM = Math.max(
     MIN_LOOK_AHEAD_M,
-    settings.lookAheadM * (speedLimitMps / maxSpeedMps) ** 2,
+    MIN_LOOK_AHEAD_TIME_S * speedMps * settings.steeringGain,
+    settings.lookAheadM *
+      (Math.max(speedLimitMps, speedMps) / maxSpeedMps) ** 2,
   );
   const approachAngleRad = clamp(
     Math.atan2(location.crossTrackM, lookAheadM),

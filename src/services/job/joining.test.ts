@@ -199,3 +199,19 @@ describe('a nudge beside an edge', () => {
     expect(fixture.getPosition().x).toBeCloseTo(3.6, 1);
   });
 });
+
+it.each([
+  { steeringGain: 5, lookAheadM: 1, maxSpeedKmh: 15 },
+  { steeringGain: 2.6, lookAheadM: 2.7, maxSpeedKmh: 14 },
+])(
+  'does not weave along an edge with the throttle held and settings %j',
+  async settings => {
+    const fixture = await createParkedJob(EDGE_PASS_X, 5, 0, settings);
+    const edges = monitorEdges(fixture);
+    fixture.terminal.setThrottle(settings.maxSpeedKmh);
+    expect(await fixture.tapStart()).toBeNull();
+    await fixture.waitForDisengagement();
+    expect(fixture.state.pauseCause).toBe('endOfPass');
+    expect(edges.overshootM).toBeLessThan(0.1);
+  },
+);
