@@ -219,3 +219,31 @@ test('a path opened from its field overrides the suggestion, and a planning erro
   await selectJob(page, { Machine: 'Test tractor' });
   await expectJobState(page, 'Ready');
 });
+
+test('a planning error is explained when the field changes during planning', async ({
+  page,
+}) => {
+  const farm = buildFarm({ passCount: 0 });
+  await seedRecords(page, farm);
+  await page.evaluate(() => {
+    const { routePlanner } = window.furrowlineDev.services;
+    const { getPlan } = routePlanner;
+    const resumption = new Promise(resolve => {
+      window.resumePlanning = resolve;
+    });
+    routePlanner.getPlan = (...args) => resumption.then(() => getPlan(...args));
+  });
+  await openTab(page, 'Drive');
+  await expect.poll(() => getJobValue(page, 'loadProgress')).toBe(0);
+
+  await page.evaluate(
+    id =>
+      window.furrowlineDev.services.database.fields.update(id, {
+        name: 'Renamed',
+      }),
+    farm.fields[0].id,
+  );
+  await expect(getButton(page, 'Field: Renamed')).toBeVisible();
+  await page.evaluate(() => window.resumePlanning());
+  await expect(page.getByRole('alert')).toContainText('do not fit');
+});

@@ -60,15 +60,15 @@ export function useJobPreparation(records: SelectedRecords): JobPreparation {
     }
     jobController
       .prepareJob(selection)
+      .finally(() => {
+        if (pendingSelection.current === selection) {
+          pendingSelection.current = null;
+        }
+      })
       .catch((cause: Error) => {
         setFailure({ records, error: cause });
         if (!(cause instanceof PlanningError)) {
           crashReporter.captureError(cause);
-        }
-      })
-      .finally(() => {
-        if (pendingSelection.current === selection) {
-          pendingSelection.current = null;
         }
       });
   }, [
@@ -76,6 +76,8 @@ export function useJobPreparation(records: SelectedRecords): JobPreparation {
     isLoadingJob,
     records,
     heldSelection,
+    // A failure for earlier `records` sets no `error`, so the job is prepared again.
+    failure,
     jobController,
     crashReporter,
   ]);
