@@ -97,6 +97,22 @@ test('jobs are filtered with their totals, and exported as filtered', async ({
   expect(await getPagingDirections(page)).toEqual(['none']);
 });
 
+test('the filter "Today" follows a change of date', async ({ page }) => {
+  await seedJobs(page);
+  await openTab(page, 'History');
+  await selectOptions(page, { Date: 'Today' });
+  await expect(page.getByTestId('job-card')).toHaveCount(1);
+
+  await openTab(page, 'Fields');
+  await page.evaluate(() => {
+    const { clock } = window.furrowlineDev.app.platform;
+    const { getWallTimeMs } = clock;
+    clock.getWallTimeMs = () => getWallTimeMs() + 24 * 60 * 60 * 1000;
+  });
+  await openTab(page, 'History');
+  await expect(getButton(page, 'Show all jobs')).toBeVisible();
+});
+
 test('a job is annotated, exported and deleted', async ({ page }) => {
   await seedJobs(page);
   await openLatestJob(page);

@@ -11,10 +11,10 @@ import { Dialog } from '../../../shared/components/Dialog';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { usePlatform } from '../../../shared/context/platform';
 import { createStyles, useTheme } from '../../../shared/context/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { formatDateRange } from '../formatDateRange';
+import { useTodayMs } from '../hooks/useTodayMs';
 import { FullScreenDialog } from './FullScreenDialog';
 import { MonthGrid } from './MonthGrid';
 
@@ -33,7 +33,7 @@ export function DateRangeDialog({
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
-  const todayMs = usePlatform().clock.getWallTimeMs();
+  const todayMs = useTodayMs();
   const Frame = useTheme().isTablet ? Dialog : FullScreenDialog;
   const [month, setMonth] = useState(() =>
     startOfMonth(initialRange?.firstDay ?? todayMs),

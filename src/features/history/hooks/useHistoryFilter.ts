@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { startOfDay } from 'date-fns/startOfDay';
 import {
   resolvePreset,
   toStartTimeBounds,
@@ -7,8 +6,8 @@ import {
   type PeriodPreset,
 } from '../../../domain/history/period';
 import type { JobFilter } from '../../../services/database/AccountDatabase';
-import { usePlatform } from '../../../shared/context/platform';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useTodayMs } from './useTodayMs';
 
 export type Period = PeriodPreset | DateRange | null;
 
@@ -29,14 +28,12 @@ export function useHistoryFilter({
   route,
   navigation,
 }: ScreenProps<'History'>): HistoryFilter {
-  // Reads the clock while rendering.
-  'use no memo';
-  const { clock } = usePlatform();
+  const todayMs = useTodayMs();
   const { machineId, fieldId } = route.params ?? {};
   const [period, setPeriod] = useState<Period>(null);
   const range =
     typeof period === 'string'
-      ? resolvePreset(period, startOfDay(clock.getWallTimeMs()))
+      ? resolvePreset(period, new Date(todayMs))
       : period;
   const { startedFrom, startedBefore }: JobFilter = range
     ? toStartTimeBounds(range)
