@@ -13,7 +13,7 @@ import { useImportSource } from '../hooks/useImportSource';
 
 export function ImportScreen({
   route,
-}: ScreenProps<'Import' | 'Restore'>): ReactElement {
+}: ScreenProps<'Import'> | ScreenProps<'Restore'>): ReactElement {
   const { t } = useTranslation();
   const source = useImportSource();
   const fieldsQuery = useFields();
