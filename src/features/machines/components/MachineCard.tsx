@@ -30,10 +30,10 @@ export function MachineCard({
         <Column isFlexible gap="none">
           <Text variant="subheading">{machine.name}</Text>
           {/* Two texts, so that a line never breaks at the ID's hyphen. */}
-          <Row isWrapping gap="xs">
+          <Row isWrapping gap="none">
             <Text variant="caption" color="secondaryText">
               {t(`machines.type.${machine.type}`)} ·{' '}
-              {formatQuantity('dimension', machine.implementWidthM)} ·
+              {formatQuantity('dimension', machine.implementWidthM)} ·&nbsp;
             </Text>
             <Text variant="caption" color="secondaryText">
               {machine.terminalId}
