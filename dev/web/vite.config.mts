@@ -85,6 +85,8 @@ export default defineConfig(({ mode }) => {
     ],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
+      // The dependency scan runs before React Compiler adds this import.
+      include: ['react/compiler-runtime'],
       exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
       extensions: ['.jsx', '.tsx'],
       rolldownOptions: {
