@@ -141,6 +141,7 @@ export function createRouteModel(
   const plane = createLocalPlane(origin);
   const createOverlap = (outline: FieldOutline): EdgeOverlap =>
     createEdgeOverlap(createEdgeIndex(projectField(outline, plane)), vehicle);
+  const edgeOverlap = createOverlap(field);
   return {
     plane,
     vehicle,
@@ -152,8 +153,11 @@ export function createRouteModel(
     workingIndexes,
     isReplay,
     containment: createFootprintContainment(field, origin, vehicle),
-    edgeOverlap: createOverlap(field),
-    boundaryOverlap: createOverlap({ ...field, obstacles: [] }),
+    edgeOverlap,
+    boundaryOverlap:
+      field.obstacles.length > 0
+        ? createOverlap({ ...field, obstacles: [] })
+        : edgeOverlap,
     findChords: createChordSearch(segments, workingIndexes),
     planConnection: hasAutomaticTurns
       ? createLazyConnectionPlanner(field, origin, vehicle)
