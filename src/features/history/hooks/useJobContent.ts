@@ -51,19 +51,20 @@ export function useJobContent({
     gcTime: 0,
   });
   const snapshot = snapshotQuery.data;
-  const boundary = snapshot ? snapshot.field.boundary : outline;
-  const fieldSource = useMemo(
-    () => buildFieldSource(snapshot ? snapshot.field : { boundary }),
-    [snapshot, boundary],
-  );
-  const routeSource = useMemo(
+  const planSources = useMemo(
     () =>
-      snapshot &&
-      buildRouteSource(snapshot.route, {
-        spacingM: computeSpacingM(snapshot.vehicle),
-        isFaint: true,
-      }),
+      snapshot && [
+        buildFieldSource(snapshot.field),
+        buildRouteSource(snapshot.route, {
+          spacingM: computeSpacingM(snapshot.vehicle),
+          isFaint: true,
+        }),
+      ],
     [snapshot],
+  );
+  const outlineSource = useMemo(
+    () => buildFieldSource({ boundary: outline }),
+    [outline],
   );
   const queries = [download, snapshotQuery, trackQuery];
 
@@ -82,7 +83,7 @@ export function useJobContent({
   }
 
   return {
-    scene: [fieldSource, routeSource, trackQuery.data?.source],
+    scene: [...(planSources ?? [outlineSource]), trackQuery.data?.source],
     passErrors: trackQuery.data?.passErrors ?? [],
     status: getStatus(),
     reload: () => queries.forEach(query => query.refetch()),
