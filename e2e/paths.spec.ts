@@ -198,6 +198,7 @@ test('an imported line is switched from repeats to a replay', async ({
   });
   await expect(getFigure(page, 'pass-count')).toHaveText(/^\d\d$/);
   await runPathCommand(page, 'Edit path');
+  await expect(getButton(page, 'Save')).toBeEnabled();
   await page.getByRole('switch', { name: 'Drive once, as recorded' }).click();
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Add path')).toBeVisible();
