@@ -20,6 +20,7 @@ export type BoundaryProblemCode =
   | 'tooManyObstacles'
   | 'tooLarge'
   | 'tooSmall'
+  | 'crossesAntimeridian'
   | 'selfIntersection'
   | 'obstacleOutside'
   | 'obstaclesOverlap';
@@ -110,6 +111,10 @@ export function validateFieldRings(input: FieldRings): BoundaryProblem | null {
   const planarRings = rings.map(ring => ring.map(plane.toPoint));
   if (planarRings.some(ring => !(computeExtentM(ring) <= MAX_FIELD_EXTENT_M))) {
     return { code: 'tooLarge' };
+  }
+  // Maps and thumbnails would join such vertices the long way round the earth.
+  if (boundary.some(({ lon }) => Math.abs(lon - boundary[0].lon) > 180)) {
+    return { code: 'crossesAntimeridian' };
   }
   const problem = findShapeProblem(planarRings);
   return problem && { code: problem[0], position: plane.toLatLon(problem[1]) };

@@ -23,6 +23,7 @@ export type ImportErrorCode =
   | 'missingProjection'
   | 'newerVersion'
   | 'nothingToImport'
+  | 'packedDegrees'
   | 'projectedCoordinates'
   | 'splitDecimal'
   | 'spreadsheet'
@@ -35,7 +36,8 @@ export type ImportErrorCode =
   | 'unknownCoordinateSystem'
   | 'unsupportedCompression'
   | 'unsupportedFormat'
-  | 'wrongEncoding';
+  | 'wrongEncoding'
+  | 'zeroPosition';
 
 interface ErrorLocation {
   fileName?: string;

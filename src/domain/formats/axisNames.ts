@@ -6,7 +6,7 @@ const AXIS_WORDS = {
   lon: /\b(lon|lng|long|longt?itude?|länge|längengrad)\b|[経經经]\s?度|東経|경\s?도|동경/,
 };
 const NEUTRAL_WORDS =
-  /\b(dd|dms|deg|degrees?|decimal|wgs|jgd|gps|gnss|[ne])\b|[度도\d\s°()[\].:#"']/g;
+  /\b(d+\.?m+s*|dd|deg|degrees?|decimal|wgs|jgd|gps|gnss|[ne])\b|世界測地系|度分秒|도분초|[度十進도십진\d\s°()[\].:#"']/g;
 
 function normalizeLabel(label: string): string {
   return label
@@ -17,18 +17,43 @@ function normalizeLabel(label: string): string {
     .trim();
 }
 
-/** Returns the indices of the labels that name `axis`, preferring `Latitude` to `Latitude RMS`. */
-function findLabelIndices(labels: readonly string[], axis: Axis): number[] {
+/** Returns whether `label` announces degrees, minutes and seconds. */
+export function isSexagesimalLabel(label: string): boolean {
+  return /dms|dd\.?mm|度分|도분|60[進진]/i.test(label.normalize('NFKC'));
+}
+
+/** Returns the `indices` that satisfy `predicate`, or all of them where none does. */
+function preferIndices(
+  indices: number[],
+  predicate: (index: number) => boolean,
+): number[] {
+  return indices.some(predicate) ? indices.filter(predicate) : indices;
+}
+
+/** Returns the indices of the labels that name `axis`, preferring `Latitude` to `Latitude RMS` and `Latitude DMS`. */
+function findLabelIndices(
+  labels: readonly string[],
+  normalizedLabels: readonly string[],
+  axis: Axis,
+): number[] {
   const otherWords = AXIS_WORDS[axis === 'lat' ? 'lon' : 'lat'];
-  const indices = labels.flatMap((label, index) =>
+  const indices = normalizedLabels.flatMap((label, index) =>
     AXIS_WORDS[axis].test(label) && !otherWords.test(label) ? [index] : [],
   );
-  const exactIndices = indices.filter(
+  if (indices.length < 2) {
+    return indices;
+  }
+  const exactIndices = preferIndices(
+    indices,
     index =>
-      labels[index].replace(AXIS_WORDS[axis], '').replace(NEUTRAL_WORDS, '') ===
-      '',
+      normalizedLabels[index]
+        .replace(AXIS_WORDS[axis], '')
+        .replace(NEUTRAL_WORDS, '') === '',
   );
-  return exactIndices.length > 0 ? exactIndices : indices;
+  return preferIndices(
+    exactIndices,
+    index => !isSexagesimalLabel(labels[index]),
+  );
 }
 
 /**
@@ -39,8 +64,8 @@ export function findAxisIndices(
   labels: readonly string[],
 ): Record<Axis, number> | null {
   const normalizedLabels = labels.map(normalizeLabel);
-  const latIndices = findLabelIndices(normalizedLabels, 'lat');
-  const lonIndices = findLabelIndices(normalizedLabels, 'lon');
+  const latIndices = findLabelIndices(labels, normalizedLabels, 'lat');
+  const lonIndices = findLabelIndices(labels, normalizedLabels, 'lon');
   if (latIndices.length === 0 || lonIndices.length === 0) {
     return null;
   }

@@ -59,7 +59,10 @@ export function parseDegrees(text: string, axis: Axis): number {
     .replace(/^=?(["'])(.*)\1$/, '$2')
     .replace(/^'/, '')
     .replace(/^[−ー–‐]/, '-')
-    .replace(/[,。]/, '.');
+    .replace(/[,。]/, '.')
+    // Surveyors write `43-03-36.5`, `43°03′36″.5` and `43度3分36秒5`.
+    .replace(/(\d)-(\d+)-(\d+\.)/, '$1 $2 $3')
+    .replace(/(?:′′|["”秒초])\.?(?=\d)/, '.');
   const hemisphere = HEMISPHERES[axis].any.exec(normalizedText)?.[0];
   const magnitudeText = normalizedText
     .replace(hemisphere ? HEMISPHERES[axis].any : /^[+-]/, '')
@@ -97,6 +100,13 @@ export function createPosition(lat: number, lon: number): LatLon {
     : new ImportError('longitudeOutOfRange', { value: lon });
 }
 
+/** Returns whether the values have the digits of `ddmm.m, dddmm.m` or `ddmmss.s, dddmmss.s`. */
+function isPackedPosition(lat: number, lon: number): boolean {
+  return /^[1-8]\d([0-5]\d 1[0-7]\d|([0-5]\d){2} 1[0-7]\d[0-5]\d)[0-5]\d$/.test(
+    `${Math.trunc(lat)} ${Math.trunc(lon)}`,
+  );
+}
+
 export function parsePosition(latText = '', lonText = ''): LatLon {
   const lat = parseDegrees(latText, 'lat');
   const lon = parseDegrees(lonText, 'lon');
@@ -111,6 +121,9 @@ export function parsePosition(latText = '', lonText = ''): LatLon {
     throw new ImportError(value ? 'invalidLongitude' : 'missingLongitude', {
       value,
     });
+  }
+  if (lon > MIN_PROJECTED_MAGNITUDE && isPackedPosition(lat, lon)) {
+    throw new ImportError('packedDegrees', { value: `${lat}, ${lon}` });
   }
   return createPosition(lat, lon);
 }

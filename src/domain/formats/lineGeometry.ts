@@ -1,5 +1,4 @@
 import type { LatLon } from '@furrowline/contracts';
-import type { FieldRings } from '../boundary/fieldRings';
 import { MAX_FIELD_EXTENT_M } from '../boundary/validateFieldRings';
 import { computeDestination, computeDistanceM } from '../geodesy/geodesic';
 import { createLocalPlane } from '../geodesy/localPlane';
@@ -58,17 +57,4 @@ export function hasVertexInRing(
   outer: readonly LatLon[],
 ): boolean {
   return inner.some(createRingTest(outer));
-}
-
-/** Gives each of `boundaries` the `holes` that reach into it. A single boundary gets them all. */
-export function assignHoles(
-  boundaries: LatLon[][],
-  holes: LatLon[][],
-): FieldRings[] {
-  return boundaries.map(boundary => ({
-    boundary,
-    obstacles: holes.filter(
-      hole => boundaries.length === 1 || hasVertexInRing(hole, boundary),
-    ),
-  }));
 }

@@ -27,8 +27,9 @@ import { readDeclaredEncoding } from './xml/xmlTree';
 import { extractArchives, isArchive } from './zip/extractArchives';
 
 const SIGNATURE_LENGTH = 1024;
+/** A PDF, an NMEA log or any binary file. */
 // eslint-disable-next-line no-control-regex
-const BINARY_SIGNATURE = /^%PDF|\x00.*\x00/s;
+const UNSUPPORTED_SIGNATURE = /^%PDF|^\$G[A-Z]{4},|\x00.*\x00/s;
 const UNRELATED_FILE_CODES: ImportErrorCode[] = [
   'unsupportedFormat',
   'spreadsheet',
@@ -63,7 +64,7 @@ function parseTextFile(
   if (signature === '') {
     throw new ImportError('emptyFile');
   }
-  if (BINARY_SIGNATURE.test(signature)) {
+  if (UNSUPPORTED_SIGNATURE.test(signature)) {
     throw new ImportError('unsupportedFormat');
   }
   // A title such as `[North field]` or `<2024>` does not make a CSV file JSON or XML.

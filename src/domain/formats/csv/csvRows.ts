@@ -20,7 +20,12 @@ interface CsvChunk {
   progress: number;
 }
 
-function isCoordinateCell(cell: string): boolean {
+/** Returns whether `text` holds bytes that are invalid in the selected encoding. */
+export function hasUndecodedText(text: string): boolean {
+  return text.includes('\ufffd');
+}
+
+export function isCoordinateCell(cell: string): boolean {
   return (
     !Number.isNaN(parseDegrees(cell, 'lat')) ||
     !Number.isNaN(parseDegrees(cell, 'lon'))

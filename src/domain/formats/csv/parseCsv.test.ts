@@ -83,6 +83,40 @@ test.each([
     'longitude, latitude and altitude',
     '141.35,43.06,12.5\n141.351,43.061,12.5',
   ],
+  [
+    'the notations of surveyors',
+    '43-03-36.0,141°21′00″.0\n43度3分39秒6,141-21-03.6',
+  ],
+  [
+    'columns for degrees, minutes and seconds',
+    '위도_도,위도_분,위도_초,경도_도,경도_분,경도_초\n43,3,36,141,21,0\n43,3,39.6,141,21,3.6',
+  ],
+  [
+    'merged header cells over those columns',
+    '点名,緯度,,,経度,,\n,度,分,秒,度,分,秒\nA,43,3,36,141,21,0\nB,43,3,39.6,141,21,3.6',
+  ],
+  ['those columns and no header', '1 43 3 36 141 21 0\n2 43 3 39.6 141 21 3.6'],
+  [
+    'columns for degrees and minutes',
+    '43,3.6,N,141,21,E\n43,3.66,N,141,21.06,E',
+  ],
+  [
+    'both notations',
+    '緯度(度分秒),経度(度分秒),緯度(10進),経度(10進)\n430336,1412100,43.06,141.35\n430339.6,1412103.6,43.061,141.351',
+  ],
+  ['a leading time of day', '10:30:01,43.06,141.35\n10:30:02,43.061,141.351'],
+  ['a date in three columns', '2026,5,1,43.06,141.35\n2026,5,1,43.061,141.351'],
+  ['a line number before the longitude', '1,141.35,43.06\n1,141.351,43.061'],
+  ['blank columns', ',北圃場\n,43.06,,141.35\n,43.061,,141.351'],
+  [
+    'a title that names the axes',
+    '緯度、経度の一覧\n経度,緯度\n141.35,43.06\n141.351,43.061',
+  ],
+  ['Korean X and Y', '좌표(X),좌표(Y)\n141.35,43.06\n141.351,43.061'],
+  [
+    'indented summaries and a footnote',
+    ',No,緯度,経度\n,1,43.06,141.35\n,2,43.061,141.351\n,平均値,43.0605,141.3505\n,最大,43.061,141.351\n※世界測地系',
+  ],
 ])('reads a file with %s', (_name, content) => {
   expect(readPoints(content)).toEqual(EXPECTED_POINTS);
 });
@@ -109,6 +143,25 @@ test('applies hemispheres in cells and in their own columns', () => {
   expect(
     readPoints('lat,N/S,lon,E/W\n34.5,S,58.4,W\n34.51,S,58.4,W')[0],
   ).toEqual({ lat: -34.5, lon: -58.4 });
+});
+
+test('finds unlabelled coordinates after a measurement', () => {
+  expect(
+    readPoints('12.51,43.061234,141.351234\n12.52,43.061834,141.351334')[0],
+  ).toEqual({ lat: 43.061234, lon: 141.351234 });
+});
+
+test('names the encoding as the cause of an unreadable degree sign', () => {
+  const content = Buffer.from(
+    'lat,lon\n43.06\x81\x8b,141.35\n43.061\x81\x8b,141.351',
+    'latin1',
+  );
+  expect(getRefusal({ 'path.csv': content })).toMatchObject({
+    code: 'wrongEncoding',
+  });
+  expect(readPoints(content, { encoding: 'Shift_JIS' })).toEqual(
+    EXPECTED_POINTS,
+  );
 });
 
 test('accepts whole degrees among fractional ones', () => {
@@ -166,6 +219,28 @@ test.each([
     1,
   ],
   ['lat,lon,note\n43.06,141.35,"open\n43.07,141.35,x', 'unbalancedQuote', 2],
+  [
+    '緯度(度分秒),経度(度分秒)\n43.0336,141.21\n43.03396,141.21036',
+    'packedDegrees',
+    2,
+  ],
+  ['430336.0,1412100.0\n430339.6,1412103.6', 'packedDegrees', 1],
+  [
+    '010200,4303.6,N,14121.0,E,4,12,0.60\n010201,4303.66,N,14121.06,E,4,12,0.61',
+    'packedDegrees',
+    1,
+  ],
+  ['lat,,,lon,,\n43,3,36,141,21,0\n43,,39.6,141,21,3.6', 'invalidLatitude', 3],
+  [
+    '1,-104000.5,-73000.2,12.5,0.01\n2,-104010.5,-73000.2,12.51,0.02',
+    'projectedCoordinates',
+    1,
+  ],
+  ['X(m),Y(m)\n1.5,2\n20.5,3.1', 'projectedCoordinates', 1],
+  ['lat,lon\n0,0\n43.06,141.35\n43.07,141.35', 'zeroPosition', 2],
+  ['lat,lon,datum\n43.06,141.35,Tokyo\n43.07,141.35,Tokyo', 'tokyoDatum', 2],
+  ['위도(Bessel),경도(Bessel)\n36.1,127.1\n36.11,127.1', 'tokyoDatum', 1],
+  ['43.06,141.35\n43.07,141.35\n※日本測地系', 'tokyoDatum', 3],
 ])('rejects %j with %s in row %i', (content, code, rowNumber) => {
   expect(getRefusal({ 'path.csv': content })).toMatchObject({
     code,
@@ -176,6 +251,7 @@ test.each([
 
 test.each([
   ['', 'emptyFile'],
+  ['$GNGGA,010200.00,4303.6,N,14121.0,E,4,12,0.6*5A', 'unsupportedFormat'],
   ['lat,lon\n', 'tooFewPoints'],
   ['lat,lon\n43.06,141.35\n43.06,141.35', 'tooFewPoints'],
 ])('rejects %j with %s', (content, code) => {

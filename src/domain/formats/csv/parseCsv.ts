@@ -5,8 +5,11 @@ import { parsePosition } from '../coordinates';
 import { ImportError, locateError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
 import { checkPointCount } from '../limits';
-import { findCsvLayout, isAnnotationRow, type CsvLayout } from './csvLayout';
-import { readCsvChunks, type CsvRow } from './csvRows';
+import { getCoordinateText } from './csvColumns';
+import { findCsvLayout, type CsvLayout } from './csvLayout';
+import { hasUndecodedText, readCsvChunks, type CsvRow } from './csvRows';
+import { checkDeclaredDatum } from './declaredDatum';
+import { isAnnotationRow } from './rowKinds';
 
 const SPLIT_NUMBER = /^\s*[+-]?\d+,\d+\s*$/;
 const SPLIT_PAIR = /^\s*[+-]?\d+,\s*\d+\s*,\s*[+-]?\d+,\s*\d+\s*$/;
@@ -15,6 +18,8 @@ const MAX_NEIGHBOUR_DISTANCE_M = 10_000;
 /** Allowance for title rows and multi-line cells when lines are counted in place of rows. */
 const MAX_NON_DATA_LINE_COUNT = 1000;
 
+type RowFault = 'splitDecimal' | 'extraCells' | 'zeroPosition';
+
 function joinCells(cells: string[], startIndex: number, count: number): string {
   return cells
     .slice(startIndex, startIndex + count)
@@ -22,10 +27,7 @@ function joinCells(cells: string[], startIndex: number, count: number): string {
     .normalize('NFKC');
 }
 
-function createRowError(
-  code: 'splitDecimal' | 'extraCells',
-  row: CsvRow,
-): ImportError {
+function createRowError(code: RowFault, row: CsvRow): ImportError {
   return new ImportError(
     code,
     { value: row.cells.join(',') },
@@ -43,7 +45,9 @@ function applyHemisphere(
 
 function readRow(row: CsvRow, layout: CsvLayout): LatLon {
   const { cells, rowNumber } = row;
+  const { partCount } = layout;
   if (
+    partCount === 1 &&
     cells.length > layout.columnCount &&
     [layout.lat, layout.lon].some(index =>
       SPLIT_NUMBER.test(joinCells(cells, index, 2)),
@@ -54,16 +58,28 @@ function readRow(row: CsvRow, layout: CsvLayout): LatLon {
   ) {
     throw createRowError('splitDecimal', row);
   }
+  const latText = getCoordinateText(cells, layout.lat, partCount);
+  const lonText = getCoordinateText(cells, layout.lon, partCount);
   try {
-    const position = parsePosition(cells[layout.lat], cells[layout.lon]);
+    const position = parsePosition(latText, lonText);
     // GNSS loggers write the hemisphere in the next column.
-    if (Math.abs(layout.lat - layout.lon) === 2) {
-      position.lat = applyHemisphere(position.lat, cells[layout.lat + 1], 'S');
-      position.lon = applyHemisphere(position.lon, cells[layout.lon + 1], 'W');
+    if (Math.abs(layout.lat - layout.lon) === partCount + 1) {
+      position.lat = applyHemisphere(
+        position.lat,
+        cells[layout.lat + partCount],
+        'S',
+      );
+      position.lon = applyHemisphere(
+        position.lon,
+        cells[layout.lon + partCount],
+        'W',
+      );
     }
     return position;
   } catch (error) {
-    throw locateError(error, { rowNumber });
+    throw hasUndecodedText(latText + lonText)
+      ? new ImportError('wrongEncoding', {}, { rowNumber })
+      : locateError(error, { rowNumber });
   }
 }
 
@@ -72,7 +88,10 @@ function findSuspectedFault(
   { cells }: CsvRow,
   position: LatLon,
   layout: CsvLayout,
-): 'splitDecimal' | 'extraCells' | null {
+): RowFault | null {
+  if (position.lat === 0 && position.lon === 0) {
+    return 'zeroPosition';
+  }
   const firstIndex = Math.min(layout.lat, layout.lon);
   if (
     Number.isInteger(position.lat) &&
@@ -110,7 +129,7 @@ export function* parseCsv(
   checkLineCount(text);
   const points: LatLon[] = [];
   const suspects: {
-    code: 'splitDecimal' | 'extraCells';
+    code: RowFault;
     row: CsvRow;
     position: LatLon;
   }[] = [];
@@ -120,6 +139,7 @@ export function* parseCsv(
     for (const row of rows) {
       layout ??= findCsvLayout(rows);
       if (row.rowNumber < layout.firstDataRowNumber || isAnnotationRow(row)) {
+        checkDeclaredDatum(row);
         continue;
       }
       const position = readRow(row, layout);

@@ -6,10 +6,11 @@ import {
   WGS84,
   type CoordinateSystem,
 } from '../coordinateSystem';
+import { findFeatureName, findLandType } from '../featureProperties';
 import { ImportError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
 import { checkPointCount } from '../limits';
-import { findFeatureName, findLandType } from './featureProperties';
+import { groupRingsByOverlap } from '../ringGroups';
 import {
   describeValue,
   isJsonObject,
@@ -72,17 +73,19 @@ function collectPolygon(
     readLine(ring, member),
   );
   const { entrance } = properties;
-  collector.addField({
-    name,
-    boundary: rings[0] ?? [],
-    obstacles: rings.slice(1),
-    entrance:
-      isJsonObject(entrance) && 'lat' in entrance
-        ? readPositionObject(entrance)
-        : null,
-    landType: findLandType(properties),
-    notices: system.notices,
-  });
+  for (const { boundary, obstacles } of groupRingsByOverlap(rings)) {
+    collector.addField({
+      name,
+      boundary,
+      obstacles,
+      entrance:
+        isJsonObject(entrance) && 'lat' in entrance
+          ? readPositionObject(entrance)
+          : null,
+      landType: findLandType(properties),
+      notices: system.notices,
+    });
+  }
 }
 
 function collectLine(

@@ -137,6 +137,52 @@ test('clips an obstacle that crosses the boundary, with a notice', () => {
   expect(notices).toEqual(['obstaclesRepaired']);
 });
 
+test.each([
+  [
+    'separate fields',
+    [
+      SQUARE,
+      toTuples(buildSquare(200, 0, 50)),
+      toTuples(buildSquare(210, 10, 10)),
+    ],
+    [10_000, 2400],
+  ],
+  [
+    'adjacent fields',
+    [SQUARE, toTuples(buildSquare(100, 0, 100))],
+    [10_000, 10_000],
+  ],
+  [
+    'a hole before its boundary',
+    [toTuples(buildSquare(45, 45, 10)), SQUARE],
+    [9900],
+  ],
+])(
+  'reads a polygon whose rings are %s',
+  (_name, coordinates, expectedAreasM2) => {
+    const { fields } = importFiles(toFile({ type: 'Polygon', coordinates }));
+    expect(
+      fields.map(({ boundary, obstacles }) =>
+        computeFieldAreaM2(boundary, obstacles),
+      ),
+    ).toEqual(expectedAreasM2.map(areaM2 => expect.closeTo(areaM2, 0)));
+  },
+);
+
+test('skips a field across the antimeridian', () => {
+  const ring = [
+    [179.999, -16.8],
+    [-179.999, -16.8],
+    [-179.999, -16.799],
+  ];
+  expect(
+    importFiles(toFile({ type: 'Polygon', coordinates: [ring] })),
+  ).toMatchObject({
+    fields: [],
+    skipped: [{ problemCode: 'crossesAntimeridian' }],
+  });
+});
+
 test('reads parcels with their land use', () => {
   expect(
     importFiles({ 'parcels.json': buildParcelGeoJson(2) }).fields,

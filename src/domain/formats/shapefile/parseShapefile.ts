@@ -1,6 +1,4 @@
-import type { LatLon } from '@furrowline/contracts';
 import type { Geometry, Position } from 'geojson';
-import type { FieldRings } from '../../boundary/fieldRings';
 import type { Task } from '../../tasks';
 import { readPositions } from '../coordinates';
 import {
@@ -8,15 +6,11 @@ import {
   WGS84,
   type CoordinateSystem,
 } from '../coordinateSystem';
+import { findFeatureName, findLandType } from '../featureProperties';
 import { ImportError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
-import { findFeatureName, findLandType } from '../json/featureProperties';
 import { checkPointCount } from '../limits';
-import {
-  assignHoles,
-  computeWindingArea,
-  hasVertexInRing,
-} from '../lineGeometry';
+import { groupRingsByWinding } from '../ringGroups';
 import {
   decodeText,
   findSibling,
@@ -29,28 +23,6 @@ import {
   readCodePage,
   readShapeRecords,
 } from './shapefileRecords';
-
-/** Holes wind against the largest ring, which holds also for writers that reverse every ring. */
-function groupRings(rings: LatLon[][]): FieldRings[] {
-  if (rings.length === 1) {
-    return assignHoles(rings, []);
-  }
-  const areas = rings.map(computeWindingArea);
-  const largestArea = areas.reduce(
-    (largest, area) => (Math.abs(area) > Math.abs(largest) ? area : largest),
-    0,
-  );
-  const exteriors = rings.filter((_, index) => areas[index] * largestArea >= 0);
-  const holes = rings.filter(
-    (ring, index) =>
-      areas[index] * largestArea < 0 &&
-      exteriors.some(exterior => hasVertexInRing(ring, exterior)),
-  );
-  return assignHoles(
-    rings.filter(ring => !holes.includes(ring)),
-    holes,
-  );
-}
 
 function getParts(geometry: Geometry | null): Position[][] {
   if (geometry?.type === 'LineString') {
@@ -118,7 +90,7 @@ export function* parseShapefile(
       );
     } else if (isPolygon) {
       const landType = findLandType(attributes);
-      groupRings(lines).forEach(rings =>
+      groupRingsByWinding(lines).forEach(rings =>
         collector.addField({ name, ...rings, landType, notices }),
       );
     } else {

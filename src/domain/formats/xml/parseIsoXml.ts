@@ -6,7 +6,8 @@ import type { Task } from '../../tasks';
 import { parseDecimal, parsePosition, readPositions } from '../coordinates';
 import { ImportError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
-import { assignHoles, createHeadingLine } from '../lineGeometry';
+import { createHeadingLine } from '../lineGeometry';
+import { assignHoles } from '../ringGroups';
 import { findChildren, findDescendants, type XmlElement } from './xmlTree';
 
 const PolygonType = {

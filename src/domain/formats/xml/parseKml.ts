@@ -2,10 +2,12 @@ import type { LatLon } from '@furrowline/contracts';
 import type { FieldRings } from '../../boundary/fieldRings';
 import type { Task } from '../../tasks';
 import { parsePosition, readPositions } from '../coordinates';
+import { findFeatureName } from '../featureProperties';
 import { ImportError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
 import { checkPointCount } from '../limits';
 import { hasVertexInRing } from '../lineGeometry';
+import { groupRingsByOverlap } from '../ringGroups';
 import {
   findChildren,
   findDescendants,
@@ -80,17 +82,35 @@ function readLine(element: XmlElement, name: string): LatLon[] {
   return readTuples(text.split(/\s+/).filter(Boolean), ',', name);
 }
 
-function readPolygon(element: XmlElement, name: string): FieldRings {
+function readPolygon(element: XmlElement, name: string): FieldRings[] {
   const readRings = (parentName: string): LatLon[][] =>
     findChildren(element, parentName)
       .flatMap(parent => findChildren(parent, 'linearring'))
       .map(ring => readLine(ring, name));
-  return element.name === 'linearring'
-    ? { boundary: readLine(element, name), obstacles: [] }
-    : {
-        boundary: readRings('outerboundaryis')[0] ?? [],
-        obstacles: readRings('innerboundaryis'),
-      };
+  const [boundary = [], ...otherBoundaries] =
+    element.name === 'linearring'
+      ? [readLine(element, name)]
+      : readRings('outerboundaryis');
+  return groupRingsByOverlap([
+    boundary,
+    ...otherBoundaries,
+    ...readRings('innerboundaryis'),
+  ]);
+}
+
+/** Returns the attribute table of a placemark, which holds the name in the export of a GIS. */
+function readExtendedData(element: XmlElement): Record<string, string> {
+  return Object.fromEntries(
+    findChildren(element, 'extendeddata')
+      .flatMap(table => [
+        ...findChildren(table, 'data'),
+        ...findDescendants(table, 'simpledata'),
+      ])
+      .map(entry => [
+        entry.attributes.name ?? '',
+        getChildText(entry, 'value') || entry.text,
+      ]),
+  );
 }
 
 function collectFeature(
@@ -99,7 +119,8 @@ function collectFeature(
   collector: ItemCollector,
 ): void {
   const { element, folderName } = feature;
-  const name = feature.name || folderName;
+  const name =
+    feature.name || findFeatureName(readExtendedData(element)) || folderName;
   const geometries = findGeometries(element);
   if (geometries.length === 0) {
     collector.skipItem(
@@ -116,17 +137,18 @@ function collectFeature(
         : null;
       collector.addPath({ name, points: readLine(geometry, name), swathEdge });
     } else {
-      const rings = readPolygon(geometry, name);
-      const [field] = collector.fields;
-      // AgOpenGPS writes each hole as another outer polygon.
-      if (
-        isAgOpenGps &&
-        field &&
-        hasVertexInRing(rings.boundary, field.boundary)
-      ) {
-        collector.addObstacle(field, rings.boundary);
-      } else {
-        collector.addField({ name, ...rings });
+      for (const rings of readPolygon(geometry, name)) {
+        const [field] = collector.fields;
+        // AgOpenGPS writes each hole as another outer polygon.
+        if (
+          isAgOpenGps &&
+          field &&
+          hasVertexInRing(rings.boundary, field.boundary)
+        ) {
+          collector.addObstacle(field, rings.boundary);
+        } else {
+          collector.addField({ name, ...rings });
+        }
       }
     }
   }

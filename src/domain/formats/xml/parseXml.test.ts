@@ -74,6 +74,18 @@ describe('KML', () => {
     ]);
   });
 
+  test('reads every outer ring of a polygon, and its name from the attribute table', () => {
+    const rings = [0, 200].map(eastM =>
+      buildRing('outer', formatSquare(eastM, 0, 100)),
+    );
+    const body = `<ExtendedData><SchemaData><SimpleData name="圃場名">北</SimpleData></SchemaData></ExtendedData><Polygon>${rings.join(
+      '',
+    )}</Polygon>`;
+    expect(
+      importFiles({ 'a.kml': buildKml(buildPlacemark('', body)) }).fields,
+    ).toMatchObject([{ name: '北' }, { name: '北' }]);
+  });
+
   test('reads the holes and curves of an AgOpenGPS export, and not its coverage', () => {
     const line = buildPlacemark('Bend', buildLineString('139,37.8 139,37.801'));
     const rings = [formatSquare(0, 0, 100), formatSquare(45, 45, 10)].map(

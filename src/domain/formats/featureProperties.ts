@@ -1,5 +1,5 @@
-import type { ImportedField } from '../types';
-import { toScalarText, type JsonObject } from './jsonValue';
+import { toScalarText, type JsonObject } from './json/jsonValue';
+import type { ImportedField } from './types';
 
 /** Property names that hold an item's name, in lower case and in order of preference. */
 const NAME_KEYS = [
@@ -33,7 +33,7 @@ const LAND_TYPES = new Map<string, ImportedField['landType']>([
   ['畑', 'upland'],
 ]);
 
-/** Returns the name among the `properties` of a GeoJSON feature or shapefile record, or an empty string. */
+/** Returns the name among the `properties` of a GeoJSON feature, KML placemark or shapefile record, or an empty string. */
 export function findFeatureName(properties: JsonObject): string {
   let name = '';
   let bestRank = Infinity;
