@@ -26,7 +26,8 @@ async function renderMap() {
   const props = {
     scene: [buildFieldSource(buildField())],
     backgroundColor: 'grey',
-    initialCamera: camera,
+    // Screens pass a viewport, whose size must not be reported back.
+    initialCamera: { ...camera, width: 360, height: 740 },
     insets: { top: 0, right: 0, bottom: 200, left: 0 },
     onCameraChange: jest.fn(),
     onPress: jest.fn(),
@@ -71,3 +72,46 @@ test('events are converted from [lon, lat], and the default camera is ignored', 
   expect(props.onCameraChange.mock.calls).toEqual([[camera, true]]);
   expect(props.onPress).toHaveBeenCalledWith(camera.centre);
 });
+
+test('the initial camera is both the default and a stop', async () => {
+  const { mapbox } = await renderMap();
+  const stop = {
+    centerCoordinate: [139, 37],
+    zoomLevel: 18,
+    animationDuration: 0,
+  };
+  expect(mapbox.Camera.mock.calls[0][0]).toMatchObject({
+    ...stop,
+    defaultSettings: stop,
+  });
+});
+
+test('a partly applied camera is reported as requested', async () => {
+  const { props, mapProps } = await renderMap();
+  mapProps.onCameraChanged({
+    properties: { center: [139 + 1e-13, 0], zoom: 0, heading: 0 },
+    gestures: { isGestureActive: false },
+  });
+  expect(props.onCameraChange.mock.calls).toEqual([[camera, false]]);
+});
+
+test.each([
+  ['a pinch about the centre', 'onCameraChanged', 139, true, true],
+  ['a fling', 'onCameraChanged', 139.001, false, false],
+  ['an idle map', 'onMapIdle', 139, true, false],
+])(
+  '%s reports the camera of the map',
+  async (_name, eventName, lon, isGestureActive, isGestureExpected) => {
+    const { props, mapProps } = await renderMap();
+    mapProps[eventName]({
+      properties: { center: [lon, 37], zoom: 19, heading: 0 },
+      gestures: { isGestureActive },
+    });
+    expect(props.onCameraChange.mock.calls).toEqual([
+      [
+        { centre: { lat: 37, lon }, zoom: 19, bearingDeg: 0 },
+        isGestureExpected,
+      ],
+    ]);
+  },
+);

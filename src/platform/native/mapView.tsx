@@ -1,6 +1,7 @@
 import type Mapbox from '@rnmapbox/maps';
 import {
   memo,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -38,11 +39,14 @@ export type MapboxViewLibrary = Pick<
 const SATELLITE_TILESET_URL = 'mapbox://mapbox.satellite';
 const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
+const LONGITUDE_TOLERANCE_DEG = 1e-9;
 const MAP_STYLE = { flex: 1 };
 // Two quick taps place two vertices, and a single tap is reported without delay.
 const GESTURE_SETTINGS = {
   doubleTapToZoomInEnabled: false,
   quickZoomEnabled: false,
+  // Android does not report this zoom as a gesture.
+  doubleTouchToZoomOutEnabled: false,
 };
 
 function toCameraStop(
@@ -56,6 +60,26 @@ function toCameraStop(
     animationDuration: durationMs,
     animationMode: durationMs > 0 ? 'linearTo' : 'none',
   };
+}
+
+/** Returns null for the SDK's default at 0°N 0°E, which precedes `defaultSettings`. */
+function parseCamera({ properties }: Mapbox.MapState): MapCamera | null {
+  const { center, zoom, heading } = properties;
+  const [lon, lat] = center;
+  return lat === 0 && lon === 0
+    ? null
+    : { centre: { lat, lon }, zoom, bearingDeg: heading };
+}
+
+/**
+ * Android applies the centre of a camera before its zoom and bearing, and drops
+ * the events of the next 10 ms. A report at the requested longitude is that first step.
+ */
+function completeCamera(reported: MapCamera, requested: MapCamera): MapCamera {
+  const { centre, zoom, bearingDeg } = requested;
+  return Math.abs(reported.centre.lon - centre.lon) < LONGITUDE_TOLERANCE_DEG
+    ? { centre, zoom, bearingDeg }
+    : reported;
 }
 
 function renderLayer(
@@ -118,6 +142,32 @@ export function createMapboxView(
       cameraRef.current?.setCamera(toCameraStop(camera, durationMs));
     }
 
+    // A new identity of either handler costs a native call, which rejects if the map unmounts first.
+    const handleCameraChange = useCallback(
+      (state: Mapbox.MapState) => {
+        const camera = parseCamera(state);
+        if (camera && state.gestures.isGestureActive) {
+          onCameraChange(camera, true);
+        } else if (camera) {
+          onCameraChange(
+            completeCamera(camera, requestedCamera.current),
+            false,
+          );
+        }
+      },
+      [onCameraChange],
+    );
+    // Replaces the last camera event of a gesture, which Android may have dropped.
+    const handleIdle = useCallback(
+      (state: Mapbox.MapState) => {
+        const camera = parseCamera(state);
+        if (camera) {
+          onCameraChange(camera, false);
+        }
+      },
+      [onCameraChange],
+    );
+
     useImperativeHandle(ref, () => ({ setCamera }), []);
     useEffect(() => {
       void initialization.then(() =>
@@ -143,23 +193,16 @@ export function createMapboxView(
         gestureSettings={GESTURE_SETTINGS}
         logoPosition={{ bottom, left }}
         attributionPosition={{ bottom, left: left + LOGO_WIDTH }}
-        onCameraChanged={({ properties, gestures }) => {
-          const { center, zoom, heading } = properties;
-          const [lon, lat] = center;
-          // Until `defaultSettings` is applied, the map reports its own default at 0°N 0°E.
-          if (lat !== 0 || lon !== 0) {
-            onCameraChange(
-              { centre: { lat, lon }, zoom, bearingDeg: heading },
-              gestures.isGestureActive,
-            );
-          }
-        }}
+        onCameraChanged={handleCameraChange}
+        onMapIdle={handleIdle}
         onPress={({ geometry }) => {
           const [lon, lat] = geometry.coordinates;
           onPress({ lat, lon });
         }}
       >
+        {/* Android applies the default centre at zoom 0, which clamps it to the equator, so the stop is applied again. */}
         <mapbox.Camera
+          {...defaultStop}
           ref={cameraRef}
           defaultSettings={defaultStop}
           minZoomLevel={MIN_ZOOM}
