@@ -60,3 +60,10 @@ test('native network breadcrumbs are off', () => {
     enableCaptureFailedRequests: false,
   });
 });
+
+test('only the last unsent event is cached', () => {
+  expect(startReporter(async () => ({})).options).toMatchObject({
+    maxCacheItems: 1,
+    enableAutoSessionTracking: false,
+  });
+});

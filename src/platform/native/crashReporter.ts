@@ -57,6 +57,10 @@ export function createCrashReporter(
     enabled: !!dsn,
     sendDefaultPii: false,
     sendClientReports: false,
+    // While Sentry is unreachable, each event replaces the last. A crash needs this one
+    // entry to reach the next launch, and a session update would evict it.
+    maxCacheItems: 1,
+    enableAutoSessionTracking: false,
     // Native crashes bypass the hooks below, and map tile URLs hold coordinates.
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
