@@ -59,6 +59,19 @@ function isStoredOnDevice(page, text) {
   }, text);
 }
 
+function getExportRow(page) {
+  return page.getByRole('button', { name: /^Export backup/ });
+}
+
+async function eraseCopy(page, field) {
+  await getButton(page, 'Erase from this device').click();
+  await getButton(page, 'Delete for good').click();
+  await expect(getText(page, 'is still on this device')).toBeHidden();
+  await expect(async () =>
+    expect(await isStoredOnDevice(page, field.name)).toBe(false),
+  ).toPass({ timeout: 20_000 });
+}
+
 test.describe('signed out', () => {
   test.use({ isSignedIn: false });
 
@@ -176,32 +189,54 @@ test('a 401 after one refresh returns to sign-in with the reason', async ({
   expect(await waitForAccountId(page)).toBe(accountId);
 });
 
-test('unsent work of an account that the backend lacks can be exported, then erased', async ({
+test('unsent work of a lost account can be exported after a sign-out, then erased', async ({
   page,
-  request,
-  credentials,
 }) => {
   const field = buildField();
   await setFaultMode(page, 'offline');
   await seedRecords(page, { fields: [field] });
-  const login = await request.post('/api/auth/login', { data: credentials });
-  await request.post('/api/account/deletion', {
-    headers: { authorization: `Bearer ${(await login.json()).accessToken}` },
-    data: { password: credentials.password },
-  });
+  await signOut(page);
   await setFaultMode(page, 'none');
+  // A restored backend answers as it does for an id that it never had.
+  await page.route('**/auth/account-status', route =>
+    route.continue({ postData: { accountId: field.id } }),
+  );
   await openApp(page);
-
   await expect(getText(page, 'no longer on the server')).toBeVisible();
-  const exportRow = page.getByRole('button', { name: /^Export backup/ });
-  expect((await captureSharedFile(page, exportRow)).text).toContain(field.id);
-  await getButton(page, 'Erase from this device').click();
-  await getButton(page, 'Delete for good').click();
-  await expect(exportRow).toBeHidden();
-  await expect(async () =>
-    expect(await isStoredOnDevice(page, field.name)).toBe(false),
-  ).toPass({ timeout: 20_000 });
+
+  await setFaultMode(page, 'offline');
+  await getExportRow(page).click();
+  await expect(getText(page, 'Cannot reach the server')).toBeVisible();
+  await setFaultMode(page, 'none');
+  const { text } = await captureSharedFile(page, getExportRow(page));
+  expect(text).toContain(field.id);
+  await eraseCopy(page, field);
 });
+
+for (const isSignedOut of [false, true]) {
+  test(`an account deleted elsewhere can be erased but not exported, with isSignedOut ${isSignedOut}`, async ({
+    page,
+    request,
+    credentials,
+  }) => {
+    const field = buildField();
+    await seedRecords(page, { fields: [field] });
+    if (isSignedOut) {
+      await signOut(page);
+    }
+    const login = await request.post('/api/auth/login', { data: credentials });
+    await request.post('/api/account/deletion', {
+      headers: { authorization: `Bearer ${(await login.json()).accessToken}` },
+      data: { password: credentials.password },
+    });
+    await openApp(page);
+
+    await expect(getText(page, 'This account was deleted')).toBeVisible();
+    await expect(getText(page, 'Please sign in again')).toBeHidden();
+    await expect(getExportRow(page)).toBeHidden();
+    await eraseCopy(page, field);
+  });
+}
 
 test('deletion needs the password, and erases the account from the server and the device', async ({
   page,

@@ -87,7 +87,10 @@ export function createSession({
   });
   auth.events.on('accountDeleted', accountId => {
     queueTask(closeAccount);
-    queueTask(() => eraseAccount(accountId));
+    queueTask(async () => {
+      await eraseAccount(accountId);
+      await auth.removeOrphanedAccount(accountId);
+    });
   });
   switchAccount();
   return { store, retry: switchAccount };

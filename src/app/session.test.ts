@@ -11,6 +11,7 @@ function createAuth(accountId) {
     store: createStore(() => ({ account: { id: accountId } })),
     events: new EventEmitter(),
     signOut: jest.fn(),
+    removeOrphanedAccount: jest.fn(),
   };
 }
 
@@ -20,13 +21,14 @@ function startSession(auth) {
     calls.push(`open ${id}`);
     return { id, close: async () => calls.push(`close ${id}`) };
   });
+  const eraseAccount = jest.fn(async id => calls.push(`erase ${id}`));
   const session = createSession({
     auth,
     openAccount,
-    eraseAccount: async id => calls.push(`erase ${id}`),
+    eraseAccount,
     onError: error => calls.push(error.message),
   });
-  return { session, calls, openAccount };
+  return { session, calls, openAccount, eraseAccount };
 }
 
 test('an account that signs out while it opens is closed and never shown', async () => {
@@ -52,6 +54,15 @@ test('a deleted account is closed and then erased', async () => {
   await flushPromises();
   expect(calls).toEqual(['open a', 'close a', 'erase a']);
   expect(session.store.getState().status).toBe('signedOut');
+  expect(auth.removeOrphanedAccount).toHaveBeenCalledWith('a');
+});
+
+test('an account stays listed when erasing it fails', async () => {
+  const auth = createAuth('a');
+  startSession(auth).eraseAccount.mockRejectedValue(new Error('I/O error'));
+  auth.events.emit('accountDeleted', 'a');
+  await flushPromises();
+  expect(auth.removeOrphanedAccount).not.toHaveBeenCalled();
 });
 
 test('an account that fails to open can be retried', async () => {

@@ -2,12 +2,14 @@ import { Migrator, sql, type Kysely } from 'kysely';
 import { accountsMigration } from './0001_accounts';
 import { recordsMigration } from './0002_records';
 import { catalogsMigration } from './0003_catalogs';
+import { deletedAccountsMigration } from './0004_deletedAccounts';
 
 /** Append only: a released migration is never edited. */
 const MIGRATIONS = {
   '0001_accounts': accountsMigration,
   '0002_records': recordsMigration,
   '0003_catalogs': catalogsMigration,
+  '0004_deletedAccounts': deletedAccountsMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that serialises instances. */

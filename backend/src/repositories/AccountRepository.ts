@@ -40,6 +40,7 @@ export interface AccountRepository {
    * the password, unlinks the identity and deletes every session.
    */
   resetPassword(reset: PasswordReset): Promise<boolean>;
-  /** Atomically deletes the account with its sessions and records. */
+  /** Atomically deletes the account with its sessions and records, and keeps its id as a tombstone. */
   deleteAccount(accountId: string): Promise<void>;
+  hasTombstone(accountId: string): Promise<boolean>;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { encodeTrackChunks, packTrackChunks } from '@furrowline/contracts';
 import { sql } from 'kysely';
 import { createMemoryState } from '../../../dev/server/memory/MemoryState';
@@ -53,6 +54,19 @@ describeBackends('account deletion', backend => {
     }
   });
 
+  test('the status tells a deleted account from a lost one', async () => {
+    const getStatus = async accountId =>
+      (
+        await backend.sendRequest('POST', '/auth/account-status', { accountId })
+      ).json();
+    const user = await backend.registerAccount();
+    expect(await getStatus(user.account.id)).toEqual({ status: 'active' });
+    await deleteAccount(user);
+    await backend.repositories.accounts.deleteAccount(user.account.id);
+    expect(await getStatus(user.account.id)).toEqual({ status: 'deleted' });
+    expect(await getStatus(randomUUID())).toEqual({ status: 'lost' });
+  });
+
   test('deletion ends the tokens, frees the email and spares other accounts', async () => {
     const [user, other] = [
       await registerFarm(backend),
@@ -81,17 +95,22 @@ describeBackends('account deletion', backend => {
   });
 });
 
-test('deletion leaves nothing in the fake server', async () => {
+test('deletion leaves only the account id in the fake server', async () => {
   const state = createMemoryState();
   const backend = createTestBackend({ storage: openMemoryStorage(state) });
-  await deleteAccount(await registerFarm(backend));
-  expect(state).toEqual(createMemoryState());
+  const user = await registerFarm(backend);
+  await deleteAccount(user);
+  expect(state).toEqual({
+    ...createMemoryState(),
+    deletedAccountIds: new Set([user.account.id]),
+  });
 });
 
 describeWithPostgres('stored rows', () => {
   async function dumpTables(database) {
     const { rows: tables } = await sql`
       SELECT tablename FROM pg_tables WHERE schemaname = current_schema()
+        AND tablename <> 'deleted_accounts'
     `.execute(database);
     return JSON.stringify(
       await Promise.all(
@@ -102,7 +121,7 @@ describeWithPostgres('stored rows', () => {
     );
   }
 
-  test('hold no secret, and nothing of a deleted account', async () => {
+  test('hold no secret, and only the id of a deleted account', async () => {
     const storage = await openTemporarySchema(process.env.DATABASE_URL);
     const backend = createTestBackend({ storage });
     try {

@@ -1,11 +1,16 @@
-import { refreshRequestSchema, tokensSchema } from '@furrowline/contracts';
+import {
+  accountStatusRequestSchema,
+  accountStatusResponseSchema,
+  refreshRequestSchema,
+  tokensSchema,
+} from '@furrowline/contracts';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Services } from '../services/createServices';
 
 export const sessionRoutes: FastifyPluginAsyncZod<Services> = async (
   server,
-  { sessions },
+  { accountDeletion, sessions },
 ) => {
   server.post(
     '/auth/refresh',
@@ -32,5 +37,19 @@ export const sessionRoutes: FastifyPluginAsyncZod<Services> = async (
       await sessions.revokeSession(body.refreshToken);
       return reply.code(204).send(null);
     },
+  );
+
+  server.post(
+    '/auth/account-status',
+    {
+      schema: {
+        summary: 'Tell a signed-out device whether its account still exists',
+        body: accountStatusRequestSchema,
+        response: { 200: accountStatusResponseSchema },
+      },
+    },
+    async ({ body }) => ({
+      status: await accountDeletion.getAccountStatus(body.accountId),
+    }),
   );
 };

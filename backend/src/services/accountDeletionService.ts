@@ -1,4 +1,4 @@
-import type { Reauthentication } from '@furrowline/contracts';
+import type { AccountStatus, Reauthentication } from '@furrowline/contracts';
 import { HttpError } from '../http/HttpError';
 import type { StoredAccount } from '../repositories/AccountRepository';
 import type { IdentityVerifier } from './identityVerifier';
@@ -10,6 +10,7 @@ export interface AccountDeletionService {
     accountId: string,
     reauthentication: Reauthentication,
   ): Promise<void>;
+  getAccountStatus(accountId: string): Promise<AccountStatus>;
 }
 
 export function createAccountDeletionService(
@@ -41,6 +42,14 @@ export function createAccountDeletionService(
           : new HttpError(403, 'wrong_password', 'password is incorrect');
       }
       await accounts.deleteAccount(accountId);
+    },
+
+    // In this order, a concurrent deletion cannot read as `lost`.
+    async getAccountStatus(accountId) {
+      if (await accounts.findById(accountId)) {
+        return 'active';
+      }
+      return (await accounts.hasTombstone(accountId)) ? 'deleted' : 'lost';
     },
   };
 }

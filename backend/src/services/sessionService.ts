@@ -96,6 +96,7 @@ export function createSessionService({
         if (await sessions.rotateToken(rotatedSession, getIdleCutoff())) {
           return { accessToken: await signAccessToken(key), refreshToken };
         }
+        // App version 1.0 offers to erase its copy only after this code.
         if (!(await accounts.findById(key.accountId))) {
           const message = `Account ${key.accountId} does not exist`;
           throw new HttpError(401, 'account_not_found', message);

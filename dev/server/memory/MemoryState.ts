@@ -18,9 +18,15 @@ export interface AccountEntry {
 export interface MemoryState {
   accounts: Map<string, AccountEntry>;
   catalogs: Map<CatalogName, CatalogEntry[]>;
+  deletedAccountIds: Set<string>;
   records: Map<string, AccountRecords>;
 }
 
 export function createMemoryState(): MemoryState {
-  return { accounts: new Map(), catalogs: new Map(), records: new Map() };
+  return {
+    accounts: new Map(),
+    catalogs: new Map(),
+    deletedAccountIds: new Set(),
+    records: new Map(),
+  };
 }

@@ -7,6 +7,7 @@ import type { AccountEntry, MemoryState } from './MemoryState';
 
 export function createAccountRepository({
   accounts,
+  deletedAccountIds,
   records,
 }: MemoryState): AccountRepository {
   function findByEmail(email: string | null): StoredAccount | undefined {
@@ -73,6 +74,8 @@ export function createAccountRepository({
     async deleteAccount(accountId) {
       accounts.delete(accountId);
       records.delete(accountId);
+      deletedAccountIds.add(accountId);
     },
+    hasTombstone: async accountId => deletedAccountIds.has(accountId),
   };
 }

@@ -2,6 +2,7 @@ import {
   sessionSchema,
   ssoChallengeSchema,
   type Account,
+  type AccountStatus,
   type Credentials,
   type PasswordResetRequest,
   type Reauthentication,
@@ -15,12 +16,13 @@ import type { ApiClient } from '../../platform/ports/apiClient';
 import type { Clock, KeyValueStorage } from '../../platform/ports/common';
 import type { SingleSignOn } from '../../platform/ports/singleSignOn';
 import { ApiError } from '../api/ApiError';
+import { createOrphanList } from './orphanedAccounts';
 import {
   createSessionClient,
   createSignedOutError,
   type SessionClient,
 } from './sessionClient';
-import { createSessionStorage } from './sessionStorage';
+import { createSessionStorage, type OrphanedAccount } from './sessionStorage';
 
 export interface AuthState {
   account: Account | null;
@@ -31,8 +33,7 @@ export interface AuthState {
   isSessionExpired: boolean;
   /** The address of the account that last signed out, for the sign-in form. */
   lastEmail: string | null;
-  /** Accounts whose database is on this device, but which the backend has deleted, or lost in a restore. */
-  orphanedAccounts: Account[];
+  orphanedAccounts: OrphanedAccount[];
 }
 
 interface AuthEvents {
@@ -57,8 +58,12 @@ export interface AuthService {
     accountId: string,
     reauthentication: Reauthentication,
   ): Promise<void>;
-  /** Call only while signed out. */
-  eraseOrphanedAccount(accountId: string): Promise<void>;
+  /** Asks the backend for the status. Resolves to undefined when it does not answer. */
+  refreshOrphanStatus(accountId: string): Promise<AccountStatus | undefined>;
+  /** Has no effect on an `active` account, or while any account is signed in. */
+  eraseOrphanedAccount(accountId: string): void;
+  /** Call once the account's database has been erased. */
+  removeOrphanedAccount(accountId: string): Promise<void>;
   /** Cancels pending requests and removes the tokens. It does not wait for the network. */
   signOut(): Promise<void>;
   dispose(): void;
@@ -85,8 +90,8 @@ export async function createAuthService(
     lastEmail: null,
     orphanedAccounts: [],
   }));
+  const orphans = createOrphanList(store, storage, apiClient);
   let sessionClient: SessionClient | null = null;
-  let isAccountMissing = false;
 
   function postJson(path: string, body: object): Promise<unknown> {
     return apiClient.sendRequest({ method: 'POST', path, body });
@@ -94,50 +99,35 @@ export async function createAuthService(
 
   function activateAccount(account: Account): void {
     sessionClient?.close();
-    isAccountMissing = false;
     sessionClient = createSessionClient({
       accountId: account.id,
       apiClient,
       clock,
       storage,
-      onExpired(refusal) {
-        isAccountMissing = refusal?.code === 'account_not_found';
-        store.setState({ isSessionExpired: true });
-      },
+      onExpired: () => store.setState({ isSessionExpired: true }),
     });
     store.setState({ account, isSessionExpired: false });
   }
 
-  function listOtherOrphans(accountId: string): Account[] {
-    return store
-      .getState()
-      .orphanedAccounts.filter(({ id }) => id !== accountId);
-  }
-
-  async function saveOrphans(orphanedAccounts: Account[]): Promise<void> {
-    store.setState({ orphanedAccounts });
-    await storage.saveOrphanedAccounts(orphanedAccounts);
-  }
-
   async function openSession(path: string, body: object): Promise<void> {
     const session = sessionSchema.parse(await postJson(path, body));
-    await saveOrphans(listOtherOrphans(session.account.id));
     await storage.saveSession(session);
     activateAccount(session.account);
+    await orphans.removeAccount(session.account.id);
   }
 
   async function closeSession(lastEmail: string | null): Promise<void> {
     const { account } = store.getState();
     sessionClient?.close();
     try {
-      // Saved first: until the session is cleared, the next launch meets the same refusal.
-      if (account && isAccountMissing) {
-        store.setState({ isSessionExpired: false });
-        await saveOrphans([...listOtherOrphans(account.id), account]);
+      // Listed first, so that a crash leaves no database unlisted.
+      if (account) {
+        await orphans.addAccount(account);
       }
-      await storage.clearSession();
     } finally {
-      store.setState({ account: null, lastEmail });
+      await storage
+        .clearSession()
+        .finally(() => store.setState({ account: null, lastEmail }));
     }
   }
 
@@ -160,6 +150,8 @@ export async function createAuthService(
     store,
     events,
     getAccountClient,
+    refreshOrphanStatus: orphans.refreshStatus,
+    removeOrphanedAccount: orphans.removeAccount,
     signIn: credentials => openSession('/auth/login', credentials),
     signUp: credentials => openSession('/auth/register', credentials),
     signInWithSso: request => openSession('/auth/sso', request),
@@ -189,9 +181,11 @@ export async function createAuthService(
       await closeSession(null);
     },
 
-    async eraseOrphanedAccount(accountId) {
-      events.emit('accountDeleted', accountId);
-      await saveOrphans(listOtherOrphans(accountId));
+    eraseOrphanedAccount(accountId) {
+      const status = orphans.getStatus(accountId) ?? 'active';
+      if (status !== 'active' && !store.getState().account) {
+        events.emit('accountDeleted', accountId);
+      }
     },
 
     async signOut() {

@@ -19,8 +19,7 @@ interface SessionClientOptions {
   apiClient: ApiClient;
   clock: Clock;
   storage: SessionStorage;
-  /** `refusal` is absent when the device holds no tokens. */
-  onExpired: (refusal?: ApiError) => void;
+  onExpired: () => void;
 }
 
 export function createSignedOutError(accountId: string): ApiError {
@@ -48,11 +47,11 @@ export function createSessionClient({
     }
   }
 
-  function expireSession(refusal?: ApiError): never {
+  function expireSession(): never {
     assertActive();
     const message = `Session of account ${accountId} has expired`;
     endReason = new ApiError({ code: 'session_expired', message }, 401);
-    onExpired(refusal);
+    onExpired();
     throw endReason;
   }
 
@@ -71,7 +70,7 @@ export function createSessionClient({
 
   function expireIfUnauthorized(error: unknown): never {
     if (error instanceof ApiError && error.status === 401) {
-      expireSession(error);
+      expireSession();
     }
     throw error;
   }

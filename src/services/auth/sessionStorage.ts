@@ -1,5 +1,6 @@
 import {
   accountSchema,
+  accountStatusSchema,
   idSchema,
   tokensSchema,
   type Account,
@@ -11,9 +12,17 @@ import type { KeyValueStorage } from '../../platform/ports/common';
 
 const ACCOUNT_KEY = 'account';
 const TOKENS_KEY = 'tokens';
-const ORPHANED_ACCOUNTS_KEY = 'orphanedAccounts';
+const ORPHANS_KEY = 'orphanedAccounts.2';
+/** App version 1.0 lists here, without a `status`, the accounts that it offers to export. */
+const VERSION_1_ORPHANS_KEY = 'orphanedAccounts';
 
 const storedTokensSchema = tokensSchema.extend({ accountId: idSchema });
+const orphanSchema = accountSchema.extend({
+  status: accountStatusSchema.default('lost'),
+});
+
+/** An account with a database but no session on this device, and its last known `status`. */
+export type OrphanedAccount = z.infer<typeof orphanSchema>;
 
 export interface SessionStorage {
   loadAccount(): Promise<Account | null>;
@@ -22,8 +31,8 @@ export interface SessionStorage {
   saveTokens(accountId: string, tokens: Tokens): Promise<void>;
   saveSession(session: Session): Promise<void>;
   clearSession(): Promise<void>;
-  loadOrphanedAccounts(): Promise<Account[]>;
-  saveOrphanedAccounts(accounts: Account[]): Promise<void>;
+  loadOrphanedAccounts(): Promise<OrphanedAccount[]>;
+  saveOrphanedAccounts(accounts: OrphanedAccount[]): Promise<void>;
 }
 
 /** Returns null for absent or corrupt `json`, which a new sign-in replaces. */
@@ -76,11 +85,15 @@ export function createSessionStorage({
     },
 
     async loadOrphanedAccounts() {
-      const json = await preferences.getItem(ORPHANED_ACCOUNTS_KEY);
-      return parseStoredValue(accountSchema.array(), json) ?? [];
+      const json =
+        (await preferences.getItem(ORPHANS_KEY)) ??
+        (await preferences.getItem(VERSION_1_ORPHANS_KEY));
+      return parseStoredValue(orphanSchema.array(), json) ?? [];
     },
 
-    saveOrphanedAccounts: accounts =>
-      preferences.setItem(ORPHANED_ACCOUNTS_KEY, JSON.stringify(accounts)),
+    async saveOrphanedAccounts(accounts) {
+      await preferences.setItem(ORPHANS_KEY, JSON.stringify(accounts));
+      await preferences.removeItem(VERSION_1_ORPHANS_KEY);
+    },
   };
 }

@@ -82,9 +82,24 @@ export function createAccountRepository(database: Database): AccountRepository {
     // Every other account table references `accounts` with ON DELETE CASCADE.
     async deleteAccount(accountId) {
       await database
+        .with('tombstone', query =>
+          query
+            .insertInto('deleted_accounts')
+            .values({ account_id: accountId })
+            .onConflict(conflict => conflict.doNothing()),
+        )
         .deleteFrom('accounts')
         .where('account_id', '=', accountId)
         .execute();
+    },
+
+    async hasTombstone(accountId) {
+      const row = await database
+        .selectFrom('deleted_accounts')
+        .select('account_id')
+        .where('account_id', '=', accountId)
+        .executeTakeFirst();
+      return row !== undefined;
     },
   };
 }

@@ -8,6 +8,7 @@ export interface AccountTables {
     reset_code_hash: string | null;
     reset_code_expires_at: Date | null;
   };
+  deleted_accounts: { account_id: string };
   sessions: {
     account_id: string;
     id: string;

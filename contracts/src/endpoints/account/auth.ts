@@ -42,6 +42,16 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+export const accountStatusRequestSchema = z.object({ accountId: idSchema });
+
+/** `lost`: the backend was restored from a backup that predates the account. */
+export const accountStatusSchema = z.enum(['active', 'deleted', 'lost']);
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+export const accountStatusResponseSchema = z.object({
+  status: accountStatusSchema,
+});
+
 export const tokensSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

@@ -13,13 +13,15 @@ import { OrphanedAccountNotice } from '../components/OrphanedAccountNotice';
 import { SignInLayout } from '../components/SignInLayout';
 import { SingleSignOnButton } from '../components/SingleSignOnButton';
 import { useAuthAction } from '../hooks/useAuthAction';
+import { useMissingAccounts } from '../hooks/useMissingAccounts';
 
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t, i18n } = useTranslation();
   const auth = useAuth();
-  const { isSessionExpired, lastEmail, orphanedAccounts } = useAuthState();
+  const { isSessionExpired, lastEmail } = useAuthState();
+  const missingAccounts = useMissingAccounts();
   const action = useAuthAction();
   const form = useZodForm(loginRequestSchema, {
     email: lastEmail ?? '',
@@ -35,14 +37,15 @@ export function SignInScreen({
 
   return (
     <SignInLayout>
-      {isSessionExpired && (
-        <Banner
-          tone="warning"
-          title={t('auth.signIn.expiredTitle')}
-          message={t('auth.signIn.expiredMessage')}
-        />
-      )}
-      {orphanedAccounts.map(account => (
+      {isSessionExpired &&
+        !missingAccounts.some(({ email }) => email === lastEmail) && (
+          <Banner
+            tone="warning"
+            title={t('auth.signIn.expiredTitle')}
+            message={t('auth.signIn.expiredMessage')}
+          />
+        )}
+      {missingAccounts.map(account => (
         <OrphanedAccountNotice key={account.id} account={account} />
       ))}
       <EmailField
