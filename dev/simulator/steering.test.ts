@@ -57,6 +57,22 @@ describe('a straight pass', () => {
     expect(result.reason).toBe('routeEnd');
     expect(Math.max(...result.errorsCm.slice(-100))).toBeLessThan(4);
   });
+
+  test.each([{ steeringGain: 0.2 }, { lookAheadM: 10 }])(
+    'is approached more gently with settings %j',
+    async settings => {
+      const offsetRoute = buildTestRoute([{ lengthM: 5 }], { x: -1, y: 0 });
+      const standard = await driveRoute(
+        await createTerminalFixture(),
+        offsetRoute,
+      );
+      const gentle = await driveRoute(
+        await createTerminalFixture({ settings }),
+        offsetRoute,
+      );
+      expect(gentle.endErrorM).toBeGreaterThan(2 * standard.endErrorM);
+    },
+  );
 });
 
 describe.each([

@@ -11,6 +11,11 @@ const MIN_LOOK_AHEAD_M = 0.8;
 /** Per unit of gain. With less, the wheels reach their rate limit and the machine weaves. */
 const MIN_LOOK_AHEAD_TIME_S = 0.6;
 const MAX_APPROACH_ANGLE_RAD = toRadians(35);
+/** Half the default look-ahead, so that the default settings need no further damping. */
+const MIN_DAMPING_LENGTH_M = 1.5;
+/** With less, a lower gain no longer stops a machine with slow steering from weaving. */
+const MIN_DAMPING_TIME_S = 1;
+const FULL_DAMPING_CROSS_TRACK_M = 0.03;
 /** The machine almost stops while its wheels are this far from their target. */
 const STOP_WHEEL_ERROR_DEG = 20;
 const MIN_SPEED_RATIO = 0.1;
@@ -46,6 +51,25 @@ function computeSpeedLimitMps(
 }
 
 /**
+ * Returns the curvature that `headingGainPerM` lacks to stop a drift away from
+ * the path. Every bend leaves a heading error, which a low gain or a long
+ * look-ahead alone would integrate into metres. An approach is left unchanged.
+ */
+function computeDriftDamping(
+  { crossTrackM, headingErrorRad }: PathLocation,
+  headingGainPerM: number,
+  speedMps: number,
+): number {
+  const lengthM = Math.max(MIN_DAMPING_LENGTH_M, MIN_DAMPING_TIME_S * speedMps);
+  const driftM = -Math.sign(headingErrorRad) * crossTrackM;
+  return (
+    -Math.sin(headingErrorRad) *
+    Math.max(0, 1 / lengthM - headingGainPerM) *
+    clamp(driftM / FULL_DAMPING_CROSS_TRACK_M, 0, 1)
+  );
+}
+
+/**
  * Pursues a point on the path's tangent and adds the path's own curvature, so
  * that bends are not cut. The look-ahead shrinks with the speed in a turn.
  */
@@ -74,10 +98,10 @@ export function computePursuitControls(
     -MAX_APPROACH_ANGLE_RAD,
     MAX_APPROACH_ANGLE_RAD,
   );
-  const pursuitCurvature =
-    (2 * Math.sin(approachAngleRad - location.headingErrorRad)) / lookAheadM;
+  const headingGainPerM = (2 * settings.steeringGain) / lookAheadM;
   const curvature =
-    settings.steeringGain * pursuitCurvature +
+    headingGainPerM * Math.sin(approachAngleRad - location.headingErrorRad) +
+    computeDriftDamping(location, headingGainPerM, speedMps) +
     tracker.computeCurvature(
       location,
       Math.max(MIN_PREVIEW_M, speedMps * PREVIEW_TIME_S),
