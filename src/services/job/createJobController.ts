@@ -14,12 +14,22 @@ export type JobControllerDependencies = JobHostDependencies &
 
 function subscribeToInputs(
   host: JobHost,
-  { terminal, batteryMonitor, database, crashReporter }: JobHostDependencies,
+  {
+    terminal,
+    batteryMonitor,
+    database,
+    crashReporter,
+    sound,
+  }: JobHostDependencies,
 ): Unsubscribe[] {
   return [
     terminal.store.subscribe(({ status }, previous) => {
       if (status === previous.status) {
         return;
+      }
+      // The terminal service ends steering that predates the link by command, for which the terminal sounds no alarm.
+      if (status?.engaged && !previous.status) {
+        sound.playSound('alarm');
       }
       host.monitor.handleStatus();
       if (host.runner) {

@@ -113,6 +113,24 @@ describe('a disengagement that the operator did not ask for', () => {
     expect(fixture.device.sounds).toEqual(['alarm']);
   });
 
+  it.each([
+    [500, 'command', ['alarm']],
+    [4000, 'heartbeatTimeout', []],
+  ])(
+    'by a relaunch after %d ms has reason %s, and the app sounds %j',
+    async (delayMs, disengageReason, sounds) => {
+      const fixture = await createMovingJob();
+      fixture.killApp();
+      fixture.device.sounds.length = 0;
+      await fixture.clock.advance(delayMs);
+      await fixture.launchApp();
+      await fixture.clock.advance(5000);
+
+      expect(fixture.terminal.getReport()).toMatchObject({ disengageReason });
+      expect(fixture.device.sounds).toEqual(sounds);
+    },
+  );
+
   it('pauses when the terminal refuses a nudged route', async () => {
     const fixture = await createMovingJob();
     jest
