@@ -5,7 +5,7 @@ import type {
   VehicleProfile,
 } from '@furrowline/contracts';
 import { runTaskSync } from '../../tasks';
-import { flipPose, type Pose } from '../curves/curve';
+import type { Pose } from '../curves/curve';
 import { toAngleRad } from '../curves/heading';
 import { computeTurnDepthM } from '../headland/headlandWidth';
 import { erodeOutline } from '../headland/outline';
@@ -14,7 +14,7 @@ import { createConnectionLeg } from '../route/leg';
 import { createManualSegment, sampleLeg } from '../route/segments';
 import { createWorkspace } from '../workspace';
 import { createConnector } from './connector';
-import { connectAlongEdges } from './edgeConnection';
+import { createEdgeConnector } from './edgeConnection';
 
 /** The rear axle's centre, and the direction that the machine faces, clockwise from north. */
 export interface MachinePose {
@@ -45,18 +45,14 @@ export function createConnectionPlanner(
   const innerRegion = runTaskSync(
     erodeOutline(workspace.outline, headlandWidthM),
   );
-  const connector = createConnector(workspace, innerRegion, headlandWidthM);
+  const connectAlongEdges = createEdgeConnector(
+    workspace,
+    createConnector(workspace, innerRegion, headlandWidthM),
+  );
   return (start, end) => {
     const connection =
       workspace.freeSpace.containsPoint(start.position) &&
-      runTaskSync(
-        connectAlongEdges(
-          toPose(start),
-          flipPose(toPose(end)),
-          workspace,
-          connector,
-        ),
-      );
+      runTaskSync(connectAlongEdges(toPose(start), toPose(end)));
     return connection
       ? runTaskSync(
           sampleLeg(createConnectionLeg(connection.curve, workspace), 0),

@@ -1,28 +1,25 @@
 import type { Region } from '../../geometry';
 import type { Task } from '../../tasks';
-import { flipPose, type Pose } from '../curves/curve';
+import type { Pose } from '../curves/curve';
 import { createEdgeIndex } from '../footprint/edgeIndex';
 import { simplifyRing } from '../headland/outline';
 import type { Workspace } from '../workspace';
 import {
   type Connection,
   type ConnectionSpace,
-  findDirectConnection,
+  createConnectionSpace,
 } from './directConnection';
 import { createTransitPlanner, type TransitPlanner } from './transits';
 
-export interface ConnectionLimits {
-  allowTransit: boolean;
-  /** Direct connections that cost more are not tested. */
-  maxCostM: number;
-}
-
 export interface Connector extends ConnectionSpace {
-  /** Connects two poses that both face out of their passes; null when the operator has to. */
-  connectExits: (
+  /**
+   * Returns a transit between two poses that both face out of their passes, where it is
+   * cheaper than their `direct` connection; otherwise `direct`. Null means a manual connection.
+   */
+  improveConnection: (
     exit: Pose,
     otherExit: Pose,
-    limits?: ConnectionLimits,
+    direct: Connection | null,
   ) => Task<Connection | null>;
 }
 
@@ -34,30 +31,21 @@ export function createConnector(
   innerRegion: Region,
   headlandWidthM: number,
 ): Connector {
-  const { turnRadiusM, freeSpace, vehicle } = workspace;
-  const space: ConnectionSpace = {
-    turnRadiusM,
-    allowReverse: vehicle.allowReverse,
-    freeSpace,
-    isInInnerField: createEdgeIndex(
+  const space = createConnectionSpace(
+    workspace,
+    createEdgeIndex(
       innerRegion.map(ring => simplifyRing(ring, INNER_FIELD_TOLERANCE_M)),
     ).containsPoint,
-  };
+  );
   // Most fields need no transit, so the lanes are laid on first use.
   let planTransit: TransitPlanner | undefined;
 
-  function* connectExits(
+  function* improveConnection(
     exit: Pose,
     otherExit: Pose,
-    { allowTransit, maxCostM } = { allowTransit: true, maxCostM: Infinity },
+    direct: Connection | null,
   ): Task<Connection | null> {
-    const direct = findDirectConnection(
-      exit,
-      flipPose(otherExit),
-      space,
-      maxCostM,
-    );
-    if (!allowTransit || (direct && direct.crossingLengthM <= turnRadiusM)) {
+    if (direct && direct.crossingLengthM <= space.turnRadiusM) {
       return direct;
     }
     planTransit ??= yield* createTransitPlanner(
@@ -71,5 +59,5 @@ export function createConnector(
       : direct;
   }
 
-  return { ...space, connectExits };
+  return { ...space, improveConnection };
 }

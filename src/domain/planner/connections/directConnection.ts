@@ -2,24 +2,21 @@ import type { Point } from '@furrowline/contracts';
 import { wrapAngleRad } from '../../geometry';
 import {
   advancePose,
-  computeCurveLength,
   computeSweepRad,
   type Curve,
   type Pose,
-  splitByGear,
 } from '../curves/curve';
-import type { FreeSpace } from '../footprint/freeSpace';
 import {
   computeCrossingCostM,
   computeUTurnLengthM,
 } from '../objectives/connectionCost';
 import { findMinimum } from '../selection';
+import type { Workspace } from '../workspace';
 import {
-  expandManoeuvre,
-  listManoeuvres,
-  type Manoeuvre,
-  type Steering,
-} from './manoeuvres';
+  createManoeuvreFitter,
+  type ManoeuvreFitter,
+} from './manoeuvreFitting';
+import { listManoeuvres, type Manoeuvre, type Steering } from './manoeuvres';
 
 export interface Connection {
   curve: Curve;
@@ -29,16 +26,31 @@ export interface Connection {
 }
 
 export interface ConnectionSpace extends Steering {
-  freeSpace: FreeSpace;
+  fitManoeuvre: ManoeuvreFitter;
   isInInnerField: (point: Point) => boolean;
 }
 
 const MAX_CROSSING_SAMPLE_COUNT = 12;
 const MAX_ORDINARY_SWEEP_RAD = 1.25 * Math.PI;
-/** A machine cannot change gear and stop again within a shorter distance. */
-const MIN_GEAR_RUN_M = 0.6;
 
-function measureCrossingLength(curve: Curve, space: ConnectionSpace): number {
+export function createConnectionSpace(
+  { turnRadiusM, vehicle, freeSpace }: Workspace,
+  isInInnerField: ConnectionSpace['isInInnerField'],
+): ConnectionSpace {
+  return {
+    turnRadiusM,
+    allowReverse: vehicle.allowReverse,
+    fitManoeuvre: createManoeuvreFitter(freeSpace, turnRadiusM),
+    isInInnerField,
+  };
+}
+
+/** Stops measuring once the crossing costs more than `maxCostM`. */
+function measureCrossingLength(
+  curve: Curve,
+  space: ConnectionSpace,
+  maxCostM: number,
+): number {
   // An ordinary turn stays in the headland, unless it contains a long line.
   const isLoop = computeSweepRad(curve) > MAX_ORDINARY_SWEEP_RAD;
   let lengthM = 0;
@@ -54,27 +66,16 @@ function measureCrossingLength(curve: Curve, space: ConnectionSpace): number {
       );
       const stepM = arc.lengthM / sampleCount;
       for (let index = 0; index < sampleCount; index++) {
-        lengthM += space.isInInnerField(advancePose(arc, (index + 0.5) * stepM))
-          ? stepM
-          : 0;
+        if (space.isInInnerField(advancePose(arc, (index + 0.5) * stepM))) {
+          lengthM += stepM;
+          if (computeCrossingCostM(lengthM) > maxCostM) {
+            return lengthM;
+          }
+        }
       }
     }
   }
   return lengthM;
-}
-
-function hasShortGearRun(curve: Curve): boolean {
-  return (
-    curve.some(arc => arc.lengthM < 0) &&
-    splitByGear(curve).some(run => computeCurveLength(run) < MIN_GEAR_RUN_M)
-  );
-}
-
-/** Tests the middle part last, because it can be a long line. */
-function isManoeuvreClear(curve: Curve, { isArcClear }: FreeSpace): boolean {
-  return curve.length === 3
-    ? isArcClear(curve[0]) && isArcClear(curve[2]) && isArcClear(curve[1])
-    : curve.every(isArcClear);
 }
 
 function getCostM(manoeuvre: Manoeuvre): number {
@@ -93,9 +94,13 @@ export function findDirectConnection(
   let limitM = maxCostM;
   let manoeuvre = findMinimum(manoeuvres, getCostM);
   while (manoeuvre && manoeuvre.costM < limitM) {
-    const curve = expandManoeuvre(start, manoeuvre, space.turnRadiusM);
-    if (!hasShortGearRun(curve) && isManoeuvreClear(curve, space.freeSpace)) {
-      const crossingLengthM = measureCrossingLength(curve, space);
+    const curve = space.fitManoeuvre(start, end, manoeuvre);
+    if (curve) {
+      const crossingLengthM = measureCrossingLength(
+        curve,
+        space,
+        limitM - manoeuvre.costM,
+      );
       const costM = manoeuvre.costM + computeCrossingCostM(crossingLengthM);
       if (costM < limitM) {
         best = { curve, costM, crossingLengthM };

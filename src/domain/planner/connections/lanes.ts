@@ -67,8 +67,8 @@ export function findRamp(
   pose: Pose,
   lane: Lane,
   space: ConnectionSpace,
+  nearestIndex = findNearestStation(lane, pose).index,
 ): Ramp | null {
-  const nearestIndex = findNearestStation(lane, pose).index;
   let best: Ramp | null = null;
   let bestDetourM = Infinity;
   for (

@@ -5,7 +5,6 @@ import {
   computeCurveLength,
   computeSweepRad,
   type Curve,
-  flipPose,
   type Pose,
 } from '../curves/curve';
 import {
@@ -20,7 +19,7 @@ import { computeSteeringCostM } from '../objectives/connectionCost';
 import type { Workspace } from '../workspace';
 import type { Connector } from './connector';
 import { estimateConnectionCostM } from './directConnection';
-import { connectAlongEdges } from './edgeConnection';
+import { createEdgeConnector } from './edgeConnection';
 
 export interface LapEntry {
   loop: Loop;
@@ -149,6 +148,7 @@ export function* joinLap(
   };
   let bestCostM = Infinity;
   let isCrossing = false;
+  const connectAlongEdges = createEdgeConnector(workspace, connector);
   for (const allowTransit of [false, true]) {
     for (const {
       departure,
@@ -169,17 +169,10 @@ export function* joinLap(
         continue;
       }
       yield 0;
-      const target = flipPose(station);
-      const connection = yield* connectAlongEdges(
-        departure.pose,
-        target,
-        workspace,
-        connector,
-        {
-          allowTransit,
-          maxCostM: bestCostM - fixedCostM - minSteeringCostM,
-        },
-      );
+      const connection = yield* connectAlongEdges(departure.pose, station, {
+        allowTransit,
+        maxCostM: bestCostM - fixedCostM - minSteeringCostM,
+      });
       const costM = connection
         ? fixedCostM +
           connection.costM +

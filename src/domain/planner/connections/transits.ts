@@ -6,6 +6,7 @@ import {
   sliceLoop,
   wrapStationIndex,
 } from '../curves/loop';
+import { memoizeByIdentity } from '../memoize';
 import { findMinimum, selectLowest } from '../selection';
 import type { Workspace } from '../workspace';
 import type { Connection, ConnectionSpace } from './directConnection';
@@ -34,6 +35,7 @@ export type TransitPlanner = (
 const NEAR_LANE_COUNT = 6;
 const LONGEST_LANE_COUNT = 4;
 const MAX_LANE_CHANGE_COUNT = 2;
+
 function countSteps({ lane, ramp }: Arrival, stationIndex: number): number {
   return wrapStationIndex(lane, stationIndex - ramp.stationIndex);
 }
@@ -89,35 +91,29 @@ export function* createTransitPlanner(
     lane => -lane.stations.length,
   );
   const arrivalsByPose = new WeakMap<Pose, Arrival[]>();
-  const distancesByPose = new WeakMap<Pose, number[]>();
-
-  function measureLaneDistances(pose: Pose): number[] {
-    let distancesM = distancesByPose.get(pose);
-    if (!distancesM) {
-      distancesM = lanes.map(lane => findNearestStation(lane, pose).distanceM);
-      distancesByPose.set(pose, distancesM);
-    }
-    return distancesM;
-  }
+  const findNearestStations = memoizeByIdentity((pose: Pose) =>
+    lanes.map(lane => findNearestStation(lane, pose)),
+  );
 
   function* listArrivals(pose: Pose): Task<Arrival[]> {
     let arrivals = arrivalsByPose.get(pose);
     if (!arrivals) {
       arrivals = [];
-      const distancesM = measureLaneDistances(pose);
+      const nearestStations = findNearestStations(pose);
       for (const lane of selectLowest(
         lanes,
         NEAR_LANE_COUNT,
-        ({ index }) => distancesM[index],
+        ({ index }) => nearestStations[index].distanceM,
       )) {
+        const nearest = nearestStations[lane.index];
         if (
           arrivals.length > 0 &&
-          distancesM[lane.index] > headlandWidthM + space.turnRadiusM
+          nearest.distanceM > headlandWidthM + space.turnRadiusM
         ) {
           break;
         }
         yield 0;
-        const ramp = findRamp(pose, lane, space);
+        const ramp = findRamp(pose, lane, space, nearest.index);
         if (ramp) {
           arrivals.push({
             lane,
@@ -188,8 +184,8 @@ export function* createTransitPlanner(
     let arrivals = targetArrivals.length > 0 ? yield* listArrivals(exit) : [];
     const viaLanes = longestLanes.filter(
       lane =>
-        measureLaneDistances(exit)[lane.index] +
-          measureLaneDistances(otherExit)[lane.index] <
+        findNearestStations(exit)[lane.index].distanceM +
+          findNearestStations(otherExit)[lane.index].distanceM <
         computeDistance(exit, otherExit) + 2 * headlandWidthM,
     );
     const targets = [

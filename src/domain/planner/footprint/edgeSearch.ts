@@ -114,7 +114,7 @@ export function createEdgeSearch(region: Region): EdgeSearch {
     const row = Math.floor(y / ROW_HEIGHT_M);
     let rowEdges = rows.get(row);
     if (!rowEdges) {
-      rowEdges = searchTree(
+      rowEdges = findEdges(
         -Infinity,
         row * ROW_HEIGHT_M,
         Infinity,

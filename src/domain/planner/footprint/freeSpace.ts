@@ -3,7 +3,7 @@ import { computeSegmentDistance } from '../../geometry';
 import { advancePose, type Arc, type Pose } from '../curves/curve';
 import type { Dimensions } from './dimensions';
 import { type EdgeIndex, intersectsEdge, type OrientedBox } from './edgeIndex';
-import { intersectsRotationSweep } from './rotationSweep';
+import { intersectsRotationSweep, type RotationSweep } from './rotationSweep';
 
 export interface FreeSpace {
   containsPoint: (point: Point) => boolean;
@@ -64,7 +64,9 @@ export function createFreeSpace(
       x + reachM,
       y + reachM,
     );
-    let isNearEdge = false;
+    // Most bends are near no edge, and need neither of these.
+    let sweep: RotationSweep | undefined;
+    let startBox: OrientedBox | undefined;
     for (let index = 0; index < edges.length; index++) {
       const edge = edges[index];
       if (
@@ -72,10 +74,11 @@ export function createFreeSpace(
       ) {
         continue;
       }
-      isNearEdge = true;
-      const sweep = {
+      startBox ??= createBox(arc, 0);
+      sweep ??= {
         centre,
         radiusM,
+        outerRadiusM,
         middleRad:
           angleRad + (curvature * lengthM - Math.sign(curvature) * Math.PI) / 2,
         halfSweepRad: Math.abs(curvature * lengthM) / 2,
@@ -84,12 +87,12 @@ export function createFreeSpace(
       };
       if (
         intersectsRotationSweep(sweep, edge) ||
-        intersectsEdge(createBox(arc, 0), edge)
+        intersectsEdge(startBox, edge)
       ) {
         return false;
       }
     }
-    return !isNearEdge || areEndDiscsClear(arc);
+    return !sweep || areEndDiscsClear(arc);
   }
 
   function isArcClear(arc: Arc): boolean {

@@ -6,6 +6,8 @@ import type { Edge } from './edgeSearch';
 export interface RotationSweep {
   centre: Point;
   radiusM: number;
+  /** Distance from `centre` to the outer corners. */
+  outerRadiusM: number;
   /** Direction from `centre` to the midpoint of the arc. */
   middleRad: number;
   halfSweepRad: number;
@@ -64,6 +66,9 @@ function coversPoint(sweep: RotationSweep, point: Point): boolean {
   const x = point.x - sweep.centre.x;
   const y = point.y - sweep.centre.y;
   const distanceM = Math.sqrt(x * x + y * y);
+  if (distanceM > sweep.outerRadiusM) {
+    return false;
+  }
   const innerM = sweep.radiusM - sweep.halfWidthM;
   if (innerM <= 0 && distanceM <= Math.hypot(innerM, halfLengthM)) {
     // The inner end of an implement wider than the turning circle pivots about the centre.

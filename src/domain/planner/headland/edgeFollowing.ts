@@ -124,14 +124,27 @@ function createCell(arc: Arc, maxShiftM: number, workspace: Workspace): Cell {
   };
 }
 
+function isSameArc(first: Arc, second: Arc): boolean {
+  return (
+    first.x === second.x &&
+    first.y === second.y &&
+    first.angleRad === second.angleRad &&
+    first.curvature === second.curvature &&
+    first.lengthM === second.lengthM
+  );
+}
+
+/** Arcs that are unchanged from `verifiedFillet` are not tested again. */
 function isDrivable(
   fillet: Fillet,
+  verifiedFillet: Fillet | undefined,
   { turnRadiusM, freeSpace }: Workspace,
 ): boolean {
   return fillet.every(
-    arc =>
-      Math.abs(arc.curvature) * turnRadiusM <= 1 &&
-      (!hasLength(arc) || freeSpace.isArcClear(arc)),
+    (arc, index) =>
+      (verifiedFillet && isSameArc(arc, verifiedFillet[index])) ||
+      (Math.abs(arc.curvature) * turnRadiusM <= 1 &&
+        (!hasLength(arc) || freeSpace.isArcClear(arc))),
   );
 }
 
@@ -153,6 +166,7 @@ export function* followEdge(
       ),
     );
   }
+  const verifiedFillets = new Array<Fillet | undefined>(cells.length);
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
     yield 0;
     const shifts = computeShifts(cells, workspace.overhangM);
@@ -167,8 +181,10 @@ export function* followEdge(
       if (index % CELLS_PER_STEP === 0) {
         yield 0;
       }
-      if (!isDrivable(fillets[index], workspace)) {
-        // The profile is a linear approximation: where the exact test fails, the lap gives way.
+      if (isDrivable(fillets[index], verifiedFillets[index], workspace)) {
+        verifiedFillets[index] = fillets[index];
+      } else {
+        // The profile is a linear approximation: where the exact test fails, the shift is reduced.
         isValid = false;
         for (let offset = -attempt; offset <= attempt + 1; offset++) {
           const nearIndex =

@@ -1,7 +1,7 @@
 import { splitRegion } from '../../geometry';
 import type { Task } from '../../tasks';
 import {
-  type ConnectionSpace,
+  createConnectionSpace,
   estimateConnectionCostM,
   findDirectConnection,
 } from '../connections/directConnection';
@@ -20,16 +20,9 @@ const MAX_SAMPLE_COUNT = 24;
 const MAX_BLOCKED_TURN_RATIO = 0.15;
 
 /** Tests a sample of the cheapest turns between `lines`, which are listed from one side to the other. */
-function doTurnsFit(
-  lines: readonly Arc[],
-  { turnRadiusM, spacingM, freeSpace, vehicle }: Workspace,
-): boolean {
-  const space: ConnectionSpace = {
-    turnRadiusM,
-    allowReverse: vehicle.allowReverse,
-    freeSpace,
-    isInInnerField: () => false,
-  };
+function doTurnsFit(lines: readonly Arc[], workspace: Workspace): boolean {
+  const { turnRadiusM, spacingM } = workspace;
+  const space = createConnectionSpace(workspace, () => false);
   const reachCount = Math.ceil((2 * turnRadiusM) / spacingM);
   const results: boolean[] = [];
   for (const exits of [

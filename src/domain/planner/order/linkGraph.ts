@@ -110,7 +110,11 @@ export function* createLinkGraph(
     const { lowEnd, highEnd, needsTransit } = link;
     effort.count += needsTransit ? TRANSIT_EFFORT : TURN_EFFORT;
     const connection = needsTransit
-      ? yield* connector.connectExits(exits[lowEnd], exits[highEnd])
+      ? yield* connector.improveConnection(
+          exits[lowEnd],
+          exits[highEnd],
+          link.connection,
+        )
       : findDirectConnection(exits[lowEnd], entries[highEnd], connector);
     const costM =
       (connection?.costM ??
