@@ -37,7 +37,7 @@ test('prints the fields and paths of a directory', () => {
   });
 });
 
-test('exits with 1 and the English message for a bad row', () => {
+test('exits with 1 and the English message for an invalid row', () => {
   expect(inspectDirectory('a.csv', '43.1,141.1\n43.2,')).toMatchObject({
     status: 1,
     stdout: '',

@@ -36,6 +36,16 @@ export function normalizeFieldRings(rings: FieldRings): FieldRings {
   };
 }
 
+export function countFieldVertices({
+  boundary,
+  obstacles,
+}: FieldRings): number {
+  return obstacles.reduce(
+    (count, ring) => count + ring.length,
+    boundary.length,
+  );
+}
+
 /** Returns `Field.areaHa` for valid `rings`. */
 export function computeFieldAreaHa(rings: FieldRings): number {
   return (

@@ -5,11 +5,11 @@ import { createLocalPlane } from '../geodesy/localPlane';
 import {
   computeDistance,
   interpolatePoint,
+  MILLIMETRES_PER_METRE,
   simplifyPolyline,
 } from '../geometry';
 import {
   fromClipperRing,
-  MILLIMETRES_PER_METRE,
   offsetRings,
   selectLargestRing,
   toClipperRing,

@@ -6,7 +6,11 @@ import {
 } from '@furrowline/contracts';
 import { createLocalPlane } from '../geodesy/localPlane';
 import { computeBounds, computeSignedArea, isPointInRing } from '../geometry';
-import { normalizeFieldRings, type FieldRings } from './fieldRings';
+import {
+  countFieldVertices,
+  normalizeFieldRings,
+  type FieldRings,
+} from './fieldRings';
 import { findCrossing } from './findCrossing';
 
 /** Upper bound on the diagonal of a field's bounding box. */
@@ -36,19 +40,12 @@ function computeExtentM(points: readonly Point[]): number {
   return Math.hypot(maxX - minX, maxY - minY);
 }
 
-/** Checks the counts alone, so that oversized input is refused without reading its vertices. */
-export function findCountProblem({
-  boundary,
-  obstacles,
-}: FieldRings): BoundaryProblem | null {
-  if (obstacles.length > MAX_OBSTACLE_COUNT) {
+/** Checks only the counts, so that oversized input is refused without reading its vertices. */
+export function findCountProblem(rings: FieldRings): BoundaryProblem | null {
+  if (rings.obstacles.length > MAX_OBSTACLE_COUNT) {
     return { code: 'tooManyObstacles' };
   }
-  const vertexCount = obstacles.reduce(
-    (count, ring) => count + ring.length,
-    boundary.length,
-  );
-  return vertexCount > MAX_FIELD_VERTEX_COUNT
+  return countFieldVertices(rings) > MAX_FIELD_VERTEX_COUNT
     ? { code: 'tooManyVertices' }
     : null;
 }

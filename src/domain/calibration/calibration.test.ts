@@ -11,14 +11,14 @@ import { invalidateCalibration } from './invalidation';
 
 /** Feeds noise-free samples at 1 m/s. */
 function createDriver(step) {
-  const driver = { session: startStep(step), drive, skipSamples };
+  const driver = { session: startStep(step), driveStraight, skipSamples };
   let position = { lat: 35.8, lon: 127.1 };
   let timeMs = 0;
   function skipSamples(distanceM, courseDeg, durationMs) {
     position = computeDestination(position, courseDeg, distanceM);
     timeMs += durationMs;
   }
-  function drive(distanceM, courseDeg, overrides = {}) {
+  function driveStraight(distanceM, courseDeg, overrides = {}) {
     for (let index = 0; index < distanceM * 10; index += 1) {
       position = computeDestination(position, courseDeg, 0.1);
       timeMs += 100;
@@ -39,11 +39,14 @@ function createDriver(step) {
 }
 
 test('recovers the hidden biases and limits within 0.2° from an unsteady driver', async () => {
-  const angle = max =>
+  const createAngleArbitrary = max =>
     fc.integer({ min: -max * 10, max: max * 10 }).map(value => value / 10);
   const property = fc.asyncProperty(
-    fc.record({ steerCentreDeg: angle(8), headingBiasDeg: angle(8) }),
-    angle(180),
+    fc.record({
+      steerCentreDeg: createAngleArbitrary(8),
+      headingBiasDeg: createAngleArbitrary(8),
+    }),
+    createAngleArbitrary(180),
     fc.nat(),
     async (biases, headingDeg, seed) => {
       const { clock, terminal, service, machine } = await createTerminalFixture(
@@ -99,8 +102,10 @@ describe('heading bias', () => {
     ['rejects an antenna mounted backwards', 179, 181, {}, 'outOfRange'],
   ])('%s', (_name, outboundErrorDeg, returnErrorDeg, values, failure) => {
     const driver = createDriver('headingBias');
-    driver.drive(51, 359, { headingDeg: (359 + outboundErrorDeg) % 360 });
-    driver.drive(51, 179, { headingDeg: 179 + returnErrorDeg });
+    driver.driveStraight(51, 359, {
+      headingDeg: (359 + outboundErrorDeg) % 360,
+    });
+    driver.driveStraight(51, 179, { headingDeg: 179 + returnErrorDeg });
     expect([driver.session.values, driver.session.failure]).toEqual([
       values,
       failure,
@@ -109,17 +114,17 @@ describe('heading bias', () => {
 
   test('ignores a sideways jump of the position', () => {
     const driver = createDriver('headingBias');
-    driver.drive(25, 0);
+    driver.driveStraight(25, 0);
     driver.skipSamples(1, 90, 0);
-    driver.drive(26, 0);
-    driver.drive(51, 180);
+    driver.driveStraight(26, 0);
+    driver.driveStraight(51, 180);
     expect(driver.session.values.headingBiasDeg).toBeCloseTo(0, 2);
   });
 
   test('needs the return run', () => {
     const driver = createDriver('headingBias');
-    driver.drive(120, 0);
-    driver.drive(60, 90);
+    driver.driveStraight(120, 0);
+    driver.driveStraight(60, 90);
     expect(driver.session.values).toEqual({});
   });
 });
@@ -131,11 +136,11 @@ test.each([
   ['a terminal restart', { timeMs: 0 }],
 ])('%s starts the run again', (_name, overrides) => {
   const driver = createDriver('steeringCentre');
-  driver.drive(15, 0, { wheelAngleDeg: 5 });
-  driver.drive(0.1, 0, overrides);
-  driver.drive(15, 0, { wheelAngleDeg: 2 });
+  driver.driveStraight(15, 0, { wheelAngleDeg: 5 });
+  driver.driveStraight(0.1, 0, overrides);
+  driver.driveStraight(15, 0, { wheelAngleDeg: 2 });
   expect(driver.session.values).toEqual({});
-  driver.drive(6, 0, { wheelAngleDeg: 2 });
+  driver.driveStraight(6, 0, { wheelAngleDeg: 2 });
   expect(driver.session.values).toEqual({ steerCentreDeg: 2 });
 });
 
@@ -146,12 +151,12 @@ test.each([
   'the steering centre ignores the wheel angle after each of %d link gaps',
   (gapCount, values, failure) => {
     const driver = createDriver('steeringCentre');
-    driver.drive(5, 0, { wheelAngleDeg: 2 });
+    driver.driveStraight(5, 0, { wheelAngleDeg: 2 });
     for (let index = 0; index < gapCount; index += 1) {
       driver.skipSamples(1, 0, 1000);
-      driver.drive(0.1, 0, { wheelAngleDeg: 12 });
+      driver.driveStraight(0.1, 0, { wheelAngleDeg: 12 });
     }
-    driver.drive(15, 0, { wheelAngleDeg: 2 });
+    driver.driveStraight(15, 0, { wheelAngleDeg: 2 });
     expect(driver.session.values).toEqual(values);
     expect(driver.session.failure).toBe(failure);
   },
@@ -159,8 +164,8 @@ test.each([
 
 test('a spike of the wheel sensor is not a limit', () => {
   const driver = createDriver('wheelLimits');
-  driver.drive(2, 0, { wheelAngleDeg: -40 });
-  driver.drive(0.3, 0, { wheelAngleDeg: -70 });
+  driver.driveStraight(2, 0, { wheelAngleDeg: -40 });
+  driver.driveStraight(0.3, 0, { wheelAngleDeg: -70 });
   expect(driver.session.values).toEqual({ leftLimitDeg: 40 });
 });
 

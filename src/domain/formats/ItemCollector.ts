@@ -1,5 +1,5 @@
 import type { LatLon } from '@furrowline/contracts';
-import type { FieldRings } from '../boundary/fieldRings';
+import { countFieldVertices, type FieldRings } from '../boundary/fieldRings';
 import { checkPointCount } from './limits';
 import { normalizeName } from './names';
 import type {
@@ -47,9 +47,7 @@ export class ItemCollector {
       landType = null,
       notices = [],
     } = field;
-    const id = this.registerItem(
-      obstacles.reduce((count, ring) => count + ring.length, boundary.length),
-    );
+    const id = this.registerItem(countFieldVertices(field));
     const name = this.resolveName(field.name);
     this.fields.push({
       id,

@@ -1,19 +1,9 @@
 import { scaleProgress, type Task } from '../tasks';
-import { parseAgOpenGps } from './agopengps/parseAgOpenGps';
-import { isBackupHeader } from './backup/backupFormat';
-import { parseCsv } from './csv/parseCsv';
-import { groupDatasets, type Dataset } from './datasets';
+import { groupDatasets } from './datasets';
 import { ImportError, locateError, type ImportErrorCode } from './ImportError';
 import { ItemCollector } from './ItemCollector';
-import { parseJson } from './json/parseJson';
-import { parseShapefile } from './shapefile/parseShapefile';
-import {
-  decodeText,
-  findSibling,
-  getBaseName,
-  getFileName,
-  selectEncoding,
-} from './sourceFile';
+import { parseDataset } from './parseDataset';
+import { getBaseName, getFileName } from './sourceFile';
 import {
   DEFAULT_IMPORT_OPTIONS,
   type ImportContent,
@@ -22,14 +12,8 @@ import {
   type SourceFile,
 } from './types';
 import { validateItems } from './validateItems';
-import { parseXml } from './xml/parseXml';
-import { readDeclaredEncoding } from './xml/xmlTree';
 import { extractArchives, isArchive } from './zip/extractArchives';
 
-const SIGNATURE_LENGTH = 1024;
-/** A PDF, an NMEA log or any binary file. */
-// eslint-disable-next-line no-control-regex
-const UNSUPPORTED_SIGNATURE = /^%PDF|^\$G[A-Z]{4},|\x00.*\x00/s;
 const UNRELATED_FILE_CODES: ImportErrorCode[] = [
   'unsupportedFormat',
   'spreadsheet',
@@ -38,65 +22,6 @@ const UNRELATED_FILE_CODES: ImportErrorCode[] = [
   'wrongEncoding',
 ];
 const VALIDATION_START_PROGRESS = 0.75;
-
-/** Chooses the parser by content, because pickers and mail clients change extensions. */
-function parseTextFile(
-  file: SourceFile,
-  files: readonly SourceFile[],
-  options: ImportOptions,
-  collector: ItemCollector,
-): Task<void> {
-  const { path, bytes } = file;
-  if (/\.(xlsx?|xlsm|ods|numbers)$/i.test(path)) {
-    throw new ImportError('spreadsheet');
-  }
-  if (/\.(shx|dbf|prj|cpg)$/i.test(path)) {
-    throw new ImportError('missingFile', { name: `${getBaseName(path)}.shp` });
-  }
-  if (isBackupHeader(bytes)) {
-    throw new ImportError('backupNotAlone');
-  }
-  const text = decodeText(
-    bytes,
-    selectEncoding(options.encoding, readDeclaredEncoding(bytes)),
-  );
-  const signature = text.trimStart().slice(0, SIGNATURE_LENGTH);
-  if (signature === '') {
-    throw new ImportError('emptyFile');
-  }
-  if (UNSUPPORTED_SIGNATURE.test(signature)) {
-    throw new ImportError('unsupportedFormat');
-  }
-  // A title such as `[North field]` or `<2024>` does not make a CSV file JSON or XML.
-  const isCsv =
-    /\.[ct]sv$/i.test(path) && !/^(<\?xml|[[\s]*\{\s*")/.test(signature);
-  if (!isCsv && signature.startsWith('<')) {
-    return parseXml(
-      text,
-      fileName => findSibling(files, file, fileName) !== undefined,
-      collector,
-    );
-  }
-  return !isCsv && (/^[[{]/.test(signature) || /json$/i.test(path))
-    ? parseJson(text, collector)
-    : parseCsv(text, collector);
-}
-
-function parseDataset(
-  { format, mainFile, members }: Dataset,
-  files: readonly SourceFile[],
-  options: ImportOptions,
-  collector: ItemCollector,
-): Task<void> {
-  switch (format) {
-    case 'agOpenGps':
-      return parseAgOpenGps(mainFile, members, options, collector);
-    case 'shapefile':
-      return parseShapefile(mainFile, members, options, collector);
-    case 'text':
-      return parseTextFile(mainFile, files, options, collector);
-  }
-}
 
 /** Explains an import without items. Returns undefined where the `skipped` list does that better. */
 function selectMainError(

@@ -11,7 +11,7 @@ import type {
 } from './types';
 
 const MIN_PATH_LENGTH_M = 0.01;
-/** Longer than any A+ line, so more likely a stray point than a guidance line. */
+/** Longer than any A+ line, so more likely an outlier than a guidance line. */
 export const LONG_SEGMENT_M = 5001;
 /** A line whose ends are closer than this share of its length doubles back, and cannot be repeated. */
 const MIN_REPEATABLE_CHORD_RATIO = 0.6;

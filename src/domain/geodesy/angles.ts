@@ -1,3 +1,11 @@
+/** Nine decimals of a degree resolve 0.1 mm. */
+export const DEGREE_FRACTION_DIGITS = 9;
+const UNITS_PER_DEGREE = 10 ** DEGREE_FRACTION_DIGITS;
+
+export function roundDegrees(valueDeg: number): number {
+  return Math.round(valueDeg * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+}
+
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

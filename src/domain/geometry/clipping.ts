@@ -11,26 +11,27 @@ import {
 import type { Region } from './polygon';
 
 /** Clipper works on integers: one unit is a millimetre. */
-const UNITS_PER_METRE = 1000;
+export const MILLIMETRES_PER_METRE = 1000;
 const DEFAULT_ARC_TOLERANCE_M = 0.01;
 const MITER_LIMIT = 2;
 
-function toUnits(region: Region): Point[][] {
-  return region.map(ring =>
-    ring.map(({ x, y }) => ({
-      x: Math.round(x * UNITS_PER_METRE),
-      y: Math.round(y * UNITS_PER_METRE),
-    })),
-  );
+export function toMillimetrePoint({ x, y }: Point): Point {
+  return {
+    x: Math.round(x * MILLIMETRES_PER_METRE),
+    y: Math.round(y * MILLIMETRES_PER_METRE),
+  };
+}
+
+export function toMetrePoint({ x, y }: Point): Point {
+  return { x: x / MILLIMETRES_PER_METRE, y: y / MILLIMETRES_PER_METRE };
+}
+
+function toMillimetres(region: Region): Point[][] {
+  return region.map(ring => ring.map(toMillimetrePoint));
 }
 
 function toMetres(region: Region): Point[][] {
-  return region.map(ring =>
-    ring.map(({ x, y }) => ({
-      x: x / UNITS_PER_METRE,
-      y: y / UNITS_PER_METRE,
-    })),
-  );
+  return region.map(ring => ring.map(toMetrePoint));
 }
 
 function inflate(
@@ -41,12 +42,12 @@ function inflate(
 ): Point[][] {
   return toMetres(
     inflatePaths(
-      toUnits(paths),
-      distanceM * UNITS_PER_METRE,
+      toMillimetres(paths),
+      distanceM * MILLIMETRES_PER_METRE,
       JoinType.Round,
       endType,
       MITER_LIMIT,
-      arcToleranceM * UNITS_PER_METRE,
+      arcToleranceM * MILLIMETRES_PER_METRE,
     ),
   );
 }
@@ -70,15 +71,23 @@ export function bufferPolylines(
 
 /** Returns the union of both regions; the rings of each may overlap one another. */
 export function uniteRegions(first: Region, second: Region = []): Point[][] {
-  return toMetres(union(toUnits(first), toUnits(second), FillRule.NonZero));
+  return toMetres(
+    union(toMillimetres(first), toMillimetres(second), FillRule.NonZero),
+  );
 }
 
 export function intersectRegions(first: Region, second: Region): Point[][] {
-  return toMetres(intersect(toUnits(first), toUnits(second), FillRule.NonZero));
+  return toMetres(
+    intersect(toMillimetres(first), toMillimetres(second), FillRule.NonZero),
+  );
 }
 
 export function subtractRegion(minuend: Region, subtrahend: Region): Point[][] {
   return toMetres(
-    difference(toUnits(minuend), toUnits(subtrahend), FillRule.NonZero),
+    difference(
+      toMillimetres(minuend),
+      toMillimetres(subtrahend),
+      FillRule.NonZero,
+    ),
   );
 }

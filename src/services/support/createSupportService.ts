@@ -50,7 +50,7 @@ interface SupportDependencies {
   crashReporter: CrashReporter;
 }
 
-/** Fills its cache in the background, so dealers' numbers are at hand in a field with no signal. */
+/** Fills its cache in the background, so the catalogs are available offline. */
 export function createSupportService({
   apiClient,
   database: { localValues },

@@ -52,7 +52,7 @@ function selectDelimiter(text: string): string | null {
       ),
   );
   const maxScore = Math.max(...scores);
-  // Half the best score is enough, so that bad rows do not hand a semicolon file to the comma.
+  // Half the best score is enough, so that invalid rows in a semicolon file do not select the comma.
   return DELIMITERS.find((_, index) => scores[index] > maxScore / 2) ?? null;
 }
 

@@ -13,7 +13,7 @@ import { isAnnotationRow } from './rowKinds';
 
 const SPLIT_NUMBER = /^\s*[+-]?\d+,\d+\s*$/;
 const SPLIT_PAIR = /^\s*[+-]?\d+,\s*\d+\s*,\s*[+-]?\d+,\s*\d+\s*$/;
-/** A whole-degree position this close to a fractional one is real, not split at decimal commas. */
+/** A whole-degree position this close to a fractional one is valid, not split at decimal commas. */
 const MAX_NEIGHBOUR_DISTANCE_M = 10_000;
 /** Allowance for title rows and multi-line cells when lines are counted in place of rows. */
 const MAX_NON_DATA_LINE_COUNT = 1000;
@@ -84,7 +84,7 @@ function readRow(row: CsvRow, layout: CsvLayout): LatLon {
 }
 
 /** Returns the fault that would explain `row` if its `position` turns out to be far from the others. */
-function findSuspectedFault(
+function findPossibleFault(
   { cells }: CsvRow,
   position: LatLon,
   layout: CsvLayout,
@@ -119,7 +119,7 @@ function checkLineCount(text: string): void {
   }
 }
 
-/** Reads one path, a point to a row. Any bad row rejects the file. */
+/** Reads one path, one point per row. Any invalid row rejects the file. */
 export function* parseCsv(
   rawText: string,
   collector: ItemCollector,
@@ -128,12 +128,12 @@ export function* parseCsv(
   const text = rawText.replace(/\r\r\n|\r\n?|\x1a$/g, '\n');
   checkLineCount(text);
   const points: LatLon[] = [];
-  const suspects: {
+  const ambiguousRows: {
     code: RowFault;
     row: CsvRow;
     position: LatLon;
   }[] = [];
-  let trustedPosition: LatLon | undefined;
+  let referencePosition: LatLon | undefined;
   let layout: CsvLayout | undefined;
   for (const { rows, progress } of readCsvChunks(text)) {
     for (const row of rows) {
@@ -143,18 +143,18 @@ export function* parseCsv(
         continue;
       }
       const position = readRow(row, layout);
-      const code = findSuspectedFault(row, position, layout);
+      const code = findPossibleFault(row, position, layout);
       if (code) {
-        suspects.push({ code, row, position });
+        ambiguousRows.push({ code, row, position });
       } else {
-        trustedPosition ??= position;
+        referencePosition ??= position;
       }
       points.push(position);
     }
-    for (const { code, row, position } of suspects.splice(0)) {
+    for (const { code, row, position } of ambiguousRows.splice(0)) {
       if (
-        !trustedPosition ||
-        computeDistanceM(trustedPosition, position) > MAX_NEIGHBOUR_DISTANCE_M
+        !referencePosition ||
+        computeDistanceM(referencePosition, position) > MAX_NEIGHBOUR_DISTANCE_M
       ) {
         throw createRowError(code, row);
       }

@@ -7,9 +7,9 @@ import {
   type Track,
 } from '@furrowline/contracts';
 import type { Feature, Position } from 'geojson';
+import { roundDegrees } from '../../geodesy/angles';
 import { computeWindingArea } from '../lineGeometry';
 import { getPathLine } from './pathLine';
-import { roundDegrees } from './pathWriters';
 
 function toPosition({ lat, lon }: LatLon): Position {
   return [roundDegrees(lon), roundDegrees(lat)];
@@ -71,7 +71,7 @@ function splitAtGaps({ pointCount, flags }: Track): number[][] {
     }
     stretches[stretches.length - 1].push(index);
   }
-  // A line needs two positions, so a lone point is repeated.
+  // A line needs two positions, so a single point is repeated.
   return stretches.map(indices =>
     indices.length === 1 ? [indices[0], indices[0]] : indices,
   );

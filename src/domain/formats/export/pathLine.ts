@@ -4,6 +4,7 @@ import type {
   Path,
   PathDefinition,
 } from '@furrowline/contracts';
+import { isReplayedPath } from '../../boundary/accuracy';
 import { createLocalPlane } from '../../geodesy/localPlane';
 
 /** A path reduced to the one line that a file or another field can take. */
@@ -18,7 +19,7 @@ function createPathLine(
   path: PathDefinition,
   getRoutePoints: () => LatLon[],
 ): PathLine {
-  const { mode, pointA, pointB, sourcePoints, options } = path;
+  const { mode, pointA, pointB, sourcePoints } = path;
   if (mode === 'auto' || mode === 'rectangle') {
     return { name, points: getRoutePoints(), replayAsRecorded: true };
   }
@@ -32,8 +33,7 @@ function createPathLine(
   return {
     name,
     points: sourcePoints,
-    replayAsRecorded:
-      mode === 'memory' || (mode === 'imported' && options.replayAsRecorded),
+    replayAsRecorded: isReplayedPath(path),
   };
 }
 

@@ -1,15 +1,6 @@
+import { DEGREE_FRACTION_DIGITS, roundDegrees } from '../../geodesy/angles';
 import { PATH_FORMAT_NAME, PATH_FORMAT_VERSION } from '../json/pathJson';
 import type { PathLine } from './pathLine';
-
-/** About 0.1 mm. */
-const DEGREE_FRACTION_DIGITS = 9;
-
-export function roundDegrees(valueDeg: number): number {
-  return (
-    Math.round(valueDeg * 10 ** DEGREE_FRACTION_DIGITS) /
-    10 ** DEGREE_FRACTION_DIGITS
-  );
-}
 
 export function formatPathJson({
   name,

@@ -31,6 +31,10 @@ export function toScalarText(value: unknown): string {
     : '';
 }
 
+export function toOptionalBoolean(value: unknown): boolean | undefined {
+  return typeof value === 'boolean' ? value : undefined;
+}
+
 /** Describes `value` for a message, without descending into it. */
 export function describeValue(value: unknown): string {
   return Array.isArray(value)

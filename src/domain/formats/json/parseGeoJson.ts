@@ -14,6 +14,7 @@ import { groupRingsByOverlap } from '../ringGroups';
 import {
   describeValue,
   isJsonObject,
+  toOptionalBoolean,
   toScalarText,
   type JsonObject,
 } from './jsonValue';
@@ -93,12 +94,10 @@ function collectLine(
   member: Member,
   collector: ItemCollector,
 ): void {
-  const { replayAsRecorded } = member.properties;
   collector.addPath({
     name: member.name,
     points: readLine(coordinates, member),
-    replayAsRecorded:
-      typeof replayAsRecorded === 'boolean' ? replayAsRecorded : undefined,
+    replayAsRecorded: toOptionalBoolean(member.properties.replayAsRecorded),
     notices: member.system.notices,
   });
 }

@@ -8,6 +8,7 @@ import {
   checkFormatVersion,
   describeValue,
   isJsonObject,
+  toOptionalBoolean,
   toScalarText,
   type JsonObject,
 } from './jsonValue';
@@ -50,11 +51,9 @@ export function parsePathJson(
   }
   checkPointCount(values.length);
   const name = toScalarText(document.name);
-  const { replayAsRecorded } = document;
   collector.addPath({
     name,
     points: readPositions(values, name, readPositionObject),
-    replayAsRecorded:
-      typeof replayAsRecorded === 'boolean' ? replayAsRecorded : undefined,
+    replayAsRecorded: toOptionalBoolean(document.replayAsRecorded),
   });
 }

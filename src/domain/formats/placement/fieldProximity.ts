@@ -3,6 +3,7 @@ import { projectOntoPolyline } from '../../boundary/nearestEdge';
 import { MAX_FIELD_EXTENT_M } from '../../boundary/validateFieldRings';
 import { computeDistanceM } from '../../geodesy/geodesic';
 import { createLocalPlane } from '../../geodesy/localPlane';
+import { findMinimum, selectLowest } from '../../selection';
 import { countVerticesInRing, hasVertexInRing } from '../lineGeometry';
 
 /** A line farther than this from its field is flagged. */
@@ -59,24 +60,13 @@ export function findNearestField<T extends Bounded>(
 ): T | undefined {
   const samples = sampleLine(points);
   const middle = samples[SAMPLE_INTERVAL_COUNT / 2];
-  const sortFields = (
-    candidates: readonly T[],
-    getCost: (field: T) => number,
-  ): T[] =>
-    candidates
-      .map(field => ({ field, cost: getCost(field) }))
-      .sort((first, second) => first.cost - second.cost)
-      .map(({ field }) => field);
-  const candidates = sortFields(fields, ({ boundary }) =>
+  const candidates = selectLowest(fields, CANDIDATE_COUNT, ({ boundary }) =>
     Math.hypot(boundary[0].lat - middle.lat, boundary[0].lon - middle.lon),
-  ).slice(0, CANDIDATE_COUNT);
-  const enteredFields = candidates.filter(({ boundary }) =>
-    hasVertexInRing(samples, boundary),
   );
-  return enteredFields.length > 0
-    ? sortFields(
-        enteredFields,
-        ({ boundary }) => -countVerticesInRing(samples, boundary),
-      )[0]
-    : sortFields(candidates, field => computeFieldDistanceM(points, field))[0];
+  return findMinimum(candidates, field => {
+    const insideCount = countVerticesInRing(samples, field.boundary);
+    return insideCount > 0
+      ? -insideCount
+      : computeFieldDistanceM(points, field);
+  });
 }

@@ -38,16 +38,19 @@ test('reads nested archives and Windows paths, and ignores system files', () => 
 });
 
 test('lists a refused file as skipped when another is usable', () => {
-  const contents = { 'a.jpg': '\0', 'bad.csv': `${CSV}\nx,139` };
+  const contents = { 'a.jpg': '\0', 'invalid.csv': `${CSV}\nx,139` };
   expect(getRefusal({ 'a.zip': buildZip(contents) })).toMatchObject({
-    fileName: 'bad.csv',
+    fileName: 'invalid.csv',
     rowNumber: 6,
   });
   expect(
-    importFiles({ 'a.zip': buildZip({ ...contents, 'good.csv': CSV }) }),
+    importFiles({ 'a.zip': buildZip({ ...contents, 'valid.csv': CSV }) }),
   ).toMatchObject({
-    paths: [{ name: 'good' }],
-    skipped: [{ name: 'a.jpg' }, { name: 'bad.csv', reason: 'invalidFile' }],
+    paths: [{ name: 'valid' }],
+    skipped: [
+      { name: 'a.jpg' },
+      { name: 'invalid.csv', reason: 'invalidFile' },
+    ],
   });
 });
 

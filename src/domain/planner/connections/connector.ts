@@ -2,7 +2,7 @@ import type { Region } from '../../geometry';
 import type { Task } from '../../tasks';
 import type { Pose } from '../curves/curve';
 import { createEdgeIndex } from '../footprint/edgeIndex';
-import { simplifyRing } from '../headland/outline';
+import { simplifyRing } from '../simplification';
 import type { Workspace } from '../workspace';
 import {
   type Connection,

@@ -1,5 +1,6 @@
 import type { Point } from '@furrowline/contracts';
 import { wrapAngleRad } from '../../geometry';
+import { findMinimum } from '../../selection';
 import {
   advancePose,
   computeSweepRad,
@@ -10,7 +11,6 @@ import {
   computeCrossingCostM,
   computeUTurnLengthM,
 } from '../objectives/connectionCost';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import {
   createManoeuvreFitter,

@@ -1,3 +1,4 @@
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Pose } from '../curves/curve';
 import {
@@ -7,7 +8,6 @@ import {
   wrapStationIndex,
 } from '../curves/loop';
 import { computeSafeDepthM, traceContours } from '../headland/contours';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import {
   type Connection,

@@ -65,7 +65,7 @@ function estimateLapChangeLengthM({
   return 2 * Math.sqrt(spacingM * turnRadiusM) + turnRadiusM;
 }
 
-/** After a lap, the machine may stay on it until there is a good place to move over. */
+/** Lists the poses at and after `stationIndex` from which the machine may leave a completed `loop`. */
 export function listDepartures(loop: Loop, stationIndex: number): Departure[] {
   return DEPARTURE_STEP_COUNTS.filter(
     count => count < loop.stations.length,
@@ -131,18 +131,18 @@ export function* joinLap(
   workspace: Workspace,
   connector: Connector,
 ): Task<LapEntry> {
-  const finishIndexes = loops.map(
+  const finishIndices = loops.map(
     loop => finish && findFinishStation(loop, finish, workspace),
   );
   const candidates = loops
     .flatMap((loop, index) =>
-      listCandidates(departures, loop, finishIndexes[index], connector),
+      listCandidates(departures, loop, finishIndices[index], connector),
     )
     .sort((first, second) => first.minCostM - second.minCostM);
   let best: LapEntry = {
     ...(candidates[0] ?? {
       loop: loops[0],
-      stationIndex: finishIndexes[0] ?? 0,
+      stationIndex: finishIndices[0] ?? 0,
     }),
     curve: null,
   };

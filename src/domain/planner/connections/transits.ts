@@ -1,4 +1,5 @@
 import { computeDistance } from '../../geometry';
+import { findMinimum, selectLowest } from '../../selection';
 import type { Task } from '../../tasks';
 import { type Curve, invertCurve, type Pose } from '../curves/curve';
 import {
@@ -7,7 +8,6 @@ import {
   wrapStationIndex,
 } from '../curves/loop';
 import { memoizeByIdentity } from '../memoize';
-import { findMinimum, selectLowest } from '../selection';
 import type { Workspace } from '../workspace';
 import type { Connection, ConnectionSpace } from './directConnection';
 import {

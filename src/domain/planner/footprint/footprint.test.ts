@@ -55,22 +55,22 @@ describe('containment', () => {
 
 it('agrees with dense sampling on whether an arc touches an edge', () => {
   const random = createRandom(1);
-  const sample = (min, max) => min + (max - min) * random.nextUniform();
+  const sampleUniform = (min, max) => min + (max - min) * random.nextUniform();
   const counts = { blocked: 0, missed: 0, overcautious: 0 };
   for (let trial = 0; trial < 1500; trial++) {
-    const [x, y] = [sample(-10, 10), sample(-10, 10)];
+    const [x, y] = [sampleUniform(-10, 10), sampleUniform(-10, 10)];
     const triangle = [0, 1, 2].map(() => ({
-      x: x + sample(-4, 4),
-      y: y + sample(-4, 4),
+      x: x + sampleUniform(-4, 4),
+      y: y + sampleUniform(-4, 4),
     }));
     const { isArcClear } = createFreeSpace(createEdgeIndex([triangle]), {
-      halfWidthM: sample(0.5, 5),
-      overhangM: sample(0.2, 4),
+      halfWidthM: sampleUniform(0.5, 5),
+      overhangM: sampleUniform(0.2, 4),
     });
     const arc = createArc(
-      { x: 0, y: 0, angleRad: sample(0, 7) },
-      sample(-0.4, 0.4),
-      sample(-15, 15),
+      { x: 0, y: 0, angleRad: sampleUniform(0, 7) },
+      sampleUniform(-0.4, 0.4),
+      sampleUniform(-15, 15),
     );
     const isBlocked = Array.from({ length: 201 }).some(
       (_, step) =>

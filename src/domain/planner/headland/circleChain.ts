@@ -34,7 +34,7 @@ function createTangent(from: ChainCircle, to: ChainCircle): Arc {
   return { x, y, angleRad, curvature: 0, lengthM };
 }
 
-/** Returns the arc around each circle; its length is negative or NaN where the belt does not touch the circle. */
+/** Returns the arc around each circle; its length is negative or NaN where the curve does not touch the circle. */
 function createBends(
   circles: readonly ChainCircle[],
   tangents: readonly Arc[],
@@ -54,11 +54,15 @@ function createBends(
   });
 }
 
-/** Right circles keep the belt inside the field, so they are removed only when no left one is slack. */
+/** Right circles keep the curve inside the field, so they are removed only when no left one is detached. */
 function selectCirclesToRemove(bends: readonly Arc[]): number[] {
-  const slack = [...bends.keys()].filter(index => !(bends[index].lengthM >= 0));
-  const slackLeft = slack.filter(index => bends[index].curvature > 0);
-  return slackLeft.length > 0 ? slackLeft : slack;
+  const detachedIndices = [...bends.keys()].filter(
+    index => !(bends[index].lengthM >= 0),
+  );
+  const detachedLeftIndices = detachedIndices.filter(
+    index => bends[index].curvature > 0,
+  );
+  return detachedLeftIndices.length > 0 ? detachedLeftIndices : detachedIndices;
 }
 
 /** Returns the circles of `chain` that are not `removed`. The deflection of each removed one passes to its nearer neighbour. */
@@ -86,7 +90,7 @@ function listRemainingCircles(
   return circles;
 }
 
-/** Returns the closed curve that wraps `chain` like a belt, or null if the circles admit none. */
+/** Returns the closed curve of arcs on the circles of `chain` and their common tangents, or null if the circles admit none. */
 export function* wrapCircleChain(
   chain: readonly ChainCircle[],
 ): Task<Curve | null> {
@@ -105,7 +109,7 @@ export function* wrapCircleChain(
         .filter(hasLength);
     }
     if (circles[removals[0]].radiusM > 0) {
-      // Without a left circle, the belt can touch right circles that were slack.
+      // Without a left circle, the curve can touch right circles that were detached.
       removed = new Set([...removed].filter(index => chain[index].radiusM > 0));
     }
     // Each removal changes the bends of both neighbours, which are therefore kept for now.

@@ -6,9 +6,9 @@ import {
   type Region,
   type Ring,
 } from '../../geometry';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Curve } from '../curves/curve';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { type ChainCircle, wrapCircleChain } from './circleChain';
 import { erodeOutline, listCorners } from './outline';
@@ -44,7 +44,7 @@ const CORNERS_PER_STEP = 100;
 const MAX_RETRY_COUNT = 2;
 const RETRY_DEPTH_STEP_M = 0.15;
 /** Exceeds the error of the polygons that stand for circles. */
-const CIRCLE_SLACK_M = 0.025;
+const CIRCLE_MARGIN_M = 0.025;
 const ROUNDING_ERROR_M = 0.001;
 
 /** Returns the smallest depth at which a contour contains the footprint at any steering angle. */
@@ -53,7 +53,7 @@ export function computeSafeDepthM({
   swingM,
   outline,
 }: Workspace): number {
-  return halfWidthM + swingM + outline.toleranceM + 2 * CIRCLE_SLACK_M;
+  return halfWidthM + swingM + outline.toleranceM + 2 * CIRCLE_MARGIN_M;
 }
 
 /** A convex vertex of `ring` is the centre of a left turn; a concave one lies `pivotDistanceM` from the centre of a right turn. */
@@ -80,7 +80,7 @@ function* createChain(
     } else if (centre && computeDistance(centre, point) < maxDistanceM) {
       chain.push({
         centre,
-        radiusM: leftRadiusM + CIRCLE_SLACK_M - pivotDistanceM,
+        radiusM: leftRadiusM + CIRCLE_MARGIN_M - pivotDistanceM,
         deflectionRad,
       });
     }
@@ -93,7 +93,7 @@ function* createChain(
     }
     const { point, deflectionRad } = corners[index];
     if (deflectionRad <= 0) {
-      appendPivot(point, deflectionRad, pivotDistanceM + CIRCLE_SLACK_M);
+      appendPivot(point, deflectionRad, pivotDistanceM + CIRCLE_MARGIN_M);
       continue;
     }
     chain.push({ centre: point, radiusM: leftRadiusM, deflectionRad });
@@ -114,7 +114,7 @@ function* rollCircle(
   { outline, freeSpace }: Workspace,
   { depthM, leftRadiusM, rightRadiusM }: ContourOptions,
 ): Task<ContourSet> {
-  const setbackM = Math.max(0, rightRadiusM + CIRCLE_SLACK_M - depthM);
+  const setbackM = Math.max(0, rightRadiusM + CIRCLE_MARGIN_M - depthM);
   const pivotDistanceM = depthM + setbackM + leftRadiusM;
   const pivots: Pivot[] = [];
   for (const ring of outline.region) {

@@ -117,7 +117,7 @@ function createCell(arc: Arc, maxShiftM: number, workspace: Workspace): Cell {
     maxShiftM,
     frontGapM: measureGap(middle, edges, 0, extentM) - halfWidthM,
     rearGapM: measureGap(middle, edges, -extentM, 0) - halfWidthM,
-    spareCurvature: Math.min(
+    maxAddedCurvature: Math.min(
       MAX_EASING_CURVATURE,
       (1 / turnRadiusM - arc.curvature) / 2,
     ),

@@ -18,7 +18,7 @@ import { createEdgeIndex } from '../footprint/edgeIndex';
 import { listSides } from '../passes/edgeDirections';
 import { fitPassEnds } from '../passes/passEnds';
 import type { Workspace } from '../workspace';
-import { simplifyRing } from './outline';
+import { simplifyRing } from '../simplification';
 
 /** A shorter pass, in turning radii, is not worth its two turns. */
 const MIN_LENGTH_RADII = 3;

@@ -5,11 +5,10 @@ import {
   offsetRegion,
   type Region,
   type Ring,
-  simplifyPolyline,
   wrapAngleRad,
 } from '../../geometry';
 import type { Task } from '../../tasks';
-import { simplifyInSteps } from '../route/storedPolyline';
+import { simplifyRingInSteps } from '../simplification';
 
 /** A region with few enough vertices to offset quickly. Containment never relies on it. */
 export interface Outline {
@@ -28,22 +27,6 @@ const MIN_INFLECTION_SPACING_M = 12;
 
 export function countVertices(region: Region): number {
   return region.reduce((count, ring) => count + ring.length, 0);
-}
-
-export function simplifyRing(ring: Ring, toleranceM: number): Ring {
-  const simplified = simplifyPolyline([...ring, ring[0]], toleranceM).slice(
-    0,
-    -1,
-  );
-  return simplified.length >= 3 ? simplified : ring;
-}
-
-function* simplifyLongRing(ring: Ring, toleranceM: number): Task<Ring> {
-  const simplified = (yield* simplifyInSteps(
-    [...ring, ring[0]],
-    toleranceM,
-  )).slice(0, -1);
-  return simplified.length >= 3 ? simplified : ring;
 }
 
 export function listCorners(
@@ -78,7 +61,7 @@ export function* createOutline(source: Region): Task<Outline> {
   for (let toleranceM = MIN_TOLERANCE_M; ; toleranceM *= 2) {
     const region: Ring[] = [];
     for (const ring of source) {
-      region.push(yield* simplifyLongRing(ring, toleranceM));
+      region.push(yield* simplifyRingInSteps(ring, toleranceM));
     }
     const vertexCount = countVertices(region);
     if (

@@ -8,7 +8,7 @@ export interface ShiftCell {
   frontGapM: number;
   rearGapM: number;
   /** Left curvature that the shift may add. */
-  spareCurvature: number;
+  maxAddedCurvature: number;
 }
 
 /** Without it, the lap would approach the edge only asymptotically. */
@@ -44,7 +44,7 @@ function limitSwing(
 }
 
 /**
- * Lowers `shifts` so that their second derivative is at least `-spareCurvature`: adding
+ * Lowers `shifts` so that their second derivative is at least `-maxAddedCurvature`: adding
  * the double integral of that curvature turns the constraint into a lower convex hull.
  */
 function limitConcavity(shifts: number[], cells: readonly ShiftCell[]): void {
@@ -53,7 +53,7 @@ function limitConcavity(shifts: number[], cells: readonly ShiftCell[]): void {
   let slope = 0;
   for (let index = 1; index < cells.length; index++) {
     const stepM = (cells[index - 1].lengthM + cells[index].lengthM) / 2;
-    slope += cells[index - 1].spareCurvature * cells[index - 1].lengthM;
+    slope += cells[index - 1].maxAddedCurvature * cells[index - 1].lengthM;
     distances.push(distances[index - 1] + stepM);
     integrals.push(integrals[index - 1] + slope * stepM);
   }

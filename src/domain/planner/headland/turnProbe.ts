@@ -1,4 +1,5 @@
 import { splitRegion } from '../../geometry';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import {
   createConnectionSpace,
@@ -7,7 +8,6 @@ import {
 } from '../connections/directConnection';
 import { advancePose, type Arc, flipPose, type Pose } from '../curves/curve';
 import { listLayouts, shortlistDirections } from '../passes/innerPasses';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { MIN_DETOUR_RADII } from './headlandWidth';
 import { erodeOutline } from './outline';

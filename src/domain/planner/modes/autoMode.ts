@@ -1,4 +1,5 @@
 import { computeBounds, rotatePoints } from '../../geometry';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import { computeCurveLength } from '../curves/curve';
 import { createAlignedLine } from '../passes/alignedFrame';
@@ -6,7 +7,6 @@ import { listEdgeDirections } from '../passes/edgeDirections';
 import { coverBounds, repeatLine } from '../passes/straightPasses';
 import { PlanningError } from '../PlanningError';
 import type { Itinerary } from '../route/leg';
-import { findMinimum } from '../selection';
 import { measureCoverage } from '../summary/summarize';
 import type { Workspace } from '../workspace';
 import { type HeadlandOptions, planWithHeadland } from './headlandPlan';
@@ -68,12 +68,12 @@ export function* planAuto(
   options: HeadlandOptions,
 ): Task<Itinerary> {
   const itinerary = yield* planWithHeadland(workspace, options);
-  const isCramped =
+  const hasMissingLaps =
     itinerary &&
     options.workHeadland &&
     options.headlandLapCount === null &&
     itinerary.headlandLapCount * workspace.spacingM < itinerary.headlandWidthM;
-  if (itinerary && !isCramped) {
+  if (itinerary && !hasMissingLaps) {
     return itinerary;
   }
   const withoutLaps = yield* planNarrowField(workspace, options.directionRad);

@@ -14,7 +14,7 @@ import { createFinishCost } from '../objectives/finishCost';
 import { orderLaps } from '../order/orderLaps';
 import { type OrderedPasses, orderPasses } from '../order/orderPasses';
 import { selectLayout } from '../passes/layoutSelection';
-import { makeRoomForTurns } from '../passes/passEnds';
+import { trimPassesForTurns } from '../passes/passEnds';
 import { countManualLegs, type Itinerary, type Leg } from '../route/leg';
 import { workIntoTurns } from '../route/workIntoTurns';
 import type { Workspace } from '../workspace';
@@ -82,7 +82,7 @@ function* planInsideLevels(
     for (const passes of fullStages) {
       stages.push(
         isNarrow
-          ? yield* makeRoomForTurns(passes, headlandWidthM, workspace)
+          ? yield* trimPassesForTurns(passes, headlandWidthM, workspace)
           : passes,
       );
     }

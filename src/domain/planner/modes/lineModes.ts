@@ -129,11 +129,11 @@ export function* planLine(
     0.5,
   );
   if (passes.length === 0) {
-    const isLineAtFault =
+    const isLineOutsideField =
       straightLine &&
       (yield* repeatLine(straightLine, false, workspace)).length > 0;
     throw new PlanningError(
-      isLineAtFault ? 'lineOutsideField' : 'fieldTooNarrow',
+      isLineOutsideField ? 'lineOutsideField' : 'fieldTooNarrow',
       `field contains no pass of mode ${mode}`,
     );
   }

@@ -5,7 +5,7 @@ import type { Curve } from '../curves/curve';
 import { listLapCounts, selectHeadland } from '../headland/headlandWidth';
 import { erodeOutline } from '../headland/outline';
 import { orderPasses } from '../order/orderPasses';
-import { makeRoomForTurns, trimPasses } from '../passes/passEnds';
+import { trimPassesForTurns, trimPasses } from '../passes/passEnds';
 import { PlanningError } from '../PlanningError';
 import type { Itinerary } from '../route/leg';
 import type { Workspace } from '../workspace';
@@ -25,7 +25,7 @@ export function* planFixedPasses(
   ): Task<Itinerary | null> {
     const headlandWidthM = lapCount * workspace.spacingM;
     const passes = hasTurns
-      ? yield* makeRoomForTurns(fullPasses, headlandWidthM, workspace, true)
+      ? yield* trimPassesForTurns(fullPasses, headlandWidthM, workspace, true)
       : yield* trimPasses(fullPasses, headlandWidthM, workspace);
     if (passes.length === 0) {
       return null;

@@ -1,6 +1,6 @@
 import { type Region, rotatePoints } from '../../geometry';
+import { selectLowest } from '../../selection';
 import { computeCurveLength, type Curve } from '../curves/curve';
-import { selectLowest } from '../selection';
 import type { Workspace } from '../workspace';
 import { computeUTurnLengthM } from './connectionCost';
 
@@ -82,11 +82,11 @@ function estimateTurnLengthsM(
     }
     // Not every end can turn to its cheaper side.
     const cheaperM = Math.min(forwardM, backwardM[index]);
-    const surchargeM = Math.min(
+    const penaltyM = Math.min(
       Math.abs(forwardM - backwardM[index]) / 2,
       turnRadiusM,
     );
-    lengthsM.push(cheaperM < Infinity ? cheaperM + surchargeM : 0);
+    lengthsM.push(cheaperM < Infinity ? cheaperM + penaltyM : 0);
   }
   return lengthsM;
 }

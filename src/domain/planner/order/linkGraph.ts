@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { computeDistance } from '../../geometry';
+import { selectLowest } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Connector } from '../connections/connector';
 import {
@@ -17,7 +18,6 @@ import {
   computeManualCostM,
   computeSeparationCostM,
 } from '../objectives/connectionCost';
-import { selectLowest } from '../selection';
 
 /** The connection between two pass ends. Its cost is a lower bound until it is resolved. */
 export interface Link {
@@ -25,7 +25,7 @@ export interface Link {
   highEnd: number;
   costM: number;
   isResolved: boolean;
-  /** No direct connection is good, so the next resolution plans a transit. */
+  /** The direct connection is missing or too costly, so the next refinement plans a transit. */
   needsTransit: boolean;
   /** From `lowEnd` to `highEnd`; null on a resolved link means a manual connection. */
   connection: Connection | null;
@@ -72,7 +72,7 @@ export function* createLinkGraph(
   const effort = { count: 0 };
   const links = new Map<number, Link>();
 
-  function computeSurchargeM(firstEnd: number, secondEnd: number): number {
+  function computePenaltyM(firstEnd: number, secondEnd: number): number {
     return (
       computeSeparationCostM(
         computeDistance(exits[firstEnd], exits[secondEnd]),
@@ -88,7 +88,7 @@ export function* createLinkGraph(
     if (!link) {
       const costM = connector
         ? estimateConnectionCostM(exits[lowEnd], entries[highEnd], connector) +
-          computeSurchargeM(lowEnd, highEnd)
+          computePenaltyM(lowEnd, highEnd)
         : computeDistance(exits[lowEnd], exits[highEnd]);
       link = {
         lowEnd,
@@ -119,7 +119,7 @@ export function* createLinkGraph(
     const costM =
       (connection?.costM ??
         computeManualCostM(computeDistance(exits[lowEnd], exits[highEnd]))) +
-      computeSurchargeM(lowEnd, highEnd);
+      computePenaltyM(lowEnd, highEnd);
     const minTransitCostM =
       link.costM + MIN_TRANSIT_DETOUR_RADII * connector.turnRadiusM;
     link.isResolved = needsTransit || costM <= minTransitCostM;

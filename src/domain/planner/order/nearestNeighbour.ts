@@ -1,6 +1,6 @@
 import { computeDistance } from '../../geometry';
+import { findMinimum, selectLowest } from '../../selection';
 import type { Task } from '../../tasks';
-import { findMinimum, selectLowest } from '../selection';
 import {
   ENDS_PER_STEP,
   getOppositeEnd,

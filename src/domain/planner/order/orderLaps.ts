@@ -1,4 +1,5 @@
 import type { Point } from '@furrowline/contracts';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Connector } from '../connections/connector';
 import {
@@ -18,7 +19,6 @@ import {
 } from '../curves/loop';
 import type { Lap } from '../headland/laps';
 import { createConnectionLeg, type Leg } from '../route/leg';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 
 interface PendingLap extends Lap {

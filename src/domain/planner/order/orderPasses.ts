@@ -1,3 +1,4 @@
+import { findMinimum } from '../../selection';
 import { scaleProgress, type Task } from '../../tasks';
 import type { Connector } from '../connections/connector';
 import {
@@ -7,7 +8,6 @@ import {
   type Pose,
 } from '../curves/curve';
 import { createConnectionLeg, type Leg } from '../route/leg';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { createLinkGraph, type LinkGraph } from './linkGraph';
 import { improveTour } from './localSearch';

@@ -9,10 +9,10 @@ import {
   splitRegion,
   subtractRegion,
 } from '../../geometry';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Arc } from '../curves/curve';
 import { estimateDirectionCostM } from '../objectives/directionCost';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { listEdgeDirections, listSides } from './edgeDirections';
 import { coarsenRegion } from './innerPasses';

@@ -1,6 +1,6 @@
 import type { Region } from '../../geometry';
 import { type Arc, computeCurveLength, createLine } from '../curves/curve';
-import { simplifyRing } from '../headland/outline';
+import { simplifyRing } from '../simplification';
 
 /** Survey noise below this size does not split a side of the field. */
 const SIDE_TOLERANCE_M = 0.3;

@@ -8,14 +8,15 @@ import {
   scanBands,
   sumIntervalLengths,
 } from '../../geometry';
+import { selectLowest } from '../../selection';
 import type { Task } from '../../tasks';
 import type { Arc } from '../curves/curve';
-import { type Outline, simplifyRing } from '../headland/outline';
+import type { Outline } from '../headland/outline';
+import { simplifyRing } from '../simplification';
 import {
   estimateDirectionCostM,
   estimateLayoutCostM,
 } from '../objectives/directionCost';
-import { selectLowest } from '../selection';
 import { assertPassLineCount } from '../limits';
 import type { Workspace } from '../workspace';
 import {
@@ -37,7 +38,7 @@ const SHORTLIST_DIRECTION_COUNT = 12;
 const SHORTLIST_COST_RATIO = 1.25;
 /** A sliver at either side gets no pass of its own if it has at most this share of the region's area. */
 const MAX_SLIVER_AREA_RATIO = 0.002;
-/** Passes that are almost parallel to a field's parallel sides look like a mistake, so they are made parallel. */
+/** A direction within this angle of a field's parallel sides is replaced by theirs. */
 const MAX_SKEW_RAD = 0.1;
 
 const SLIVER_STEP_COUNT = 8;
@@ -160,7 +161,7 @@ export function shortlistDirections(
     .map(({ directionRad }) => directionRad);
 }
 
-/** Returns up to `maxCount` layouts for a connected `region`, the most promising first. */
+/** Returns up to `maxCount` layouts for a connected `region`, by ascending estimated cost. */
 export function* proposeLayouts(
   region: Region,
   workspace: Workspace,

@@ -1,11 +1,11 @@
 import { type Region, splitRegion } from '../../geometry';
+import { findMinimum } from '../../selection';
 import { scaleProgress, type Task } from '../../tasks';
 import type { Curve } from '../curves/curve';
 import { clipCurve } from '../footprint/clipCurve';
 import { computePassCostM } from '../objectives/directionCost';
 import type { OrderedPasses } from '../order/orderPasses';
 import type { Itinerary } from '../route/leg';
-import { findMinimum } from '../selection';
 import type { Workspace } from '../workspace';
 import { splitIntoBlocks } from './blocks';
 import {
@@ -47,7 +47,7 @@ function* proposeStages(
   return stages.reverse();
 }
 
-/** Orders the most promising pass layouts of `innerRegion` with `orderStages`, and returns the cheapest. */
+/** Orders the top-ranked pass layouts of `innerRegion` with `orderStages`, and returns the cheapest. */
 export function* selectLayout(
   innerRegion: Region,
   options: LayoutOptions,

@@ -163,7 +163,7 @@ export function* trimPasses(
 }
 
 /** Trims `passes` for a headland and for their turns. With `isStartFixed`, no turn leads to the start of the first. */
-export function* makeRoomForTurns(
+export function* trimPassesForTurns(
   passes: readonly Curve[],
   headlandWidthM: number,
   workspace: Workspace,
@@ -178,7 +178,7 @@ export function* makeRoomForTurns(
       (isStartFixed && fitted.length === 0
         ? fitPassEnd(trimmed, workspace) ?? trimmed
         : fitPassEnds(trimmed, workspace).curve);
-    // The stub that the headland leaves of a pass in a corner is not worth two turns.
+    // A short remainder of a pass in a corner does not justify two turns.
     if (
       curve &&
       computeCurveLength(curve) >=

@@ -1,5 +1,6 @@
 import type { Point } from '@furrowline/contracts';
 import { computeDistance } from '../../geometry';
+import { findMinimum } from '../../selection';
 import type { Task } from '../../tasks';
 import { expandManoeuvre, listManoeuvres } from '../connections/manoeuvres';
 import {
@@ -10,7 +11,6 @@ import {
   splitArc,
 } from '../curves/curve';
 import { samplePoses } from '../curves/sampling';
-import { findMinimum } from '../selection';
 
 const MAX_PART_LENGTH_M = 0.6;
 const MAX_SETBACK_RADII = 5;
@@ -102,7 +102,7 @@ export function* widenTightBends(
       continue;
     }
     let replacement: Curve | null = null;
-    let keptCount = piece.length;
+    let retainedCount = piece.length;
     let removedM = 0;
     for (
       let setbackM = 0.5;
@@ -110,12 +110,12 @@ export function* widenTightBends(
       setbackM += 0.5
     ) {
       yield index / source.length;
-      while (keptCount > 0 && removedM < setbackM) {
-        removedM += Math.abs(piece[--keptCount].lengthM);
+      while (retainedCount > 0 && removedM < setbackM) {
+        removedM += Math.abs(piece[--retainedCount].lengthM);
       }
       const endIndex = findStretchEnd(index, setbackM);
       const stretch = piece
-        .slice(keptCount)
+        .slice(retainedCount)
         .concat(source.slice(index, endIndex));
       replacement = findReplacement(
         stretch,
@@ -123,7 +123,7 @@ export function* widenTightBends(
         LENGTH_TOLERANCE_RATIO * setbackM,
       );
       if (replacement) {
-        piece.length = keptCount;
+        piece.length = retainedCount;
         replacement.forEach(arc => appendParts(piece, arc));
         index = endIndex;
       }
