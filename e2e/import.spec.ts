@@ -98,6 +98,10 @@ test('parcels are chosen by tapping them on the map', async ({ page }) => {
   await expect(page.getByTestId('import-selection')).toHaveText(
     '2 of 9 selected',
   );
+  for (const name of ['Back', 'Cancel']) {
+    await getButton(page, name).click();
+    await getButton(page, 'Keep editing').click();
+  }
   await getButton(page, 'Options for Paddy 0000').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('By the shrine');
   await getButton(page, 'Import').click();

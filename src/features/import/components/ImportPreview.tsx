@@ -7,6 +7,7 @@ import type { ImportContent } from '../../../domain/formats/types';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { Row } from '../../../shared/components/Stack';
+import { useDiscardConfirmation } from '../../../shared/hooks/useUnsavedChangesGuard';
 import {
   MapScreen,
   useMapController,
@@ -44,11 +45,19 @@ export function ImportPreview({
   const draft = useImportDraft(content, savedFields, openFieldId);
   const saveImport = useSaveImport(draft, sourceName);
   const sceneProps = useImportScene(draft, savedFields, saveImport.oldSpacingM);
+  const confirmDiscard = useDiscardConfirmation();
   const { skipped } = content;
   const hasParcels = isParcelRegister(content.fields);
   const canSave =
     draft.selectedIds.size > 0 &&
     (draft.selectedPaths.length === 0 || draft.targets.length > 0);
+
+  /** Runs `action`, which drops the draft, once the user agrees to lose any edits. */
+  async function discardDraft(action: () => void): Promise<void> {
+    if (!draft.isEdited || (await confirmDiscard())) {
+      action();
+    }
+  }
 
   function handleMapPress(position: LatLon, { zoom }: MapViewport): void {
     if (hasParcels && zoom < MIN_PARCEL_TAP_ZOOM) {
@@ -85,7 +94,7 @@ export function ImportPreview({
             variant="secondary"
             label={t('common.cancel')}
             isDisabled={saveImport.isPending}
-            onPress={source.clearResult}
+            onPress={() => discardDraft(source.clearResult)}
           />
           <Button
             isFlexible
@@ -105,7 +114,11 @@ export function ImportPreview({
         header={
           <PreviewHeader
             draft={draft}
-            source={source}
+            source={{
+              ...source,
+              changeOptions: changes =>
+                discardDraft(() => source.changeOptions(changes)),
+            }}
             spacingControl={saveImport.spacingControl}
             isParcelRegister={hasParcels}
           />

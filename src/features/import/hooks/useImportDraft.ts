@@ -36,6 +36,8 @@ export interface ImportDraft {
   targets: TargetField[];
   /** By id of a selected path; null when there is no field to put it in. */
   placements: Map<number, PathPlacement | null>;
+  /** The user has selected, named or configured an item. */
+  isEdited: boolean;
   /** The text of each name input that has been edited. */
   typedNames: ValuesById<string>;
   getName: (item: ImportItem | TargetField) => string;
@@ -73,6 +75,7 @@ export function useImportDraft(
       savedFields.find(({ id }) => id === openFieldId),
     ),
   );
+  const [initialIds] = useState(selectedIds);
   const [typedNames, setTypedName] = useValuesById<string>();
   const [replayFlags, setIsReplayed] = useValuesById<boolean>();
   const [targetIds, setTargetId] = useValuesById<TargetField['id']>();
@@ -125,6 +128,11 @@ export function useImportDraft(
     fields,
     paths,
     selectedIds,
+    isEdited:
+      selectedIds !== initialIds ||
+      [typedNames, replayFlags, targetIds].some(
+        values => Object.keys(values).length > 0,
+      ),
     typedNames,
     getName: item =>
       normalizeName(typedNames[item.id] ?? '') || getDefaultName(item),

@@ -41,9 +41,7 @@ export function useSaveImport(draft: ImportDraft, source: string): SaveImport {
   const oldSpacingM =
     oldSpacingSchema.safeParse(useWatch({ control, name: 'oldSpacingM' }))
       .data ?? 0;
-  const disableGuard = useUnsavedChangesGuard(
-    Object.keys(draft.typedNames).length > 0,
-  );
+  const disableGuard = useUnsavedChangesGuard(draft.isEdited);
   const needsSpacing = draft.selectedPaths.some(({ swathEdge }) => swathEdge);
 
   async function confirmPlacements(): Promise<boolean> {
