@@ -16,6 +16,7 @@ import {
   test,
 } from './support/fixtures';
 import { buildFarmJob, openLatestJob } from './support/history';
+import { pressRow } from './support/machines';
 import { expectMapSource } from './support/map';
 import { seedRecords } from './support/seed';
 
@@ -40,6 +41,13 @@ async function seedJobs(page) {
     ],
   });
   return { machine };
+}
+
+function deleteMachine(page, machine) {
+  return page.evaluate(
+    id => window.furrowlineDev.services.database.machines.delete(id),
+    machine.id,
+  );
 }
 
 /** Returns the direction in which each job list on screen last asked for another page. */
@@ -74,7 +82,7 @@ test('acceptance 10: a completed job shows its track, distance, area and duratio
 test('jobs are filtered with their totals, and exported as filtered', async ({
   page,
 }) => {
-  await seedJobs(page);
+  const { machine } = await seedJobs(page);
   await openTab(page, 'History');
   await expect(page.getByTestId('total-area')).toHaveText('7.00 ha');
 
@@ -95,6 +103,19 @@ test('jobs are filtered with their totals, and exported as filtered', async ({
 
   // The end of a short list is always in view, so a request for more would repeat without end.
   expect(await getPagingDirections(page)).toEqual(['none']);
+
+  await test.step("a machine's work results ignore an earlier filter", async () => {
+    await selectOptions(page, { Date: 'Today' });
+    await openTab(page, 'Machines');
+    await pressRow(page, machine.name);
+    await pressRow(page, 'Work results');
+    await expect(page.getByTestId('total-area')).toHaveText('2.00 ha');
+  });
+
+  await test.step('a deleted machine no longer filters', async () => {
+    await deleteMachine(page, machine);
+    await expect(page.getByTestId('total-area')).toHaveText('7.00 ha');
+  });
 });
 
 test('the filter "Today" follows a change of date', async ({ page }) => {
@@ -117,7 +138,11 @@ test('a job is annotated, exported and deleted', async ({ page }) => {
   await seedJobs(page);
   await openLatestJob(page);
   await selectOptions(page, { 'Work type': 'Puddling' });
-  await page.getByRole('textbox', { name: 'Note' }).fill('Wet corner');
+  const noteInput = page.getByRole('textbox', { name: 'Note' });
+  await noteInput.fill('x'.repeat(3000));
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('toast')).toContainText('Use at most');
+  await noteInput.fill('Wet corner');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Save')).toBeHidden();
 
@@ -142,10 +167,7 @@ test('a backup restores into another account, and reaches its backend', async ({
   browser,
 }) => {
   const { machine } = await seedJobs(page);
-  await page.evaluate(
-    id => window.furrowlineDev.services.database.machines.delete(id),
-    machine.id,
-  );
+  await deleteMachine(page, machine);
   await getButton(page, 'Settings').click();
   const { name, text } = await captureSharedFile(
     page,

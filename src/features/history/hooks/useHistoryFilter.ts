@@ -6,6 +6,7 @@ import {
   type PeriodPreset,
 } from '../../../domain/history/period';
 import type { JobFilter } from '../../../services/database/AccountDatabase';
+import { useRecord } from '../../../shared/hooks/useRecords';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useTodayMs } from './useTodayMs';
 
@@ -23,14 +24,32 @@ export interface HistoryFilter {
   clearFilter: () => void;
 }
 
-/** The machine and field are route parameters, so that their cards can open History filtered. */
+interface FilterChoice extends Pick<JobFilter, 'machineId' | 'fieldId'> {
+  period?: Period;
+}
+
+/** Returns `recordId`, or undefined once that record is deleted. */
+function useExistingId(
+  table: 'machines' | 'fields',
+  recordId: string | undefined,
+): string | undefined {
+  return useRecord(table, recordId).data === null ? undefined : recordId;
+}
+
+/** The params with which a machine or field opens History replace the whole filter. */
 export function useHistoryFilter({
-  route,
-  navigation,
+  route: { params },
 }: ScreenProps<'History'>): HistoryFilter {
   const todayMs = useTodayMs();
-  const { machineId, fieldId } = route.params ?? {};
-  const [period, setPeriod] = useState<Period>(null);
+  const [choice, setChoice] = useState<FilterChoice>({ ...params });
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    setChoice({ ...params });
+  }
+  const machineId = useExistingId('machines', choice.machineId);
+  const fieldId = useExistingId('fields', choice.fieldId);
+  const { period = null } = choice;
   const range =
     typeof period === 'string'
       ? resolvePreset(period, new Date(todayMs))
@@ -47,12 +66,9 @@ export function useHistoryFilter({
     range,
     period,
     isActive: !!(machineId || fieldId || period),
-    setMachineId: id => navigation.setParams({ machineId: id }),
-    setFieldId: id => navigation.setParams({ fieldId: id }),
-    setPeriod,
-    clearFilter() {
-      navigation.setParams({ machineId: undefined, fieldId: undefined });
-      setPeriod(null);
-    },
+    setMachineId: id => setChoice({ ...choice, machineId: id }),
+    setFieldId: id => setChoice({ ...choice, fieldId: id }),
+    setPeriod: value => setChoice({ ...choice, period: value }),
+    clearFilter: () => setChoice({}),
   };
 }

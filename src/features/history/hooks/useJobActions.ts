@@ -47,15 +47,20 @@ export function useJobActions(job: Job): JobActions {
   }, [reset, workType, note]);
 
   const saveAnnotation = useAction(() =>
-    handleSubmit(async values => {
-      await database.jobs.update(job.id, {
-        ...(dirtyFields.note && { note: values.note }),
-        ...(dirtyFields.workType && { workType: values.workType }),
-      });
-      reset(values);
-      Keyboard.dismiss();
-      showToast(t('common.saved'));
-    })(),
+    handleSubmit(
+      async values => {
+        await database.jobs.update(job.id, {
+          ...(dirtyFields.note && { note: values.note }),
+          ...(dirtyFields.workType && { workType: values.workType }),
+        });
+        reset(values);
+        Keyboard.dismiss();
+        showToast(t('common.saved'));
+      },
+      // The error under the note can lie below the panel's edge.
+      errors =>
+        errors.note?.message && showToast(errors.note.message, 'danger'),
+    )(),
   );
 
   const deleteJob = useAction(async () => {
