@@ -25,7 +25,15 @@ test.describe('on a Korean device', () => {
     await seedMachine(page, { name: 'Tractor', implementWidthM: 3.048 });
     await seedRecords(page, { fields: [buildField()] });
     await getButton(page, '설정').click();
-    for (const name of ['English', 'Daylight', 'Imperial', 'ac']) {
+    for (const name of [
+      '단보',
+      '日本語',
+      '坪',
+      'English',
+      'Daylight',
+      'Imperial',
+      'ac',
+    ]) {
       await getOption(page, name).click();
     }
 

@@ -17,6 +17,16 @@ const DATE_FORMATS = {
   ko: { locale: ko, pattern: 'yyyy년 M월 d일 (EEE)' },
 };
 
+/** Japan and Korea share these units, and each writes them in its own script. */
+const AREA_SUFFIXES: Record<
+  Preferences['language'],
+  Partial<Record<Preferences['areaUnit'], string>>
+> = {
+  en: {},
+  ja: { tan: '反', pyeong: '坪' },
+  ko: { tan: '단보', pyeong: '평' },
+};
+
 type DateValue = string | number | Date;
 
 /** Formats every quantity and date that the app shows, in the user's units and language. */
@@ -37,14 +47,22 @@ export function createFormatter(
   t: TFunction,
 ): Formatter {
   const { locale, pattern } = DATE_FORMATS[preferences.language];
+  const areaSuffix = AREA_SUFFIXES[preferences.language][preferences.areaUnit];
+
+  function getUnit(quantity: Quantity, value?: number): Unit {
+    const unit = selectUnit(quantity, preferences, value);
+    return quantity === 'area' && areaSuffix
+      ? { ...unit, suffix: areaSuffix }
+      : unit;
+  }
+
   return {
-    getUnit: quantity => selectUnit(quantity, preferences),
+    getUnit,
     formatQuantity(quantity, value) {
-      const unit = selectUnit(quantity, preferences, value);
+      const unit = getUnit(quantity, value);
       return formatNumber(value, unit) + unit.suffix;
     },
-    formatValue: (quantity, value) =>
-      formatNumber(value, selectUnit(quantity, preferences)),
+    formatValue: (quantity, value) => formatNumber(value, getUnit(quantity)),
     formatDuration(durationMs) {
       const seconds = Math.round(durationMs / 1000);
       if (seconds < 60) {

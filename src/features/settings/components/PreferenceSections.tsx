@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import {
-  AREA_UNIT_NAMES,
-  AREA_UNITS,
-  UNIT_SYSTEMS,
-} from '../../../domain/units/units';
+import { AREA_UNIT_NAMES, UNIT_SYSTEMS } from '../../../domain/units/units';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../../i18n/languages';
 import { Section } from '../../../shared/components/Section';
 import { usePreferencesStore } from '../../../shared/context/preferences';
 import { SegmentedControl } from '../../../shared/forms/SegmentedControl';
+import { createFormatter } from '../../../shared/utils/formatter';
 import { THEME_NAMES } from '../../../store/preferencesStore';
 
 export function PreferenceSections(): ReactElement {
@@ -54,7 +51,9 @@ export function PreferenceSections(): ReactElement {
           hint={t(`settings.areaUnits.${preferences.areaUnit}`)}
           options={AREA_UNIT_NAMES.map(value => ({
             value,
-            label: AREA_UNITS[value].suffix.trim(),
+            label: createFormatter({ ...preferences, areaUnit: value }, t)
+              .getUnit('area')
+              .suffix.trim(),
           }))}
           value={preferences.areaUnit}
           onChange={areaUnit => store.setState({ areaUnit })}
