@@ -52,4 +52,7 @@ test('a chosen machine gets its last preset unless one is chosen', () => {
   const choice = { machineId: 'red' };
   expect(suggestIds(choice, usages, 'FL-1')).toEqual(['red', 'planter']);
   expect(suggestIds({ ...choice, presetId: null }, usages)[1]).toBeNull();
+
+  usages.push({ ...buildUsage(3, 'red'), presetId: undefined });
+  expect(suggestIds({}, usages)).toEqual(['red', 'planter']);
 });

@@ -7,11 +7,8 @@ export interface MachineChoice {
   presetId?: string | null;
 }
 
-/** A job, or the planning of a path. */
-export type MachineUsage = Pick<
-  Job,
-  'machineId' | 'presetId' | 'deviceId' | 'startedAt'
->;
+/** A job, or a choice made on Drive or for a path. */
+export type MachineUsage = MachineChoice & Pick<Job, 'deviceId' | 'startedAt'>;
 
 export interface MachineSuggestion {
   machine: Machine | null;
@@ -27,10 +24,10 @@ interface SuggestionContext {
 }
 
 /** Sorts newest first, with the usages on `deviceId` before all others. */
-function rankUsages<Usage extends Omit<MachineUsage, 'presetId'>>(
-  usages: readonly Usage[],
+function rankUsages(
+  usages: readonly MachineUsage[],
   deviceId: string,
-): Usage[] {
+): MachineUsage[] {
   return [...usages].sort(
     (first, second) =>
       Number(second.deviceId === deviceId) -
@@ -64,7 +61,7 @@ export function suggestMachine(
     candidates.find(candidate => candidate.terminalId === terminalId) ??
     candidates.at(0);
   const lastUsage = rankUsages(usages, deviceId).find(
-    usage => usage.machineId === machine?.id,
+    usage => usage.machineId === machine?.id && usage.presetId !== undefined,
   );
   const { presetId = lastUsage?.presetId } = choice;
   return {

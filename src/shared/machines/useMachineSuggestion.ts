@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { usePlatform } from '../context/platform';
 import { useServices } from '../context/services';
 import {
   useDatabaseQuery,
@@ -12,8 +13,24 @@ import {
   type MachineUsage,
 } from './machineSuggestion';
 
-/** Key of the local `MachineUsage` of the path that was saved last. */
+/** Key of the local `MachineUsage` that was chosen last. */
 export const PLANNING_USAGE_KEY = 'planningUsage';
+
+/** Returns a function that makes `choice` the suggestion, until a later job or choice. */
+export function useSaveMachineChoice(): (
+  choice: MachineChoice,
+) => Promise<void> {
+  const { database, deviceId } = useServices();
+  const { clock, crashReporter } = usePlatform();
+  return choice =>
+    database.localValues
+      .setJson(PLANNING_USAGE_KEY, {
+        ...choice,
+        deviceId,
+        startedAt: new Date(clock.getWallTimeMs()).toISOString(),
+      } satisfies MachineUsage)
+      .catch(crashReporter.captureError);
+}
 
 /** Completes `choice` alike for the editors and Drive. */
 export function useMachineSuggestion(

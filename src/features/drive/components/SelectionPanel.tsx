@@ -11,6 +11,7 @@ import { PathPicker } from '../../../shared/fields/PathPicker';
 import { FieldRow } from '../../../shared/forms/FieldRow';
 import { useMachines } from '../../../shared/hooks/useRecords';
 import { MachinePicker } from '../../../shared/machines/MachinePicker';
+import { useSaveMachineChoice } from '../../../shared/machines/useMachineSuggestion';
 import { useDriveState } from '../hooks/useDriveState';
 import {
   useJobPreparation,
@@ -84,6 +85,7 @@ export function SelectionPanel({
   const { t } = useTranslation();
   const { machine, preset, field, path, isLoading } = records;
   const machines = useMachines().data ?? [];
+  const saveMachineChoice = useSaveMachineChoice();
   const preparation = useJobPreparation(records);
   const isReady = useDriveState(({ state }) => state === 'ready');
   const [isAdjusting, setIsAdjusting] = useState(false);
@@ -102,7 +104,10 @@ export function SelectionPanel({
           machines={machines}
           machineId={machine.id}
           presetId={preset?.id}
-          onChange={onChange}
+          onChange={choice => {
+            onChange(choice);
+            void saveMachineChoice(choice);
+          }}
         />
       )}
       {machine && field && (

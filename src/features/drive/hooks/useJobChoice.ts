@@ -55,8 +55,8 @@ export function useJobChoice({
       jobController.closeJob();
       setChoice({
         machineId: params.machineId,
-        fieldId: path?.fieldId,
-        pathId: path?.id,
+        fieldId: path?.fieldId ?? choice.fieldId,
+        pathId: path?.id ?? choice.pathId,
       });
     }
   });
