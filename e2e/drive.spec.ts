@@ -17,7 +17,7 @@ import {
   openTab,
   test,
 } from './support/fixtures';
-import { callTerminal } from './support/machines';
+import { callTerminal, pressRow } from './support/machines';
 import { expectMapSource, getMapCamera } from './support/map';
 import { seedRecords } from './support/seed';
 
@@ -140,6 +140,9 @@ test('a nudge to the east survives turning round and a restart', async ({
   await startFarmJob(page);
   await getButton(page, 'Adjust').click();
   await getButton(page, 'Nudge 10 cm right').click();
+  await getButton(page, 'Close').click();
+  // Reset appears in place of Adjust.
+  await getButton(page, 'Adjust').dblclick();
   await expect(page.getByTestId('nudge')).toHaveText('Nudge 10 cm right');
   await getButton(page, 'Pause').click();
   await callTerminal(page, 'setPose', {
@@ -163,6 +166,8 @@ test('a nudge to the east survives turning round and a restart', async ({
   await getButton(page, 'Passes').click();
   await selectJob(page, { 'Next pass': 'Pass 4' });
   await expect(getText(page, 'To pass 4')).toBeVisible();
+  await getButton(page, 'Skip').dblclick();
+  expect(await getJobValue(page, 'skippedPassNumbers')).toHaveLength(1);
 });
 
 test('the camera follows heading up or north up, and reversing does not flip it', async ({
@@ -201,6 +206,7 @@ test('a path opened from its field overrides the suggestion, and a planning erro
     machines: [
       buildMachine({
         name: 'Sprayer',
+        terminalId: 'FL-1001',
         implementWidthM: 40,
         createdAt: '2026-05-01T00:00:00.000Z',
       }),
@@ -216,7 +222,14 @@ test('a path opened from its field overrides the suggestion, and a planning erro
   await selectJob(page, { Machine: 'Sprayer' });
   await expect(page.getByRole('alert')).toContainText(/implement/);
   await expect(getButton(page, 'Start')).toBeDisabled();
-  await selectJob(page, { Machine: 'Test tractor' });
+
+  await openField(page, 'Distant paddy');
+  await getButton(page, 'Drive path').click();
+  await expect(getButton(page, 'Machine: Sprayer')).toBeVisible();
+  await openTab(page, 'Machines');
+  await pressRow(page, 'Test tractor');
+  await getButton(page, 'Drive with this machine').click();
+  await expect(getButton(page, 'Field: Distant paddy')).toBeVisible();
   await expectJobState(page, 'Ready');
 });
 

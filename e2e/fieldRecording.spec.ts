@@ -71,7 +71,7 @@ test('a walk survives a crash, and its gap is joined only after a question', asy
   await getButton(page, 'Continue').click();
   await expect(recordedLength).toHaveText('100 m');
   await walkAlong(page, '20,0');
-  await getButton(page, 'Resume').click();
+  await getButton(page, 'Resume').dblclick();
   await expect(getButton(page, 'Pause')).toBeVisible();
   await walkAlong(page, '20,0 0,0');
   await getButton(page, 'Finish').click();

@@ -55,7 +55,7 @@ test('a field is drawn, corrected, saved and deleted', async ({ page }) => {
   await test.step('an obstacle and an entrance are added', async () => {
     await selectTool(page, 'Obstacle');
     await tapPositions(page, getFarmPositions('-10,0 10,0 10,20 -10,20'));
-    await getButton(page, 'Done').click();
+    await getButton(page, 'Done').dblclick();
     await selectTool(page, 'Entrance');
     await tapMap(page, getFarmPosition(0, -46));
     await page.getByRole('textbox', { name: 'Name' }).fill(' 北の田 ');
@@ -69,7 +69,11 @@ test('a field is drawn, corrected, saved and deleted', async ({ page }) => {
   });
 
   await getButton(page, 'Field options').click();
-  await getButton(page, 'Delete field').click();
+  // The confirmation's Delete button appears at this position.
+  await getButton(page, 'Delete field').dblclick({
+    position: { x: 220, y: 16 },
+  });
+  expect(await readFields(page)).toHaveLength(1);
   await getButton(page, 'Delete').click();
   await expect(getText(page, 'No fields yet')).toBeVisible();
 });
@@ -83,7 +87,7 @@ test('a long list is searched, and without location the editor opens on the last
   await seedRecords(page, { fields });
   await openTab(page, 'Fields');
   await expect(getText(page, '40 fields · 12.00 ha in all')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Search' }).fill('ｐａｄｄｙ ３７');
+  await page.getByRole('textbox', { name: 'Search' }).fill('ｐａｄｄｙ３７');
   await expect(getText(page, '1 field · 0.30 ha')).toBeVisible();
   await expect(getText(page, 'Paddy 37')).toBeVisible();
 

@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { AuthProvider } from '../shared/account/auth';
+import { DoubleTapGuard } from '../shared/components/DoubleTapGuard';
 import { PlatformProvider } from '../shared/context/platform';
 import { PreferencesProvider } from '../shared/context/preferences';
 import { ThemeProvider } from '../shared/context/theme';
@@ -30,7 +31,9 @@ export function AppRoot({
               <I18nextProvider i18n={services.i18n}>
                 <AuthProvider value={services.auth}>
                   <ThemeProvider>
-                    <AppFrame session={services.session} />
+                    <DoubleTapGuard>
+                      <AppFrame session={services.session} />
+                    </DoubleTapGuard>
                   </ThemeProvider>
                 </AuthProvider>
               </I18nextProvider>

@@ -16,7 +16,7 @@ jest.mock('react-native', () => ({
   Platform: { OS: 'ios' },
   Modal: ({ children }) => mockViewController.present(children),
   ScrollView: { Context: require('react').createContext(null) },
-  StyleSheet: {},
+  StyleSheet: { create: styles => styles },
   View: ({ children }) => children,
 }));
 jest.mock('react-native-screens', () => ({

@@ -13,6 +13,7 @@ import {
   View,
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { blockSecondTap, DoubleTapGuard } from './DoubleTapGuard';
 
 interface ModalLayerProps extends PropsWithChildren {
   /** Called for Android's back button and VoiceOver's escape gesture. */
@@ -51,6 +52,20 @@ function TransparentModal(props: ModalLayerProps): ReactElement {
   return <Modal transparent {...props} />;
 }
 
+const PlatformLayer = Platform.OS === 'ios' ? WindowOverlay : TransparentModal;
+
 /** Shows its children over the whole window. Layers may be nested, stacked and swapped. */
-export const ModalLayer =
-  Platform.OS === 'ios' ? WindowOverlay : TransparentModal;
+export function ModalLayer({
+  children,
+  onRequestClose,
+}: ModalLayerProps): ReactElement {
+  useLayoutEffect(() => {
+    blockSecondTap();
+    return blockSecondTap;
+  }, []);
+  return (
+    <PlatformLayer onRequestClose={onRequestClose}>
+      <DoubleTapGuard>{children}</DoubleTapGuard>
+    </PlatformLayer>
+  );
+}

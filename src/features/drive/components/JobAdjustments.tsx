@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { blockSecondTap } from '../../../shared/components/DoubleTapGuard';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Row } from '../../../shared/components/Stack';
 import { NudgeControls } from './NudgeControls';
@@ -16,6 +17,8 @@ export function JobAdjustments({
 }): ReactElement {
   const { t } = useTranslation();
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('nudge');
+  // A button that moves the line appears in place of Adjust.
+  useLayoutEffect(() => blockSecondTap(), []);
   return (
     <>
       <Row>

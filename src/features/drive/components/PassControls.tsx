@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
+import { blockSecondTap } from '../../../shared/components/DoubleTapGuard';
 import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { useServices } from '../../../shared/context/services';
@@ -57,7 +58,10 @@ export function PassControls(): ReactElement {
           isFlexible={isSteering}
           variant="secondary"
           label={t(isSteering ? 'drive.passes.skipNext' : 'drive.passes.skip')}
-          onPress={jobController.skipPass}
+          onPress={() => {
+            blockSecondTap();
+            jobController.skipPass();
+          }}
         />
       </Row>
       {skippedPassNumbers.length > 0 && (

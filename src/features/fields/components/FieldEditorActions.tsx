@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
+import { blockSecondTap } from '../../../shared/components/DoubleTapGuard';
 import { Row } from '../../../shared/components/Stack';
 import type { FieldEditor } from '../hooks/useFieldEditor';
+import type { FieldEditorAction } from '../state/fieldEditorReducer';
 
 interface FieldEditorActionsProps {
   editor: FieldEditor;
@@ -16,24 +18,30 @@ export function FieldEditorActions({
 }: FieldEditorActionsProps): ReactElement {
   const { t } = useTranslation();
 
+  /** Each action replaces its own button. */
+  function dispatchOnce(action: FieldEditorAction): void {
+    blockSecondTap();
+    dispatch(action);
+  }
+
   function getSelectionAction(): ButtonProps {
     if (state.selectedVertexIndex !== null) {
       return {
         label: t('fields.editor.deleteCorner'),
-        onPress: () => dispatch({ type: 'deleteVertex' }),
+        onPress: () => dispatchOnce({ type: 'deleteVertex' }),
       };
     }
     if (state.obstacleIndex !== null) {
       return {
         label: t('fields.editor.deleteObstacle'),
-        onPress: () => dispatch({ type: 'deleteObstacle' }),
+        onPress: () => dispatchOnce({ type: 'deleteObstacle' }),
       };
     }
     if (state.tool === 'entrance') {
       return {
         label: t('fields.editor.deleteEntrance'),
         isDisabled: !state.draft.entrance,
-        onPress: () => dispatch({ type: 'setEntrance', position: null }),
+        onPress: () => dispatchOnce({ type: 'setEntrance', position: null }),
       };
     }
     return {
@@ -59,7 +67,7 @@ export function FieldEditorActions({
           isFlexible
           icon="check"
           label={t('fields.editor.done')}
-          onPress={() => dispatch({ type: 'selectTool', tool: 'obstacle' })}
+          onPress={() => dispatchOnce({ type: 'selectTool', tool: 'obstacle' })}
         />
       )}
     </Row>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { blockSecondTap } from '../../components/DoubleTapGuard';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { useFeedback } from '../../context/feedback';
@@ -33,6 +34,7 @@ export function RecordingActions({
     }
   });
   const isRecording = status === 'recording';
+  const toggleRecording = isRecording ? recorder.pause : recorder.resume;
   return (
     <Row>
       <IconButton
@@ -49,7 +51,10 @@ export function RecordingActions({
         label={t(
           isRecording ? 'fields.recording.pause' : 'fields.recording.resume',
         )}
-        onPress={isRecording ? recorder.pause : recorder.resume}
+        onPress={() => {
+          blockSecondTap();
+          toggleRecording();
+        }}
       />
       <Button
         isLarge
