@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../context/theme';
+import { useSafeAreaPadding } from '../hooks/useSafeAreaPadding';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Row } from './Stack';
@@ -31,28 +31,26 @@ export function Dialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const banners = useContext(DialogBannerContext);
-  const { top, left, right } = useSafeAreaInsets();
-  const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const insets = useSafeAreaPadding();
   return (
     <ModalLayer onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, insets]}
-      >
-        {banners}
-        <View style={styles.frame}>
-          <View style={styles.dialog}>
-            <Row justify="space-between">
-              <Text role="heading" variant="subheading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-            {children}
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={[styles.window, insets]}>
+          {banners}
+          <View style={styles.frame}>
+            <View style={styles.dialog}>
+              <Row justify="space-between">
+                <Text role="heading" variant="subheading" style={styles.title}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              {children}
+            </View>
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -62,16 +60,17 @@ export function Dialog({
 
 const useStyles = createStyles(({ colors, spacing, radii, scale }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  window: { flex: 1 },
   frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
   },
   dialog: {
     width: '100%',
     maxWidth: 460 * scale,
-    maxHeight: '86%',
+    maxHeight: '100%',
     gap: spacing.md,
     padding: spacing.md,
     paddingTop: spacing.sm,

@@ -93,6 +93,8 @@ export interface Theme {
   colors: Colors;
   isTablet: boolean;
   isLandscape: boolean;
+  /** A phone held in landscape. */
+  isShort: boolean;
   /** Multiplier for any size that is not a token. */
   scale: number;
   spacing: Record<'xs' | 'sm' | 'md' | 'lg' | 'xl' | 'xxl', number>;
@@ -128,6 +130,7 @@ export function createTheme(
     colors: PALETTES[name],
     isTablet,
     isLandscape,
+    isShort: isLandscape && !isTablet,
     scale,
     spacing: {
       xs: 4 * scale,

@@ -47,6 +47,9 @@ const useStyles = createStyles(({ spacing, radii, sizes, typography }) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md - spacing.xs,
     fontSize: typography.body.fontSize,

@@ -65,7 +65,9 @@ export function usePanelDrag({
     );
   const getHeight = (name: Detent): number =>
     isFilling ? getLimit(name) : Math.min(contentHeight, getLimit(name));
-  const limit = isEnabled ? getLimit(detent) : screenHeight;
+  const limit = isEnabled
+    ? getLimit(detent)
+    : Math.max(0, screenHeight - footerHeight);
   const height = getHeight(detent);
   const maxHeight = getHeight('expanded');
   const isFullyOpen = height >= maxHeight;

@@ -13,6 +13,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Column } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import type { ColorName } from '../../../shared/constants/theme';
+import { useTheme } from '../../../shared/context/theme';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import type { CalibrationStore } from '../hooks/useCalibrationSession';
 
@@ -68,6 +69,7 @@ export function InstructionCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity, formatValue } = useFormatter();
+  const { isShort } = useTheme();
   const name = useStore(store, selectInstruction);
   const drivenM = useStore(store, ({ run }) => Math.floor(run?.lengthM ?? 0));
   const {
@@ -79,7 +81,9 @@ export function InstructionCard({
   return (
     <Card isHighlighted style={styles.card}>
       <Column align="center" gap="xs" aria-live="polite">
-        <Icon name={icon} size={48} color={color} />
+        {!(isShort && runLengthM > 0) && (
+          <Icon name={icon} size={48} color={color} />
+        )}
         <Text role="heading" variant="heading" isCentered>
           {t(`calibration.instruction.${name}.title`, { distance })}
         </Text>

@@ -61,6 +61,12 @@ function CalibrationWizard({ machine }: { machine: Machine }): ReactElement {
 
   return (
     <WizardLayout
+      steps={
+        <StepIndicator
+          labels={CALIBRATION_STEPS.map(name => t(`calibration.step.${name}`))}
+          activeIndex={stepIndex}
+        />
+      }
       instruction={<InstructionCard store={store} />}
       readings={
         <>
@@ -93,10 +99,6 @@ function CalibrationWizard({ machine }: { machine: Machine }): ReactElement {
         </Row>
       }
     >
-      <StepIndicator
-        labels={CALIBRATION_STEPS.map(name => t(`calibration.step.${name}`))}
-        activeIndex={stepIndex}
-      />
       {!saveCalibration.isPending && (
         <TerminalReadiness machine={machine} isPositionRequired={!isLastStep} />
       )}

@@ -30,7 +30,7 @@ const PANEL_RESTING_RATIO = 0.57;
 export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
   const { t } = useTranslation();
   const { jobController } = useServices();
-  const { isTablet } = useTheme();
+  const { isTablet, isShort } = useTheme();
   const map = useMapController();
   const [orientation, setOrientation] = useState<MapOrientation>('headingUp');
   const phase = useDrivePhase();
@@ -60,17 +60,21 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
     jobController.closeJob();
   }
 
+  const statistics =
+    phase === 'active' ? (
+      <JobStatistics names={['pass', 'distance', 'area']} />
+    ) : (
+      records.machine &&
+      records.path && (
+        <JobStatistics names={['passCount', 'fieldArea', 'estimate']} />
+      )
+    );
   const footer =
     job && phase === 'summary' ? (
       <JobSummaryActions jobId={job.id} onClose={closeJob} />
     ) : (
       <>
-        {phase === 'active' && (
-          <JobStatistics names={['pass', 'distance', 'area']} />
-        )}
-        {phase === 'selection' && records.path && (
-          <JobStatistics names={['passCount', 'fieldArea', 'estimate']} />
-        )}
+        {!isShort && statistics}
         <JobControls selectedMachine={records.machine} />
       </>
     );
@@ -116,6 +120,7 @@ export function DriveScreen(props: ScreenProps<'Drive'>): ReactElement {
       {phase === 'loading' && <LoadingState />}
       {phase === 'active' && <ActiveJobPanel onClose={closeJob} />}
       {job && phase === 'summary' && <JobSummary job={job} />}
+      {isShort && statistics}
     </MapScreen>
   );
 }

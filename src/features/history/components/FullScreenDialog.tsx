@@ -1,7 +1,6 @@
 import { useContext, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   DialogBannerContext,
   type Dialog,
@@ -10,6 +9,7 @@ import { Header } from '../../../shared/components/Header';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ModalLayer } from '../../../shared/components/ModalLayer';
 import { createStyles } from '../../../shared/context/theme';
+import { useSafeAreaPadding } from '../../../shared/hooks/useSafeAreaPadding';
 
 /** Replaces `Dialog` for content that needs the whole width of a phone. */
 export function FullScreenDialog({
@@ -20,13 +20,7 @@ export function FullScreenDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const banners = useContext(DialogBannerContext);
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const insets = {
-    paddingTop: top,
-    paddingRight: right,
-    paddingBottom: bottom,
-    paddingLeft: left,
-  };
+  const insets = useSafeAreaPadding();
   return (
     <ModalLayer onRequestClose={onClose}>
       <View style={[styles.window, insets]}>

@@ -10,6 +10,7 @@ const SIDE_PANEL_WIDTH = 380;
 /** The side panel widens with the system text size, up to this factor. */
 const MAX_SIDE_PANEL_SCALE = 1.3;
 const GRIP_HEIGHT = 22;
+const EDGE_WIDTH = 2;
 
 export interface MapPanelProps extends PropsWithChildren {
   /** Stays in view below the content: the screen's actions. */
@@ -30,12 +31,16 @@ export function MapPanel({
 }: MapPanelProps & { screenHeight: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isLandscape } = useTheme();
+  const { isLandscape, spacing } = useTheme();
   const { fontScale } = useWindowDimensions();
   const sideWidth =
     SIDE_PANEL_WIDTH * Math.min(Math.max(1, fontScale), MAX_SIDE_PANEL_SCALE);
+  // A list brings its own padding.
+  const sidePaddingTop = hasOwnScroll ? 0 : spacing.md;
+  const sideHeight =
+    screenHeight - 2 * spacing.sm - EDGE_WIDTH - sidePaddingTop;
   const drag = usePanelDrag({
-    screenHeight,
+    screenHeight: isLandscape ? sideHeight : screenHeight,
     restingRatio,
     isFilling: hasOwnScroll,
     isEnabled: !isLandscape,
@@ -48,7 +53,14 @@ export function MapPanel({
           : styles.bottomFrame
       }
     >
-      <View style={[styles.panel, isLandscape ? styles.side : styles.bottom]}>
+      <View
+        style={[
+          styles.panel,
+          isLandscape
+            ? [styles.side, { paddingTop: sidePaddingTop }]
+            : styles.bottom,
+        ]}
+      >
         <Animated.View style={[styles.body, drag.bodyStyle]}>
           {hasOwnScroll ? (
             children
@@ -112,14 +124,14 @@ const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
     // Where even the footer does not fit, its last row stays in view.
     justifyContent: 'flex-end',
     overflow: 'hidden',
-    borderTopWidth: 2,
+    borderTopWidth: EDGE_WIDTH,
     borderColor: colors.mapAccent,
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.mapPanel,
   },
-  bottom: { paddingTop: GRIP_HEIGHT - 2 },
-  side: { paddingTop: spacing.md, borderRadius: radii.panel },
+  bottom: { paddingTop: GRIP_HEIGHT - EDGE_WIDTH },
+  side: { borderRadius: radii.panel },
   body: { flexShrink: 1, overflow: 'hidden' },
   content: {
     gap: spacing.sm + spacing.xs,

@@ -30,7 +30,7 @@ export interface MapScreenProps extends MapPanelProps {
   /** Spans the top of the map, above the pills. */
   header?: ReactNode;
   pills?: ReactNode;
-  /** Floats under the pills without moving the camera, and lets touches through. */
+  /** Floats under the pills without moving the camera, over all but the first column of buttons. */
   notice?: ReactNode;
   /** `IconButton`s of variant `map`, after zoom and fit. */
   buttons?: ReactNode;
@@ -86,12 +86,12 @@ export function MapScreen({
                 {!!pills && <View style={styles.pills}>{pills}</View>}
               </View>
               <View style={styles.openArea}>
-                <View style={styles.notice}>{notice}</View>
                 {layout.hasRoomForButtons && (
                   <MapButtons canFit={fitPositions.length > 0}>
                     {buttons}
                   </MapButtons>
                 )}
+                <View style={styles.notice}>{notice}</View>
               </View>
             </View>
             <MapPanel {...panelProps} screenHeight={layout.mapHeight} />
@@ -116,7 +116,7 @@ const useStyles = createStyles(({ colors, spacing, sizes, isLandscape }) => ({
     maxWidth: sizes.formWidth * 0.6,
     marginLeft: spacing.sm,
     marginRight: sizes.touchTarget + spacing.md,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   pills: {
     flexDirection: 'row',
