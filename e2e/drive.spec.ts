@@ -166,7 +166,7 @@ test('a nudge to the east survives turning round and a restart', async ({
   await getButton(page, 'Passes').click();
   await selectJob(page, { 'Next pass': 'Pass 4' });
   await expect(getText(page, 'To pass 4')).toBeVisible();
-  await getButton(page, 'Skip').dblclick();
+  await getButton(page, 'Skip').dblclick({ position: { x: 24, y: 8 } });
   expect(await getJobValue(page, 'skippedPassNumbers')).toHaveLength(1);
 });
 
