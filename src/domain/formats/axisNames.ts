@@ -6,7 +6,7 @@ const AXIS_WORDS = {
   lon: /\b(lon|lng|long|longt?itude?|länge|längengrad)\b|[経經经]\s?度|東経|경\s?도|동경/,
 };
 const NEUTRAL_WORDS =
-  /\b(d+\.?m+s*|dd|deg|degrees?|decimal|wgs|jgd|gps|gnss|[ne])\b|世界測地系|度分秒|도분초|[度十進도십진\d\s°()[\].:#"']/g;
+  /\b(d+\.?m+s*|dd|deg|degrees?|decimal|wgs|jgd|gps|gnss|start|end|[ne])\b|[始起終]点|[시기종]점|世界測地系|度分秒|도분초|[度十進도십진\d\s°()[\].:#"']/g;
 
 function normalizeLabel(label: string): string {
   return label

@@ -17,6 +17,8 @@ import { isAnnotationRow, isMostlyDigits, isTitleRow } from './rowKinds';
 const SAMPLE_ROW_COUNT = 60;
 const PROJECTED_LABEL = /^\s*(easting|northing)\b/i;
 const UNIT_LABEL = /^[\s([]*(-|°|(decimal )?deg(rees?)?|dd|度|도)[\s)\]]*$/i;
+const GROUP_LABEL =
+  /^\s*(field([ _]?(name|id))?|(path|line)[ _]?name|(圃場|ほ場)(名|番号)?|経路名|필지\s?(명|번호)?|경로명)\s*$/i;
 const XY_LABEL =
   /^(?:point_|(?:座標|좌표)[ _(]?)?([xy])\)?(?:[ _]?(?:coord(?:inate)?|座標|좌표))?\s*(?:\(.*\))?$/i;
 
@@ -24,6 +26,8 @@ export interface CsvLayout extends AxisColumns {
   firstDataRowNumber: number;
   /** Cells in the header, or in the narrowest row of a file that has none. */
   columnCount: number;
+  /** The column that names the field or path of each point, or -1. */
+  groupIndex: number;
   notices: ImportNotice[];
 }
 
@@ -43,6 +47,10 @@ function checkUnpacked(
       { rowNumber: row.rowNumber },
     );
   }
+}
+
+function findGroupIndex(header: CsvRow): number {
+  return header.cells.findIndex(cell => GROUP_LABEL.test(cell));
 }
 
 function createNamedLayout(
@@ -69,6 +77,7 @@ function createNamedLayout(
       header.cells.length,
       Math.max(indices.lat, indices.lon) + partCount,
     ),
+    groupIndex: findGroupIndex(header),
     notices: [],
   };
 }
@@ -97,6 +106,7 @@ function findXyLayout(
     ...columns,
     firstDataRowNumber: header.rowNumber + 1,
     columnCount: header.cells.length,
+    groupIndex: findGroupIndex(header),
     notices: ['columnsAssumed'],
   };
 }
@@ -152,6 +162,7 @@ function inferLayout(rows: readonly CsvRow[]): CsvLayout {
     ...columns,
     firstDataRowNumber: dataRows[0].rowNumber,
     columnCount,
+    groupIndex: -1,
     notices: columns.lat > columns.lon ? ['axesSwapped'] : notices,
   };
 }

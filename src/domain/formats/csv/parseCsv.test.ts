@@ -117,6 +117,10 @@ test.each([
     'indented summaries and a footnote',
     ',No,緯度,経度\n,1,43.06,141.35\n,2,43.061,141.351\n,平均値,43.0605,141.3505\n,最大,43.061,141.351\n※世界測地系',
   ],
+  [
+    'a field name for each point',
+    'field,lat,lon\nA,43.06,141.35\nB,43.061,141.351',
+  ],
 ])('reads a file with %s', (_name, content) => {
   expect(readPoints(content)).toEqual(EXPECTED_POINTS);
 });
@@ -143,6 +147,15 @@ test('applies hemispheres in cells and in their own columns', () => {
   expect(
     readPoints('lat,N/S,lon,E/W\n34.5,S,58.4,W\n34.51,S,58.4,W')[0],
   ).toEqual({ lat: -34.5, lon: -58.4 });
+});
+
+test('reads a path for each name in a field column', () => {
+  const content =
+    '圃場名,緯度,経度\n北,43.06,141.35\n北,43.061,141.351\n南,43.05,141.35\n,43.051,141.35';
+  expect(importFiles({ 'path.csv': content }).paths).toMatchObject([
+    { name: '北', points: EXPECTED_POINTS },
+    { name: '南', points: [{ lat: 43.05 }, { lat: 43.051 }] },
+  ]);
 });
 
 test('finds unlabelled coordinates after a measurement', () => {
@@ -241,6 +254,11 @@ test.each([
   ['lat,lon,datum\n43.06,141.35,Tokyo\n43.07,141.35,Tokyo', 'tokyoDatum', 2],
   ['위도(Bessel),경도(Bessel)\n36.1,127.1\n36.11,127.1', 'tokyoDatum', 1],
   ['43.06,141.35\n43.07,141.35\n※日本測地系', 'tokyoDatum', 3],
+  [
+    '緯度,経度,終点緯度,終点経度\n43.06,141.35,43.061,141.35\n43.07,141.36,43.071,141.36',
+    'ambiguousColumns',
+    1,
+  ],
 ])('rejects %j with %s in row %i', (content, code, rowNumber) => {
   expect(getRefusal({ 'path.csv': content })).toMatchObject({
     code,

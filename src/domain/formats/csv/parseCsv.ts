@@ -20,6 +20,12 @@ const MAX_NON_DATA_LINE_COUNT = 1000;
 
 type RowFault = 'splitDecimal' | 'extraCells' | 'zeroPosition';
 
+/** Consecutive points with one field or path name. */
+interface PointGroup {
+  name: string;
+  startIndex: number;
+}
+
 function joinCells(cells: string[], startIndex: number, count: number): string {
   return cells
     .slice(startIndex, startIndex + count)
@@ -119,7 +125,27 @@ function checkLineCount(text: string): void {
   }
 }
 
-/** Reads one path, one point per row. Any invalid row rejects the file. */
+/** Adds a path for each of `groups`, or one for all `points` where the names label single points. */
+function collectPaths(
+  points: LatLon[],
+  groups: readonly PointGroup[],
+  notices: CsvLayout['notices'] | undefined,
+  collector: ItemCollector,
+): void {
+  if (groups.length < 2 || groups.length === points.length) {
+    collector.addPath({ points, notices });
+    return;
+  }
+  groups.forEach(({ name, startIndex }, index) =>
+    collector.addPath({
+      name,
+      points: points.slice(startIndex, groups[index + 1]?.startIndex),
+      notices,
+    }),
+  );
+}
+
+/** Reads one point per row. Any invalid row rejects the file. */
 export function* parseCsv(
   rawText: string,
   collector: ItemCollector,
@@ -128,6 +154,7 @@ export function* parseCsv(
   const text = rawText.replace(/\r\r\n|\r\n?|\x1a$/g, '\n');
   checkLineCount(text);
   const points: LatLon[] = [];
+  const groups: PointGroup[] = [];
   const ambiguousRows: {
     code: RowFault;
     row: CsvRow;
@@ -148,6 +175,12 @@ export function* parseCsv(
         ambiguousRows.push({ code, row, position });
       } else {
         referencePosition ??= position;
+      }
+      // A merged spreadsheet cell is saved in its first row only.
+      const name =
+        layout.groupIndex < 0 ? '' : row.cells[layout.groupIndex]?.trim();
+      if (groups.length === 0 || (name && name !== groups.at(-1)?.name)) {
+        groups.push({ name, startIndex: points.length });
       }
       points.push(position);
     }
@@ -170,5 +203,5 @@ export function* parseCsv(
       value: Math.min(points.length, 1),
     });
   }
-  collector.addPath({ points, notices: layout?.notices });
+  collectPaths(points, groups, layout?.notices, collector);
 }
