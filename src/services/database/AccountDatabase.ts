@@ -8,6 +8,7 @@ import type {
   Path,
   Resource,
   Track,
+  TrackChunk,
   TrackPoint,
 } from '@furrowline/contracts';
 import type { Unsubscribe } from '../../platform/ports/common';
@@ -59,6 +60,12 @@ export interface JobTotals {
   durationMs: number;
 }
 
+export interface EncodedJobContent {
+  /** A large snapshot is left out: read it with `getSnapshot`. */
+  snapshot?: JobSnapshot;
+  chunks: Pick<TrackChunk, 'pointCount' | 'bytes'>[];
+}
+
 export interface JobRepository
   extends Pick<RecordRepository<Job>, 'get' | 'update' | 'delete'> {
   create(job: NewRecord<Job>, snapshot: JobSnapshot): Promise<Job>;
@@ -74,6 +81,8 @@ export interface JobRepository
   listUnfinished(): Promise<Job[]>;
   /** Returns null when the snapshot has not been downloaded to this device. */
   getSnapshot(jobId: string): Promise<JobSnapshot | null>;
+  /** Returns what this device holds of each job, in the order of `jobIds`. */
+  readContents(jobIds: string[]): Promise<EncodedJobContent[]>;
   replaceSnapshot(jobId: string, snapshot: JobSnapshot): Promise<void>;
 }
 
@@ -139,6 +148,8 @@ export interface AccountDatabase {
   storageReserve: StorageReserve;
   /** The sync service's access to this database. */
   replica: Replica;
+  /** Returns every record and tombstone of `table`, without its other attributes. */
+  listIds(table: TableName): Promise<Pick<BaseRecord, 'id' | 'deletedAt'>[]>;
   /** Stores every record of `batch` in one transaction, or none. */
   insertBatch(batch: RecordBatch): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */

@@ -4,7 +4,7 @@ import {
   jobSnapshotSchema,
 } from '@furrowline/contracts';
 import type { RecordBatch } from './AccountDatabase';
-import { insertChunks, writeSnapshot } from './jobContent';
+import { writeContents } from './jobContent';
 import { assertUniqueMachineNames, insertRecords } from './recordWrites';
 import type { Transaction } from './sqlStore';
 
@@ -26,9 +26,13 @@ export async function insertBatch(
       trackPointCount: track.pointCount,
     })),
   );
-  for (const { job, snapshot, track } of jobs) {
-    assertValidTrack(track);
-    writeSnapshot(transaction, job.id, 1, jobSnapshotSchema.parse(snapshot));
-    insertChunks(transaction, job.id, encodeTrackChunks(track));
-  }
+  jobs.forEach(({ track }) => assertValidTrack(track));
+  writeContents(
+    transaction,
+    jobs.map(({ job, snapshot, track }) => ({
+      jobId: job.id,
+      snapshot: { revision: 1, snapshot: jobSnapshotSchema.parse(snapshot) },
+      chunks: encodeTrackChunks(track),
+    })),
+  );
 }

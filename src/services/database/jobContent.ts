@@ -5,6 +5,7 @@ import {
   type Attributes,
   type Job,
   type JobSnapshot,
+  type RevisedSnapshot,
   type TrackChunk,
   type TrackPoint,
 } from '@furrowline/contracts';
@@ -37,16 +38,36 @@ export async function readSnapshotRevision(
   return row?.revision ?? 0;
 }
 
-export function writeSnapshot(
+/** A snapshot that replaces the job's, and chunks that continue its track. */
+export interface ContentWrite {
+  jobId: string;
+  snapshot?: RevisedSnapshot;
+  chunks?: TrackChunk[];
+}
+
+export function writeContents(
   transaction: Transaction,
-  jobId: string,
-  revision: number,
-  snapshot: JobSnapshot,
+  writes: ContentWrite[],
 ): void {
-  upsertRows(transaction, 'job_snapshots', [
-    { job_id: jobId, revision, data: serializeRecord(snapshot) },
-  ]);
-  transaction.writtenValues.push(['snapshots', jobId]);
+  const snapshotRows = [];
+  const chunkRows = [];
+  for (const { jobId, snapshot, chunks = [] } of writes) {
+    if (snapshot) {
+      const data = serializeRecord(snapshot.snapshot);
+      snapshotRows.push({ job_id: jobId, revision: snapshot.revision, data });
+      transaction.writtenValues.push(['snapshots', jobId]);
+    }
+    for (const chunk of chunks) {
+      chunkRows.push({
+        job_id: jobId,
+        first_sequence_number: chunk.firstSequenceNumber,
+        point_count: chunk.pointCount,
+        bytes: chunk.bytes,
+      });
+    }
+  }
+  upsertRows(transaction, 'job_snapshots', snapshotRows);
+  insertRows(transaction, 'track_chunks', chunkRows);
 }
 
 /** Returns at most `limit` chunks, starting with the one that holds sequence number `from`. */
@@ -64,21 +85,11 @@ export function readChunks(
   );
 }
 
-export function insertChunks(
-  transaction: Transaction,
-  jobId: string,
-  chunks: TrackChunk[],
-): void {
-  insertRows(
-    transaction,
-    'track_chunks',
-    chunks.map(chunk => ({
-      job_id: jobId,
-      first_sequence_number: chunk.firstSequenceNumber,
-      point_count: chunk.pointCount,
-      bytes: chunk.bytes,
-    })),
+export async function listUnsealedJobIds(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.select<{ job_id: string }>(
+    'SELECT DISTINCT job_id FROM track_points',
   );
+  return rows.map(row => row.job_id);
 }
 
 export function readUnsealedPoints(
@@ -90,6 +101,17 @@ export function readUnsealedPoints(
        cross_track_cm AS crossTrackCm, pass_number AS passNumber, flags
      FROM track_points WHERE job_id = ? ORDER BY sequence_number`,
     [jobId],
+  );
+}
+
+export async function encodeUnsealedPoints(
+  reader: SqlReader,
+  jobId: string,
+): Promise<TrackChunk[]> {
+  const points = await readUnsealedPoints(reader, jobId);
+  return encodeTrackChunks(
+    convertPointsToTrack(points),
+    points[0]?.sequenceNumber,
   );
 }
 
@@ -106,12 +128,8 @@ export async function sealJob(
     [jobId],
   );
   if (metrics) {
-    const points = await readUnsealedPoints(transaction, jobId);
-    insertChunks(
-      transaction,
-      jobId,
-      encodeTrackChunks(convertPointsToTrack(points), points[0].sequenceNumber),
-    );
+    const chunks = await encodeUnsealedPoints(transaction, jobId);
+    writeContents(transaction, [{ jobId, chunks }]);
     transaction.addStatement('DELETE FROM track_points WHERE job_id = ?', [
       jobId,
     ]);

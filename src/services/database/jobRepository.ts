@@ -1,4 +1,8 @@
-import { jobSnapshotSchema, type Job } from '@furrowline/contracts';
+import {
+  jobSnapshotSchema,
+  type Job,
+  type JobSnapshot,
+} from '@furrowline/contracts';
 import type { SqlStatement, SqlValue } from '../../platform/ports/database';
 import type { JobFilter, JobRepository, JobTotals } from './AccountDatabase';
 import {
@@ -6,11 +10,12 @@ import {
   readSnapshot,
   readSnapshotRevision,
   sealJob,
-  writeSnapshot,
+  writeContents,
 } from './jobContent';
+import { readJobContents } from './readJobContents';
 import { requireLiveRecord } from './recordRows';
 import { deleteRecord, insertRecords, replaceRecord } from './recordWrites';
-import type { SqlStore } from './sqlStore';
+import type { SqlStore, Transaction } from './sqlStore';
 
 /** The metrics of a job's last unsealed point supersede those of its record. */
 const JOBS_WITH_METRICS = 'jobs LEFT JOIN unsealed_metrics ON job_id = id';
@@ -28,6 +33,16 @@ function buildCondition(filter: JobFilter): SqlStatement {
     ['deleted_at IS NULL', ...comparisons.map(([sql]) => sql)].join(' AND '),
     comparisons.map(([, value]) => value ?? null),
   ];
+}
+
+function writeSnapshot(
+  transaction: Transaction,
+  jobId: string,
+  revision: number,
+  input: JobSnapshot,
+): void {
+  const snapshot = { revision, snapshot: jobSnapshotSchema.parse(input) };
+  writeContents(transaction, [{ jobId, snapshot }]);
 }
 
 export function createJobRepository(store: SqlStore): JobRepository {
@@ -80,12 +95,7 @@ export function createJobRepository(store: SqlStore): JobRepository {
     create: (input, snapshot) =>
       store.runTransaction(transaction => {
         const [job] = insertRecords(transaction, 'jobs', [input]);
-        writeSnapshot(
-          transaction,
-          job.id,
-          1,
-          jobSnapshotSchema.parse(snapshot),
-        );
+        writeSnapshot(transaction, job.id, 1, snapshot);
         return job;
       }),
     update: (id, changes) =>
@@ -100,6 +110,8 @@ export function createJobRepository(store: SqlStore): JobRepository {
         deleteJobContent(transaction, [id]);
       }),
     getSnapshot: jobId => readSnapshot(store, jobId),
+    readContents: jobIds =>
+      store.runTransaction(transaction => readJobContents(transaction, jobIds)),
     replaceSnapshot: (jobId, snapshot) =>
       store.runTransaction(async transaction => {
         const { record, vectors } = await requireLiveRecord(
@@ -108,12 +120,7 @@ export function createJobRepository(store: SqlStore): JobRepository {
           jobId,
         );
         const revision = (await readSnapshotRevision(transaction, jobId)) + 1;
-        writeSnapshot(
-          transaction,
-          jobId,
-          revision,
-          jobSnapshotSchema.parse(snapshot),
-        );
+        writeSnapshot(transaction, jobId, revision, snapshot);
         replaceRecord(transaction, 'jobs', {
           record,
           vectors: transaction.stampEdit(vectors, []),

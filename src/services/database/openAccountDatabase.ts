@@ -60,6 +60,8 @@ export async function openAccountDatabase(
     localValues: createLocalValueRepository(store),
     recordings: createRecordingRepository(store),
     replica: createReplica(store),
+    listIds: table =>
+      store.select(`SELECT id, deleted_at AS deletedAt FROM ${table}`),
     insertBatch: batch =>
       store.runTransaction(transaction => insertBatch(transaction, batch)),
     subscribe(listener) {

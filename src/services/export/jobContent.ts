@@ -13,16 +13,15 @@ interface JobContent {
   track: Track;
   /** False when a part that another device recorded has not been uploaded, or could not be fetched. */
   isComplete: boolean;
-  isDownloadFailed: boolean;
 }
 
-/** Fetches what this device lacks of a job. Resolves to false when the backend does not provide it. */
+/** Fetches what this device lacks of each job. Resolves to false when the backend does not provide it. */
 export async function tryDownloadJob(
   { sync }: JobSource,
-  jobId: string,
+  ...jobIds: string[]
 ): Promise<boolean> {
   try {
-    await sync.downloadJob(jobId);
+    await sync.downloadJob(...jobIds);
     return true;
   } catch (error) {
     if (!(error instanceof ApiError)) {
@@ -36,11 +35,11 @@ export async function loadJobContent(
   source: JobSource,
   { id: jobId, trackPointCount }: Job,
 ): Promise<JobContent> {
-  const isDownloadFailed = !(await tryDownloadJob(source, jobId));
+  await tryDownloadJob(source, jobId);
   const [snapshot, track] = await Promise.all([
     source.database.jobs.getSnapshot(jobId),
     source.database.tracks.readTrack(jobId),
   ]);
   const isComplete = snapshot !== null && track.pointCount >= trackPointCount;
-  return { snapshot, track, isComplete, isDownloadFailed };
+  return { snapshot, track, isComplete };
 }

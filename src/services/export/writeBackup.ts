@@ -1,7 +1,11 @@
-import type { BaseRecord, Job } from '@furrowline/contracts';
+import {
+  MAX_CONTENT_JOB_COUNT,
+  type BaseRecord,
+  type Job,
+} from '@furrowline/contracts';
 import {
   formatBackupLine,
-  type BackupEntry,
+  type EncodedBackupEntry,
 } from '../../domain/formats/backup/backupFormat';
 import { TaskAbortedError, type RunTaskOptions } from '../../domain/tasks';
 import type { RecordRepository } from '../database/AccountDatabase';
@@ -9,13 +13,14 @@ import {
   openAccountDatabase,
   type AccountDatabaseOptions,
 } from '../database/openAccountDatabase';
-import { loadJobContent, type JobSource } from './jobContent';
+import { tryDownloadJob, type JobSource } from './jobContent';
 
 const FLUSH_LENGTH = 256 * 1024;
-/** Jobs that are downloaded concurrently, and held in memory together. */
-const JOB_BATCH_SIZE = 8;
-/** Bounds the wait for an unreachable backend, where each download can take a whole timeout. */
-export const MAX_FAILED_DOWNLOAD_COUNT = 2 * JOB_BATCH_SIZE;
+/** Progress advances once per batch of jobs. */
+const MIN_BATCH_COUNT = 20;
+const ATTEMPTS_PER_BATCH = 2;
+/** Failures in a row. Bounds the wait for an unreachable backend, where each can take a whole timeout. */
+export const MAX_FAILED_DOWNLOAD_COUNT = ATTEMPTS_PER_BATCH + 1;
 const NO_DOWNLOADS: JobSource['sync'] = {
   downloadJob: () => Promise.resolve(),
 };
@@ -44,41 +49,71 @@ async function listWithReferenced<T extends BaseRecord>(
   return [...tombstones.filter(record => record !== null), ...records];
 }
 
+/** Returns a function that downloads what it can of a batch, and rejects as soon as `signal` aborts. */
+function createDownloader(
+  source: JobSource,
+  signal: AbortSignal | undefined,
+): (jobIds: string[]) => Promise<void> {
+  const abortEvent = new Promise(resolve =>
+    signal?.addEventListener('abort', resolve),
+  );
+  let failureCount = 0;
+
+  async function downloadBatch(jobIds: string[]): Promise<void> {
+    const maxFailureCount = Math.min(
+      failureCount + ATTEMPTS_PER_BATCH,
+      MAX_FAILED_DOWNLOAD_COUNT,
+    );
+    for (; failureCount < maxFailureCount && !signal?.aborted; failureCount++) {
+      if (await tryDownloadJob(source, ...jobIds)) {
+        failureCount = 0;
+        return;
+      }
+    }
+  }
+
+  return async jobIds => {
+    await Promise.race([downloadBatch(jobIds), abortEvent]);
+    if (signal?.aborted) {
+      throw new TaskAbortedError();
+    }
+  };
+}
+
 async function writeJobs(
-  { database, sync }: JobSource,
+  source: JobSource,
   jobs: Job[],
-  writeEntry: (entry: BackupEntry) => Promise<void>,
+  writeEntry: (entry: EncodedBackupEntry) => Promise<void>,
   { signal, onProgress }: RunTaskOptions,
 ): Promise<BackupResult> {
+  const repository = source.database.jobs;
+  const downloadBatch = createDownloader(source, signal);
+  const batchSize = Math.min(
+    Math.ceil(jobs.length / MIN_BATCH_COUNT),
+    MAX_CONTENT_JOB_COUNT,
+  );
   let incompleteJobCount = 0;
-  let failedDownloadCount = 0;
-  for (let start = 0; start < jobs.length; start += JOB_BATCH_SIZE) {
-    const batch = jobs.slice(start, start + JOB_BATCH_SIZE);
-    const source = {
-      database,
-      sync:
-        failedDownloadCount < MAX_FAILED_DOWNLOAD_COUNT ? sync : NO_DOWNLOADS,
-    };
-    const contents = await Promise.all(
-      batch.map(job => loadJobContent(source, job)),
-    );
-    for (const [index, content] of contents.entries()) {
-      const { snapshot, track } = content;
-      if (signal?.aborted) {
-        throw new TaskAbortedError();
-      }
+  for (let start = 0; start < jobs.length; start += batchSize) {
+    const batch = jobs.slice(start, start + batchSize);
+    const jobIds = batch.map(({ id }) => id);
+    await downloadBatch(jobIds);
+    const contents = await repository.readContents(jobIds);
+    for (const [index, record] of batch.entries()) {
+      const track = contents[index].chunks;
+      const snapshot =
+        contents[index].snapshot ?? (await repository.getSnapshot(record.id));
       if (snapshot) {
-        await writeEntry({
-          type: 'job',
-          record: batch[index],
-          snapshot,
-          track,
-        });
+        await writeEntry({ type: 'job', record, snapshot, track });
       }
-      incompleteJobCount += Number(!content.isComplete);
-      failedDownloadCount += Number(content.isDownloadFailed);
-      onProgress?.((start + index + 1) / jobs.length);
+      const pointCount = track.reduce(
+        (sum, chunk) => sum + chunk.pointCount,
+        0,
+      );
+      if (!snapshot || pointCount < record.trackPointCount) {
+        incompleteJobCount++;
+      }
     }
+    onProgress?.((start + batch.length) / jobs.length);
   }
   return { incompleteJobCount };
 }
@@ -91,7 +126,7 @@ export async function writeBackup(
   const { database } = source;
   let pendingText = '';
   let entryCount = 0;
-  async function writeEntry(entry: BackupEntry): Promise<void> {
+  async function writeEntry(entry: EncodedBackupEntry): Promise<void> {
     pendingText += formatBackupLine(entry);
     entryCount++;
     if (pendingText.length >= FLUSH_LENGTH || entry.type === 'trailer') {

@@ -9,6 +9,8 @@ import {
   buildPosition,
   buildTrack,
 } from '../../../dev/testing/records';
+import { recordTrackPoints } from '../../../dev/testing/syncDevice';
+import { TaskAbortedError } from '../../domain/tasks';
 import { ApiError } from '../api/ApiError';
 import { MAX_FAILED_DOWNLOAD_COUNT, writeBackup } from '../export/writeBackup';
 import { readBackup } from './readBackup';
@@ -38,12 +40,17 @@ async function createAccount({ jobCount = 2, pointCount = 1500 } = {}) {
   return { database, machine, field, path, job: jobs[0].job };
 }
 
-async function exportText(database, downloadJob = async _jobId => {}) {
+async function exportText(
+  database,
+  downloadJob = async () => {},
+  signal = undefined,
+) {
   const parts = [];
   const { incompleteJobCount } = await writeBackup(
     { database, sync: { downloadJob } },
     {
       createdAt: '2026-05-01T00:00:00.000Z',
+      signal,
       appendText: async text => parts.push(text),
     },
   );
@@ -181,4 +188,47 @@ test('an export stops downloading from an unreachable backend, and keeps every l
     await exportText(database),
   );
   expect(downloadJob).toHaveBeenCalledTimes(MAX_FAILED_DOWNLOAD_COUNT);
+});
+
+test('an export downloads every job over a link that drops every other request', async () => {
+  const { database } = await createAccount({ jobCount: 45, pointCount: 2 });
+  const downloadedIds = [];
+  let requestCount = 0;
+  await exportText(database, async (...jobIds) => {
+    if (requestCount++ % 2 === 0) {
+      throw new ApiError({ code: 'network', message: 'No response' });
+    }
+    downloadedIds.push(...jobIds);
+  });
+  expect(new Set(downloadedIds).size).toBe(45);
+});
+
+test('cancelling an export does not wait for a pending download', async () => {
+  const { database } = await createAccount();
+  const controller = new AbortController();
+  const downloadJob = () => new Promise(() => controller.abort());
+  await expect(
+    exportText(database, downloadJob, controller.signal),
+  ).rejects.toThrow(TaskAbortedError);
+});
+
+test('a backup holds unsealed points and a large snapshot', async () => {
+  const { database, job } = await createAccount({
+    jobCount: 45,
+    pointCount: 2,
+  });
+  const snapshot = buildJobSnapshot();
+  snapshot.route.segments[0].points = Array.from(
+    { length: 30_000 },
+    (_, y) => ({ x: 0, y }),
+  );
+  await database.jobs.replaceSnapshot(job.id, snapshot);
+  await recordTrackPoints(database, job.id, 3);
+  const otherDatabase = await openTestDatabase();
+  await restoreText(otherDatabase, (await exportText(database)).text);
+  expect(await otherDatabase.jobs.getSnapshot(job.id)).toEqual(snapshot);
+  expect(await otherDatabase.tracks.readTrack(job.id)).toEqual({
+    ...(await database.tracks.readTrack(job.id)),
+    pointCount: 5,
+  });
 });

@@ -27,16 +27,13 @@ function getLineage(id: string): string {
   return id.slice(PREFIX_LENGTH);
 }
 
-async function findUnusedId(
-  repository: AccountDatabase[TableName],
-  id: string,
-): Promise<string> {
+function findUnusedId(usedIds: Set<string>, id: string): string {
   for (let step = 0; step < PREFIX_COUNT; step++) {
     const prefix =
       (parseInt(id.slice(0, PREFIX_LENGTH), 16) + step) % PREFIX_COUNT;
     const candidateId =
       prefix.toString(16).padStart(PREFIX_LENGTH, '0') + getLineage(id);
-    if ((await repository.get(candidateId)) === null) {
+    if (!usedIds.has(candidateId)) {
       return candidateId;
     }
   }
@@ -45,13 +42,16 @@ async function findUnusedId(
   );
 }
 
-async function planTable(
-  repository: AccountDatabase[TableName],
+function planTable(
+  storedRecords: Pick<BaseRecord, 'id' | 'deletedAt'>[],
   records: readonly BaseRecord[],
   includeDeleted: boolean,
-): Promise<TablePlan> {
+): TablePlan {
+  const usedIds = new Set(storedRecords.map(({ id }) => id));
   const liveIds = new Map(
-    (await repository.list()).map(({ id }) => [getLineage(id), id]),
+    storedRecords
+      .filter(({ deletedAt }) => !deletedAt)
+      .map(({ id }) => [getLineage(id), id]),
   );
   const plan: TablePlan = {
     accountIds: new Map(),
@@ -67,7 +67,7 @@ async function planTable(
       plan.presentCount += deletedAt ? 0 : 1;
       continue;
     }
-    const unusedId = await findUnusedId(repository, id);
+    const unusedId = findUnusedId(usedIds, id);
     const isDeleted = unusedId !== id && !deletedAt;
     plan.deletedCount += isDeleted ? 1 : 0;
     if (unusedId === id || (isDeleted && includeDeleted)) {
@@ -85,14 +85,12 @@ export async function planRestore(
   backup: Backup,
   includeDeleted: boolean,
 ): Promise<RestorePlan> {
+  const createPlan = async (table: TableName): Promise<TablePlan> =>
+    planTable(await database.listIds(table), backup[table], includeDeleted);
   return {
-    machines: await planTable(
-      database.machines,
-      backup.machines,
-      includeDeleted,
-    ),
-    fields: await planTable(database.fields, backup.fields, includeDeleted),
-    paths: await planTable(database.paths, backup.paths, includeDeleted),
-    jobs: await planTable(database.jobs, backup.jobs, includeDeleted),
+    machines: await createPlan('machines'),
+    fields: await createPlan('fields'),
+    paths: await createPlan('paths'),
+    jobs: await createPlan('jobs'),
   };
 }

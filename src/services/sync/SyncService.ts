@@ -18,10 +18,11 @@ export interface SyncService {
   /** Pulls and uploads now. It never rejects: a failure is reported in `store`. */
   synchronize(): Promise<void>;
   /**
-   * Fetches what this device lacks of a job's snapshot and track, with no
-   * request when it lacks nothing. Rejects with an `ApiError` when that fails.
+   * Fetches what this device lacks of the snapshot and track of up to
+   * `MAX_CONTENT_JOB_COUNT` jobs, with no request when it lacks nothing.
+   * Rejects with an `ApiError` when that fails.
    */
-  downloadJob(jobId: string): Promise<void>;
+  downloadJob(...jobIds: string[]): Promise<void>;
   retryRejectedEntries(): Promise<void>;
   dismissConflict(id: string): Promise<void>;
   /** Cancels requests and timers. Unsent changes stay in the outbox. */

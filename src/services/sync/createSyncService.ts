@@ -90,16 +90,16 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     return failure === null;
   }
 
-  async function downloadAfterReconciling(jobId: string): Promise<void> {
+  async function downloadAfterReconciling(jobIds: string[]): Promise<void> {
     try {
-      await downloadJobContent(context, jobId);
+      await downloadJobContent(context, jobIds);
     } catch (error) {
       if (!(error instanceof ApiError) || error.isTransient) {
         throw error;
       }
-      // The job has been deleted, or the backend restored, since the last pull.
+      // A job has been deleted, or the backend restored, since the last pull.
       await scheduler.runNow();
-      await downloadJobContent(context, jobId);
+      await downloadJobContent(context, jobIds);
     }
   }
 
@@ -132,10 +132,11 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
   return {
     store,
     synchronize: scheduler.runNow,
-    downloadJob(jobId) {
-      const queue = downloadQueues.get(jobId) ?? createTaskQueue();
-      downloadQueues.set(jobId, queue);
-      return queue.enqueue(() => downloadAfterReconciling(jobId));
+    downloadJob(...jobIds) {
+      const key = jobIds.join();
+      const queue = downloadQueues.get(key) ?? createTaskQueue();
+      downloadQueues.set(key, queue);
+      return queue.enqueue(() => downloadAfterReconciling(jobIds));
     },
     async retryRejectedEntries() {
       await replica.requeueRejectedEntries();

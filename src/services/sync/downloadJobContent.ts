@@ -1,4 +1,6 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
+  contentPageSchema,
   getChunkEnd,
   revisedSnapshotSchema,
   trimTrackChunks,
@@ -7,11 +9,56 @@ import {
 } from '@furrowline/contracts';
 import type { SyncContext } from './syncContext';
 
+/** What the last pull announced of a job and this device lacks. */
+interface MissingContent {
+  jobId: string;
+  isSnapshotMissing: boolean;
+  /** Sequence number of the first missing point. */
+  start: number;
+  /** Exclusive. */
+  end: number;
+}
+
+async function listMissingContents(
+  { replica }: SyncContext,
+  jobIds: string[],
+): Promise<MissingContent[]> {
+  return (await replica.readJobs(jobIds))
+    .filter(({ record }) => record.deletedAt === null)
+    .map(({ record, remote, snapshotRevision, pointCount }) => ({
+      jobId: record.id,
+      isSnapshotMissing: (remote?.snapshotRevision ?? 0) > snapshotRevision,
+      start: pointCount,
+      end: remote?.pointCount ?? 0,
+    }))
+    .filter(
+      ({ isSnapshotMissing, start, end }) => isSnapshotMissing || start < end,
+    );
+}
+
+async function downloadPages(
+  { replica, sendRequest }: SyncContext,
+  contents: MissingContent[],
+): Promise<void> {
+  for (let remaining = contents; remaining.length > 0; ) {
+    const body = { jobIds: remaining.map(({ jobId }) => jobId) };
+    const page = contentPageSchema.parse(
+      await sendRequest({ method: 'POST', path: '/jobs/content', body }),
+    );
+    await replica.saveContents(
+      remaining.slice(0, page.length).map(({ jobId, start, end }, index) => {
+        const { snapshot, track } = page[index];
+        const chunks = unpackTrackChunks(fromBase64(track));
+        return { jobId, snapshot, chunks: trimTrackChunks(chunks, start, end) };
+      }),
+    );
+    remaining = remaining.slice(page.length);
+  }
+}
+
 async function downloadTrack(
   { replica, sendRequest }: SyncContext,
-  jobId: string,
-  start: number,
-  end: number,
+  { jobId, start, end }: MissingContent,
 ): Promise<void> {
   const chunks: TrackChunk[] = [];
   try {
@@ -29,28 +76,31 @@ async function downloadTrack(
     }
   } finally {
     // One commit, so that screens redraw once. After a failure, the next attempt resumes here.
-    await replica.saveChunks(jobId, chunks);
+    await replica.saveContents([{ jobId, chunks }]);
   }
 }
 
-/** Fetches the snapshot and track points that the last pull announced and this device lacks. */
 export async function downloadJobContent(
   context: SyncContext,
-  jobId: string,
+  jobIds: string[],
 ): Promise<void> {
   const { replica, sendRequest } = context;
-  const job = await replica.readRecord({ resource: 'jobs', id: jobId });
-  if (!job?.remote || job.record.deletedAt !== null) {
-    return;
+  let contents = await listMissingContents(context, jobIds);
+  // Several jobs share their requests and commits, which leaves only the ends of long tracks.
+  if (contents.length > 1) {
+    await downloadPages(context, contents);
+    contents = await listMissingContents(context, jobIds);
   }
-  if (job.remote.pointCount > job.pointCount) {
-    await downloadTrack(context, jobId, job.pointCount, job.remote.pointCount);
-  }
-  if (job.remote.snapshotRevision > job.snapshotRevision) {
-    const body = await sendRequest({
-      method: 'GET',
-      path: `/jobs/${jobId}/snapshot`,
-    });
-    await replica.saveSnapshot(jobId, revisedSnapshotSchema.parse(body));
+  for (const content of contents) {
+    const { jobId } = content;
+    if (content.start < content.end) {
+      await downloadTrack(context, content);
+    }
+    if (content.isSnapshotMissing) {
+      const snapshot = revisedSnapshotSchema.parse(
+        await sendRequest({ method: 'GET', path: `/jobs/${jobId}/snapshot` }),
+      );
+      await replica.saveContents([{ jobId, snapshot }]);
+    }
   }
 }

@@ -233,6 +233,28 @@ describeBackends('two devices', backend => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
+  test('several jobs download in shared pages, and long tracks continue after them', async () => {
+    const jobs = Array.from({ length: 20 }, (_, index) => {
+      const snapshot = buildJobSnapshot();
+      snapshot.route.segments[0].points = Array(2000).fill({ x: index, y: 0 });
+      const track = buildTrack(index === 7 ? 33_000 : index);
+      return { job: buildJob(ids), snapshot, track };
+    });
+    const jobIds = jobs.map(({ job }) => job.id);
+    await tablet.database.insertBatch({ jobs });
+    await synchronizeBoth();
+    sendRequest.mockClear();
+    await phone.sync.downloadJob(...jobIds);
+    expect(sendRequest.mock.calls.map(([{ path }]) => path)).toEqual([
+      '/jobs/content',
+      '/jobs/content',
+      `/jobs/${jobIds[7]}/track`,
+    ]);
+    expect(JSON.stringify(await phone.database.jobs.readContents(jobIds))).toBe(
+      JSON.stringify(await tablet.database.jobs.readContents(jobIds)),
+    );
+  });
+
   test('a path and a track that exceed one page arrive whole', async () => {
     const sourcePoints = Array.from({ length: 25_000 }, (_, index) =>
       buildPosition(index, 0),

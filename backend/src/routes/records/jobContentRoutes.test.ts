@@ -138,6 +138,25 @@ describeBackends('job content routes', backend => {
     expect((await send('GET', `${path}/snapshot`)).json().revision).toBe(2);
   });
 
+  test("a content page holds only the caller's jobs, and needs a known cursor", async () => {
+    const body = { jobIds: [path.split('/')[2]] };
+    expect((await send('POST', '/jobs/content', body)).json()).toEqual([
+      {
+        snapshot: { revision: 2, snapshot },
+        track: Buffer.from(packPoints(0, 10)).toString('base64'),
+      },
+    ]);
+    const other = await backend.registerAccount();
+    expect(
+      (await other.sendRequest('POST', '/jobs/content', body)).json(),
+    ).toEqual([{ track: '' }]);
+    expectRefusal(
+      await send('POST', '/jobs/content?cursor=1.0000000000000000', body),
+      410,
+      'unknown_cursor',
+    );
+  });
+
   test('malformed input gets a 400 that names the cause', async () => {
     const [chunk] = encodeTrackChunks(track);
     const outOfRange = encodeTrackChunks({ ...track, lat: track.lon });

@@ -1,4 +1,7 @@
 import {
+  contentPageSchema,
+  contentRequestSchema,
+  cursorQuerySchema,
   recordResponseSchema,
   revisedSnapshotSchema,
   trackQuerySchema,
@@ -7,6 +10,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import {
   appendTrack,
+  readContentPage,
   readSnapshot,
   readTrackPage,
   saveSnapshot,
@@ -37,6 +41,24 @@ export const jobContentRoutes: FastifyPluginAsyncZod<ResourceOptions> = async (
     BINARY_CONTENT_TYPE,
     { parseAs: 'buffer' },
     (_request, body, done) => done(null, body),
+  );
+
+  server.post(
+    '/jobs/content',
+    {
+      schema: {
+        tags: commonSchema.tags,
+        summary: 'Read the snapshots and first track chunks of several jobs',
+        querystring: cursorQuerySchema,
+        body: contentRequestSchema,
+        response: { 200: contentPageSchema },
+      },
+    },
+    ({ accountId, query, body }) =>
+      readContentPage(
+        { repository: options.repository, accountId, cursor: query.cursor },
+        body.jobIds,
+      ),
   );
 
   server.get(

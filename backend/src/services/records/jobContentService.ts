@@ -8,6 +8,7 @@ import {
   packTrackChunks,
   trimTrackChunks,
   unpackTrackChunks,
+  type ContentPage,
   type RecordResponse,
   type RevisedSnapshot,
   type Track,
@@ -18,9 +19,12 @@ import type { RecordReader } from '../../repositories/RecordRepository';
 import {
   readRecord,
   requireRecord,
+  TARGET_PAGE_BYTE_COUNT,
   writeRecord,
+  type AccountScope,
   type RecordScope,
 } from './recordAccess';
+import { verifyCursor } from './writeLog';
 
 function assertValidChunk(chunk: TrackChunk, previous?: TrackChunk): void {
   const track = decodeTrackChunk(chunk.bytes);
@@ -150,4 +154,26 @@ export async function readSnapshot(
     throw new HttpError(404, 'snapshot_not_found', message);
   }
   return snapshot;
+}
+
+/** A job that is deleted or unknown has an empty entry. */
+export async function readContentPage(
+  { repository, accountId, cursor }: AccountScope,
+  jobIds: string[],
+): Promise<ContentPage> {
+  const reader = repository.createReader(accountId);
+  await verifyCursor(reader, undefined, cursor);
+  const page: ContentPage = [];
+  let byteCount = 0;
+  while (page.length < jobIds.length && byteCount < TARGET_PAGE_BYTE_COUNT) {
+    const jobId = jobIds[page.length];
+    const [snapshot, chunks] = await Promise.all([
+      reader.findSnapshot(jobId),
+      reader.listChunks(jobId, 0, MAX_CHUNKS_PER_TRANSFER),
+    ]);
+    const track = Buffer.from(packTrackChunks(chunks)).toString('base64');
+    page.push({ snapshot, track });
+    byteCount += JSON.stringify(page.at(-1)).length;
+  }
+  return page;
 }

@@ -16,6 +16,8 @@ import type {
 } from '../../repositories/RecordRepository';
 import { formatCursor, verifyCursor } from './writeLog';
 
+export const TARGET_PAGE_BYTE_COUNT = 512 * 1024;
+
 export interface AccountScope {
   repository: RecordRepository;
   accountId: string;

@@ -20,14 +20,13 @@ import { HttpError } from '../../http/HttpError';
 import type { RecordReader } from '../../repositories/RecordRepository';
 import {
   requireRecord,
+  TARGET_PAGE_BYTE_COUNT,
   writeRecord,
   type AccountScope,
   type RecordScope,
   type RecordState,
 } from './recordAccess';
 import { formatCursor, verifyCursor } from './writeLog';
-
-const TARGET_PAGE_BYTE_COUNT = 512 * 1024;
 
 /** Attributes that must name a record, or a tombstone, of the same account. */
 const REFERENCED_RESOURCES = {

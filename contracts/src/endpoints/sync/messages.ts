@@ -76,3 +76,20 @@ export const revisedSnapshotSchema = z.object({
   snapshot: jobSnapshotSchema,
 });
 export type RevisedSnapshot = z.infer<typeof revisedSnapshotSchema>;
+
+export const MAX_CONTENT_JOB_COUNT = 50;
+
+export const contentRequestSchema = z.object({
+  jobIds: z.array(idSchema).min(1).max(MAX_CONTENT_JOB_COUNT),
+});
+
+/** One entry for each of the first `jobIds`, in their order. */
+export const contentPageSchema = z
+  .array(
+    z.object({
+      snapshot: revisedSnapshotSchema.optional(),
+      track: z.string().describe('The first track chunks, in base64'),
+    }),
+  )
+  .min(1);
+export type ContentPage = z.infer<typeof contentPageSchema>;

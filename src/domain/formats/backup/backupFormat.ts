@@ -4,7 +4,6 @@ import {
   assertValidTrack,
   concatenateTracks,
   decodeTrackChunk,
-  encodeTrackChunks,
   fieldSchema,
   jobSchema,
   jobSnapshotSchema,
@@ -46,6 +45,12 @@ const entrySchema = z.discriminatedUnion('type', [
 ]);
 export type BackupEntry = z.infer<typeof entrySchema>;
 
+type JobEntry = Extract<BackupEntry, { type: 'job' }>;
+/** An entry whose track is still in its stored chunks. */
+export type EncodedBackupEntry =
+  | Exclude<BackupEntry, JobEntry>
+  | (Omit<JobEntry, 'track'> & { track: { bytes: Uint8Array }[] });
+
 /** Returns whether a file that starts with `bytes` is a backup. */
 export function isBackupHeader(bytes: Uint8Array): boolean {
   return decodeText(bytes.subarray(0, BACKUP_SIGNATURE_SIZE_BYTES))
@@ -53,14 +58,14 @@ export function isBackupHeader(bytes: Uint8Array): boolean {
     .includes(`"format":"${FORMAT_NAME}"`);
 }
 
-export function formatBackupLine(entry: BackupEntry): string {
+export function formatBackupLine(entry: EncodedBackupEntry): string {
   let value: object = entry;
   if (entry.type === 'header') {
     value = { format: FORMAT_NAME, version: FORMAT_VERSION, ...entry };
   } else if (entry.type === 'job') {
     value = {
       ...entry,
-      track: encodeTrackChunks(entry.track).map(({ bytes }) => toBase64(bytes)),
+      track: entry.track.map(({ bytes }) => toBase64(bytes)),
     };
   }
   return `${JSON.stringify(value)}\n`;

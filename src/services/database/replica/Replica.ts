@@ -8,6 +8,7 @@ import type {
   TrackChunk,
 } from '@furrowline/contracts';
 import type { Unsubscribe } from '../../../platform/ports/common';
+import type { ContentWrite } from '../jobContent';
 import type { LocalRecord } from '../recordRows';
 import type { LocalEditKind } from '../sqlStore';
 
@@ -56,6 +57,7 @@ export interface Replica {
   /** Returns the version up to which every change of `resource` has been applied. */
   getPulledVersion(resource: Resource): Promise<number>;
   readRecord(key: RecordKey): Promise<ReplicaRecord | null>;
+  readJobs(ids: string[]): Promise<ReplicaRecord[]>;
   applyPage(resource: Resource, page: ChangesPage): Promise<void>;
   /** Resolves to whether the backend now holds all that this device does of the record. */
   applyResponse(resource: Resource, response: RecordResponse): Promise<boolean>;
@@ -79,9 +81,8 @@ export interface Replica {
   resolveNameConflict(machineId: string): Promise<ReplicaRecord | null>;
 
   readSnapshot(jobId: string): Promise<RevisedSnapshot | null>;
-  saveSnapshot(jobId: string, snapshot: RevisedSnapshot): Promise<void>;
   readChunks(jobId: string, from: number, limit: number): Promise<TrackChunk[]>;
-  saveChunks(jobId: string, chunks: TrackChunk[]): Promise<void>;
+  saveContents(downloads: ContentWrite[]): Promise<void>;
 
   readStatus(): Promise<ReplicaStatus>;
   markSynced(): Promise<void>;

@@ -11,11 +11,14 @@ import { resolveNameConflict } from './conflicts';
 import type { RecordKey, Replica } from './Replica';
 import {
   readRevisedSnapshot,
-  saveDownloadedChunks,
-  saveDownloadedSnapshot,
+  saveDownloadedContents,
   sealTracks,
 } from './replicaContent';
-import { getUploadStep, readReplicaRecord } from './replicaRecords';
+import {
+  getUploadStep,
+  readReplicaRecord,
+  readReplicaRecords,
+} from './replicaRecords';
 import { readReplicaStatus } from './replicaStatus';
 
 function saveCursor(transaction: Transaction, cursor: string | null): void {
@@ -102,6 +105,7 @@ export function createReplica(store: SqlStore): Replica {
       return row?.version ?? 0;
     },
     readRecord: key => readReplicaRecord(store, key),
+    readJobs: ids => readReplicaRecords(store, 'jobs', ids),
     applyPage: wrapInTransaction(applyPage),
     applyResponse: wrapInTransaction(applyResponse),
     resetRemoteState: wrapInTransaction(resetRemoteState),
@@ -126,9 +130,8 @@ export function createReplica(store: SqlStore): Replica {
     resolveNameConflict: wrapInTransaction(resolveNameConflict),
 
     readSnapshot: wrapInTransaction(readRevisedSnapshot),
-    saveSnapshot: wrapInTransaction(saveDownloadedSnapshot),
     readChunks: (jobId, from, limit) => readChunks(store, jobId, from, limit),
-    saveChunks: wrapInTransaction(saveDownloadedChunks),
+    saveContents: wrapInTransaction(saveDownloadedContents),
 
     readStatus: () => readReplicaStatus(store),
     markSynced: wrapInTransaction(({ addStatement, timestamp }) =>

@@ -1,27 +1,20 @@
 // Job snapshots and tracks on their way to and from the backend.
+import { trimTrackChunks, type RevisedSnapshot } from '@furrowline/contracts';
 import {
-  trimTrackChunks,
-  type RevisedSnapshot,
-  type TrackChunk,
-} from '@furrowline/contracts';
-import {
-  insertChunks,
+  listUnsealedJobIds,
   readSnapshot,
   readSnapshotRevision,
-  readUnsealedPoints,
   sealJob,
-  writeSnapshot,
+  writeContents,
+  type ContentWrite,
 } from '../jobContent';
 import type { Transaction } from '../sqlStore';
-import { readReplicaRecord } from './replicaRecords';
+import { readReplicaRecords } from './replicaRecords';
 
 export async function sealTracks(transaction: Transaction): Promise<void> {
   transaction.isSilent = true;
-  const rows = await transaction.select<{ job_id: string }>(
-    'SELECT DISTINCT job_id FROM track_points',
-  );
-  for (const row of rows) {
-    await sealJob(transaction, row.job_id);
+  for (const jobId of await listUnsealedJobIds(transaction)) {
+    await sealJob(transaction, jobId);
   }
 }
 
@@ -34,31 +27,32 @@ export async function readRevisedSnapshot(
   return snapshot && { revision, snapshot };
 }
 
-export async function saveDownloadedSnapshot(
+/** Stores each later snapshot, and the chunks that continue the sealed track of a job that is not being recorded here. */
+export async function saveDownloadedContents(
   transaction: Transaction,
-  id: string,
-  { revision, snapshot }: RevisedSnapshot,
+  downloads: ContentWrite[],
 ): Promise<void> {
-  const job = await readReplicaRecord(transaction, { resource: 'jobs', id });
-  if (job?.record.deletedAt === null && revision > job.snapshotRevision) {
-    writeSnapshot(transaction, id, revision, snapshot);
+  const jobIds = downloads.map(({ jobId }) => jobId);
+  const jobs = await readReplicaRecords(transaction, 'jobs', jobIds);
+  const unsealedJobIds = await listUnsealedJobIds(transaction);
+  const writes: ContentWrite[] = [];
+  for (const job of jobs.filter(({ record }) => record.deletedAt === null)) {
+    const {
+      jobId,
+      snapshot,
+      chunks = [],
+    } = downloads[jobIds.indexOf(job.record.id)];
+    if (snapshot && snapshot.revision > job.snapshotRevision) {
+      writes.push({ jobId, snapshot });
+    }
+    const newChunks = trimTrackChunks(chunks, job.pointCount);
+    if (
+      newChunks[0]?.firstSequenceNumber === job.pointCount &&
+      !unsealedJobIds.includes(jobId)
+    ) {
+      writes.push({ jobId, chunks: newChunks });
+      transaction.writtenValues.push(['tracks', jobId]);
+    }
   }
-}
-
-/** Stores the part of `chunks` that continues the sealed track of a job that is not being recorded here. */
-export async function saveDownloadedChunks(
-  transaction: Transaction,
-  id: string,
-  chunks: TrackChunk[],
-): Promise<void> {
-  const job = await readReplicaRecord(transaction, { resource: 'jobs', id });
-  const unsealedPoints = await readUnsealedPoints(transaction, id);
-  if (job?.record.deletedAt !== null || unsealedPoints.length > 0) {
-    return;
-  }
-  const newChunks = trimTrackChunks(chunks, job.pointCount);
-  if (newChunks[0]?.firstSequenceNumber === job.pointCount) {
-    insertChunks(transaction, id, newChunks);
-    transaction.writtenValues.push(['tracks', id]);
-  }
+  writeContents(transaction, writes);
 }
