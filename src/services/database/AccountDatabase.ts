@@ -136,6 +136,11 @@ export interface RecordBatch {
   jobs?: { job: Job; snapshot: JobSnapshot; track: Track }[];
 }
 
+export interface InsertOptions {
+  /** Leaves the version vectors empty, so that any other version of a record supersedes this one. */
+  isRestored?: boolean;
+}
+
 export interface AccountDatabase {
   /** `create` and `update` reject with `DuplicateMachineNameError`. */
   machines: RecordRepository<Machine>;
@@ -151,7 +156,7 @@ export interface AccountDatabase {
   /** Returns every record and tombstone of `table`, without its other attributes. */
   listIds(table: TableName): Promise<Pick<BaseRecord, 'id' | 'deletedAt'>[]>;
   /** Stores every record of `batch` in one transaction, or none. */
-  insertBatch(batch: RecordBatch): Promise<void>;
+  insertBatch(batch: RecordBatch, options?: InsertOptions): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */
   subscribe(
     listener: (table: TableName, ids: Set<string>) => void,

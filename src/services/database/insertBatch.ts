@@ -3,7 +3,7 @@ import {
   encodeTrackChunks,
   jobSnapshotSchema,
 } from '@furrowline/contracts';
-import type { RecordBatch } from './AccountDatabase';
+import type { InsertOptions, RecordBatch } from './AccountDatabase';
 import { writeContents } from './jobContent';
 import { assertUniqueMachineNames, insertRecords } from './recordWrites';
 import type { Transaction } from './sqlStore';
@@ -11,13 +11,14 @@ import type { Transaction } from './sqlStore';
 export async function insertBatch(
   transaction: Transaction,
   { machines = [], fields = [], paths = [], jobs = [] }: RecordBatch,
+  options?: InsertOptions,
 ): Promise<void> {
   await assertUniqueMachineNames(
     transaction,
-    insertRecords(transaction, 'machines', machines),
+    insertRecords(transaction, 'machines', machines, options),
   );
-  insertRecords(transaction, 'fields', fields);
-  insertRecords(transaction, 'paths', paths);
+  insertRecords(transaction, 'fields', fields, options);
+  insertRecords(transaction, 'paths', paths, options);
   insertRecords(
     transaction,
     'jobs',
@@ -25,6 +26,7 @@ export async function insertBatch(
       ...job,
       trackPointCount: track.pointCount,
     })),
+    options,
   );
   jobs.forEach(({ track }) => assertValidTrack(track));
   writeContents(

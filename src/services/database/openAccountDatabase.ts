@@ -62,8 +62,8 @@ export async function openAccountDatabase(
     replica: createReplica(store),
     listIds: table =>
       store.select(`SELECT id, deleted_at AS deletedAt FROM ${table}`),
-    insertBatch: batch =>
-      store.runTransaction(transaction => insertBatch(transaction, batch)),
+    insertBatch: (...args) =>
+      store.runTransaction(transaction => insertBatch(transaction, ...args)),
     subscribe(listener) {
       store.events.on('change', listener);
       return () => store.events.off('change', listener);

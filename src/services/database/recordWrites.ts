@@ -13,6 +13,7 @@ import {
   type Resource,
 } from '@furrowline/contracts';
 import { v4 as generateUuid } from 'uuid';
+import type { InsertOptions } from './AccountDatabase';
 import { DuplicateMachineNameError } from './errors';
 import { insertRows, upsertRows } from './insertRows';
 import {
@@ -48,6 +49,7 @@ export function insertRecords<R extends Resource>(
   transaction: Transaction,
   resource: R,
   inputs: Attributes[],
+  { isRestored }: InsertOptions = {},
 ): RecordByResource[R][] {
   if (inputs.length === 0) {
     return [];
@@ -60,7 +62,7 @@ export function insertRecords<R extends Resource>(
       id: input.id ?? generateUuid(),
     }),
   );
-  const vectors = transaction.stampEdit({}, ['id']);
+  const vectors = transaction.stampEdit({}, isRestored ? [] : ['id']);
   insertRows(
     transaction,
     resource,

@@ -7,9 +7,16 @@ import {
   buildMachine,
   buildPath,
   buildPosition,
+  buildRectangle,
   buildTrack,
 } from '../../../dev/testing/records';
-import { recordTrackPoints } from '../../../dev/testing/syncDevice';
+import {
+  buildJobParents,
+  createInjectedClient,
+  openSyncDevice,
+  recordTrackPoints,
+} from '../../../dev/testing/syncDevice';
+import { createTestBackend } from '../../../dev/testing/testBackend';
 import { TaskAbortedError } from '../../domain/tasks';
 import { ApiError } from '../api/ApiError';
 import { MAX_FAILED_DOWNLOAD_COUNT, writeBackup } from '../export/writeBackup';
@@ -90,6 +97,77 @@ test('a restore duplicates nothing and keeps later edits and deletions', async (
   const expectedBackup = await exportText(database);
   await restoreText(database, text);
   expect(await exportText(database)).toEqual(expectedBackup);
+});
+
+describe('two devices of one account', () => {
+  let tablet;
+  let phone;
+  let sendRequest;
+  let ids;
+
+  beforeEach(async () => {
+    const backend = createTestBackend();
+    const { accessToken } = await backend.registerAccount();
+    const apiClient = createInjectedClient(backend.server, accessToken);
+    sendRequest = jest.fn(apiClient.sendRequest);
+    tablet = await openSyncDevice({ apiClient });
+    phone = await openSyncDevice({ apiClient: { sendRequest } });
+  });
+
+  async function insertParents(database) {
+    const parents = buildJobParents();
+    ids = parents.ids;
+    await database.insertBatch(parents.batch);
+  }
+
+  test('an offline restore reverts nothing that only the backend has', async () => {
+    const { database } = tablet;
+    await insertParents(database);
+    const job = await database.jobs.create(
+      buildJob({ ...ids, state: 'paused' }),
+      buildJobSnapshot(),
+    );
+    const { text } = await exportText(database);
+    await recordTrackPoints(database, job.id, 5);
+    await database.jobs.update(job.id, { state: 'completed' });
+    await database.machines.update(ids.machineId, { implementWidthM: 2 });
+    await tablet.synchronize();
+
+    await restoreText(phone.database, text);
+    for (const device of [phone, tablet]) {
+      await device.synchronize();
+      expect(await device.database.machines.list()).toMatchObject([
+        { implementWidthM: 2 },
+      ]);
+      expect(await device.database.jobs.list()).toMatchObject([
+        { state: 'completed', trackPointCount: 5 },
+      ]);
+    }
+  });
+
+  test('concurrent restores of different boundaries converge', async () => {
+    await tablet.database.fields.create(buildField());
+    await tablet.synchronize();
+    await phone.synchronize();
+    const database = await openTestDatabase();
+    await insertParents(database);
+    await restoreText(tablet.database, (await exportText(database)).text);
+    await database.fields.update(ids.fieldId, {
+      boundary: buildRectangle(7, 9),
+    });
+    await restoreText(phone.database, (await exportText(database)).text);
+    sendRequest.mockImplementationOnce(async request => {
+      const emptyPage = await sendRequest(request);
+      await tablet.synchronize();
+      return emptyPage;
+    });
+    for (const device of [phone, phone, tablet]) {
+      await device.synchronize();
+    }
+    expect(new Set(await phone.database.fields.list())).toEqual(
+      new Set(await tablet.database.fields.list()),
+    );
+  });
 });
 
 test('deleted records come back on request, once, and linked to each other', async () => {

@@ -105,7 +105,10 @@ export async function restoreBackup(
         batchLength += lineLength;
       }
       if (batchLength >= maxBatchLength || entry.type === 'trailer') {
-        await database.insertBatch({ ...parents, jobs: jobs.splice(0) });
+        await database.insertBatch(
+          { ...parents, jobs: jobs.splice(0) },
+          { isRestored: true },
+        );
         parents = {};
         batchLength = 0;
       }

@@ -88,7 +88,10 @@ function omitKnownGeometry(
     callerVectors,
     response.vectors,
   );
-  if (deletedAt !== null || order !== 'equal') {
+  // Restored records have empty vectors, whatever their geometry.
+  const isVersioned =
+    compareGroupVectors(GEOMETRY_GROUP, callerVectors, {}) === 'newer';
+  if (deletedAt !== null || order !== 'equal' || !isVersioned) {
     return response;
   }
   const attributes = pickAttributes(
