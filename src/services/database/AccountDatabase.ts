@@ -153,8 +153,8 @@ export interface AccountDatabase {
   storageReserve: StorageReserve;
   /** The sync service's access to this database. */
   replica: Replica;
-  /** Returns every record and tombstone of `table`, without its other attributes. */
-  listIds(table: TableName): Promise<Pick<BaseRecord, 'id' | 'deletedAt'>[]>;
+  /** Returns the id of every record and tombstone of `table`. */
+  listIds(table: TableName): Promise<string[]>;
   /** Stores every record of `batch` in one transaction, or none. */
   insertBatch(batch: RecordBatch, options?: InsertOptions): Promise<void>;
   /** Reports each committed change, whether local or pulled from the backend. */

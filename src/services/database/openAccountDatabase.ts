@@ -60,8 +60,12 @@ export async function openAccountDatabase(
     localValues: createLocalValueRepository(store),
     recordings: createRecordingRepository(store),
     replica: createReplica(store),
-    listIds: table =>
-      store.select(`SELECT id, deleted_at AS deletedAt FROM ${table}`),
+    async listIds(table) {
+      const rows = await store.select<{ id: string }>(
+        `SELECT id FROM ${table}`,
+      );
+      return rows.map(({ id }) => id);
+    },
     insertBatch: (...args) =>
       store.runTransaction(transaction => insertBatch(transaction, ...args)),
     subscribe(listener) {

@@ -42,16 +42,15 @@ function findUnusedId(usedIds: Set<string>, id: string): string {
   );
 }
 
-function planTable(
-  storedRecords: Pick<BaseRecord, 'id' | 'deletedAt'>[],
+async function planTable(
+  database: AccountDatabase,
+  table: TableName,
   records: readonly BaseRecord[],
   includeDeleted: boolean,
-): TablePlan {
-  const usedIds = new Set(storedRecords.map(({ id }) => id));
+): Promise<TablePlan> {
+  const usedIds = new Set(await database.listIds(table));
   const liveIds = new Map(
-    storedRecords
-      .filter(({ deletedAt }) => !deletedAt)
-      .map(({ id }) => [getLineage(id), id]),
+    (await database[table].list()).map(({ id }) => [getLineage(id), id]),
   );
   const plan: TablePlan = {
     accountIds: new Map(),
@@ -85,8 +84,8 @@ export async function planRestore(
   backup: Backup,
   includeDeleted: boolean,
 ): Promise<RestorePlan> {
-  const createPlan = async (table: TableName): Promise<TablePlan> =>
-    planTable(await database.listIds(table), backup[table], includeDeleted);
+  const createPlan = (table: TableName): Promise<TablePlan> =>
+    planTable(database, table, backup[table], includeDeleted);
   return {
     machines: await createPlan('machines'),
     fields: await createPlan('fields'),
