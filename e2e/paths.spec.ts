@@ -26,6 +26,7 @@ import {
   getButton,
   getFigure,
   getText,
+  TABLET_VIEWPORT,
   test,
 } from './support/fixtures';
 import { seedMachine } from './support/machines';
@@ -198,7 +199,6 @@ test('an imported line is switched from repeats to a replay', async ({
   });
   await expect(getFigure(page, 'pass-count')).toHaveText(/^\d\d$/);
   await runPathCommand(page, 'Edit path');
-  await expect(getButton(page, 'Save')).toBeEnabled();
   await page.getByRole('switch', { name: 'Drive once, as recorded' }).click();
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Add path')).toBeVisible();
@@ -218,4 +218,32 @@ test('the field and path of a running job cannot be changed', async ({
   await getButton(page, 'Delete field').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await readPaths(page)).toHaveLength(1);
+});
+
+test('the controls stay in place while a route is planned', async ({
+  page,
+}) => {
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await seedMachine(page);
+  await openSeededField(page, '0,0 950,0 1000,900 450,450 0,1000');
+  await openPathEditor(page, 'Auto-generate');
+  await expect(getButton(page, 'Save')).toBeEnabled();
+
+  const controls = page
+    .getByRole('radio', { name: 'Best' })
+    .or(page.getByRole('switch'));
+  const frames = await controls.evaluateAll(async elements => {
+    const samples = [];
+    elements[1].click();
+    do {
+      samples.push({
+        isPlanning: !!document.querySelector('[role=progressbar]'),
+        tops: elements.map(element => element.getBoundingClientRect().top),
+      });
+      await new Promise(requestAnimationFrame);
+    } while (document.querySelector('[aria-label=Save][aria-disabled=true]'));
+    return samples;
+  });
+  expect(frames.some(({ isPlanning }) => isPlanning)).toBe(true);
+  expect(new Set(frames.map(({ tops }) => tops.join())).size).toBe(1);
 });

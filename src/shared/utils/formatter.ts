@@ -27,16 +27,20 @@ const AREA_SUFFIXES: Record<
   ko: { tan: '단보', pyeong: '평' },
 };
 
+const MISSING_VALUE = '–';
+
 type DateValue = string | number | Date;
+/** A missing value is formatted as a dash. */
+type OptionalNumber = number | null | undefined;
 
 /** Formats every quantity and date that the app shows, in the user's units and language. */
 export interface Formatter {
   getUnit(quantity: Quantity): Unit;
   /** `value` is in the stored unit of `quantity`. */
-  formatQuantity(quantity: Quantity, value: number): string;
+  formatQuantity(quantity: Quantity, value: OptionalNumber): string;
   /** Like `formatQuantity`, without the unit, which is that of `getUnit`. */
-  formatValue(quantity: Quantity, value: number): string;
-  formatDuration(durationMs: number): string;
+  formatValue(quantity: Quantity, value: OptionalNumber): string;
+  formatDuration(durationMs: OptionalNumber): string;
   formatDate(date: DateValue): string;
   formatTime(date: DateValue): string;
   formatDateTime(date: DateValue): string;
@@ -59,11 +63,20 @@ export function createFormatter(
   return {
     getUnit,
     formatQuantity(quantity, value) {
+      if (typeof value !== 'number') {
+        return MISSING_VALUE;
+      }
       const unit = getUnit(quantity, value);
       return formatNumber(value, unit) + unit.suffix;
     },
-    formatValue: (quantity, value) => formatNumber(value, getUnit(quantity)),
+    formatValue: (quantity, value) =>
+      typeof value === 'number'
+        ? formatNumber(value, getUnit(quantity))
+        : MISSING_VALUE,
     formatDuration(durationMs) {
+      if (typeof durationMs !== 'number') {
+        return MISSING_VALUE;
+      }
       const seconds = Math.round(durationMs / 1000);
       if (seconds < 60) {
         return t('common.duration.seconds', { seconds });

@@ -1,7 +1,6 @@
 import type { Machine } from '@furrowline/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Quantity } from '../../../domain/units/units';
 import { toCalibrationSample } from '../../../services/terminal/calibrationSample';
 import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Stack';
@@ -39,25 +38,23 @@ function SensorValues({
   const sample = status && toCalibrationSample(status, machine);
   // Rounded before it wraps, so that 359.96 does not read 360.0.
   const headingDeg = status && Number(status.headingDeg.toFixed(1)) % 360;
-  const formatReading = (quantity: Quantity, value: number | null): string =>
-    value === null ? '–' : formatQuantity(quantity, value);
   return (
     <Row align="flex-end">
       <Statistic
         testID="live-wheel-angle"
         label={t('calibration.live.wheelAngle')}
-        value={formatReading(
+        value={formatQuantity(
           'angle',
           sample && sample.wheelAngleDeg - steerCentreDeg,
         )}
       />
       <Statistic
         label={t('calibration.live.heading')}
-        value={formatReading('angle', headingDeg)}
+        value={formatQuantity('angle', headingDeg)}
       />
       <Statistic
         label={t('calibration.live.speed')}
-        value={formatReading('speed', status && status.speedKmh)}
+        value={formatQuantity('speed', status?.speedKmh)}
       />
     </Row>
   );

@@ -21,7 +21,7 @@ export function ResultCard({
         testID={`calibration-${name}`}
         label={t(`calibration.value.${name}`)}
         color={valueDeg === undefined ? 'secondaryText' : 'successText'}
-        value={valueDeg === undefined ? '–' : formatQuantity('angle', valueDeg)}
+        value={formatQuantity('angle', valueDeg)}
       />
     );
   }

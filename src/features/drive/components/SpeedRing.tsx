@@ -25,7 +25,7 @@ export function SpeedRing(): ReactElement {
     ({ job }) => job?.snapshot.vehicle.maxSpeedKmh ?? Infinity,
   );
   const isOverspeed = (speedKmh ?? 0) > maxSpeedKmh + OVERSPEED_MARGIN_KMH;
-  const value = speedKmh === null ? '–' : formatValue('speed', speedKmh);
+  const value = formatValue('speed', speedKmh);
   const { suffix } = getUnit('speed');
   return (
     <View

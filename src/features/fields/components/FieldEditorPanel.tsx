@@ -83,7 +83,7 @@ export function FieldEditorPanel({
         </Column>
         <Statistic
           label={t('fields.area')}
-          value={areaHa === null ? '–' : formatQuantity('area', areaHa)}
+          value={formatQuantity('area', areaHa)}
           testID="draft-area"
         />
       </Row>

@@ -11,7 +11,7 @@ import { useServices } from '../../../shared/context/services';
 import { PathExportDialog } from '../../../shared/export/PathExportDialog';
 import { NameDialog } from '../../../shared/fields/NameDialog';
 import { PATH_MODE_ICONS } from '../../../shared/fields/pathModes';
-import { PlanningStatus } from '../../../shared/fields/PlanningStatus';
+import { PlanningBanner } from '../../../shared/fields/PlanningBanner';
 import { RouteSummary } from '../../../shared/fields/RouteSummary';
 import type { RoutePreview } from '../../../shared/fields/useRoutePreview';
 import { OptionDialog } from '../../../shared/forms/OptionDialog';
@@ -85,8 +85,10 @@ export function SelectedPath({
           onPress={() => setDialog('menu')}
         />
       </Row>
-      <PlanningStatus preview={preview} />
-      {preview.plan && <RouteSummary plan={preview.plan} />}
+      <PlanningBanner preview={preview} />
+      {!preview.errorMessage && (
+        <RouteSummary mode={path.mode} preview={preview} />
+      )}
       {dialog === 'menu' && (
         <OptionDialog<keyof typeof commands>
           title={path.name}

@@ -92,7 +92,10 @@ function WorkPresetEditor({
             <Statistic
               testID="pass-spacing"
               label={t('machines.preset.spacing')}
-              value={spacingM > 0 ? formatQuantity('dimension', spacingM) : '–'}
+              value={formatQuantity(
+                'dimension',
+                spacingM > 0 ? spacingM : null,
+              )}
             />
           </Row>
         </Card>

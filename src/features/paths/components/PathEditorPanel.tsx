@@ -46,11 +46,10 @@ export function PathEditorPanel({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
-  const { mode, state, tractor, headingForm } = editor;
+  const { mode, state, tractor, headingForm, preview } = editor;
   const { line, options } = state.draft;
-  const { plan } = editor.preview;
   const hintKey = selectHintKey(state);
-  const manualTurnCount = plan?.summary.manualConnectionCount ?? 0;
+  const manualTurnCount = preview.plan?.summary.manualConnectionCount ?? 0;
   return (
     <>
       {hintKey && <EditorHint text={t(hintKey)} />}
@@ -60,7 +59,7 @@ export function PathEditorPanel({
       )}
       {mode === 'auto' && <PassAngleInputs editor={editor} />}
       {mode === 'rectangle' && <LargestRectangleButton editor={editor} />}
-      {plan && <RouteSummary plan={plan} />}
+      {!hintKey && <RouteSummary mode={mode} preview={preview} />}
       {manualTurnCount > 0 && hasAutomaticTurns({ mode, options }) && (
         <Banner
           tone="warning"

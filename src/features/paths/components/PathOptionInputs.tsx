@@ -5,6 +5,7 @@ import {
   hasAutomaticTurns,
   isReplayedPath,
 } from '../../../domain/boundary/accuracy';
+import { isGeneratedMode } from '../../../domain/planner/pathKinds';
 import { Picker } from '../../../shared/forms/Picker';
 import { SwitchRow } from '../../../shared/forms/SwitchRow';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
@@ -22,7 +23,7 @@ export function PathOptionInputs({
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { options } = state.draft;
-  const isGenerated = mode === 'auto' || mode === 'rectangle';
+  const isGenerated = isGeneratedMode(mode);
   const setOptions = (changes: Partial<PathOptions>): void =>
     dispatch({ type: 'setOptions', options: changes });
 
@@ -46,13 +47,9 @@ export function PathOptionInputs({
       {hasAutomaticTurns({ mode, options }) && (
         <Picker
           label={t('paths.headland.label')}
-          hint={
-            preview.plan
-              ? t('paths.headland.width', {
-                  width: formatQuantity('length', preview.plan.headlandWidthM),
-                })
-              : undefined
-          }
+          hint={t('paths.headland.width', {
+            width: formatQuantity('length', preview.plan?.headlandWidthM),
+          })}
           options={[...new Set([...LAP_COUNTS, options.headlandLapCount])].map(
             count => ({
               value: count,

@@ -2,7 +2,7 @@ import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
 import { QueryView } from '../../../shared/components/QueryView';
-import { PlanningStatus } from '../../../shared/fields/PlanningStatus';
+import { PlanningBanner } from '../../../shared/fields/PlanningBanner';
 import { RecordingActions } from '../../../shared/fields/recording/RecordingActions';
 import { RecordingPanel } from '../../../shared/fields/recording/RecordingPanel';
 import { useRecordingSources } from '../../../shared/fields/recording/useRecordingSources';
@@ -43,7 +43,7 @@ function PathEditorFooter({ editor }: { editor: PathEditor }): ReactElement {
   }
   return (
     <>
-      <PlanningStatus preview={preview} />
+      <PlanningBanner preview={preview} />
       <SavePathButton editor={editor} onSaved={closeEditor} />
     </>
   );
