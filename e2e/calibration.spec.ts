@@ -1,4 +1,5 @@
 import { TERMINAL_DEFINITIONS } from '../dev/simulator/terminalDefinitions';
+import { driveCalibration } from '../dev/testing/simulatedDriver';
 import {
   expect,
   getButton,
@@ -11,7 +12,6 @@ import {
 import {
   addMachine,
   callTerminal,
-  completeCalibration,
   listMachines,
   pressRow,
 } from './support/machines';
@@ -28,7 +28,10 @@ test('the wizard finds the hidden biases, and moving the antenna clears them', a
   await expect(getText(page, 'Measuring needs RTK fixed')).toBeVisible();
   await expect(getButton(page, 'Next')).toBeDisabled();
   await callTerminal(page, 'setFix', 'fixed');
-  await completeCalibration(page);
+  await expect(page.getByTestId('live-wheel-angle')).toContainText('°');
+  await driveCalibration(page);
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('live-wheel-angle')).toBeHidden();
 
   const pose = await callTerminal(page, 'getPose');
   await openApp(page);

@@ -1,4 +1,5 @@
 import { buildMachine } from '../dev/testing/records';
+import { setSimulationSpeed } from '../dev/testing/simulatedDriver';
 import {
   buildFarm,
   engageSteering,
@@ -17,7 +18,7 @@ import {
   setDeviceState,
   test,
 } from './support/fixtures';
-import { callTerminal, setSimulationSpeed } from './support/machines';
+import { callTerminal } from './support/machines';
 import { expectMapSource } from './support/map';
 import { seedRecords } from './support/seed';
 

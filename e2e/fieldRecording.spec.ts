@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sampleLine } from '../dev/testing/fieldShapes';
+import { driveThrough } from '../dev/testing/simulatedDriver';
 import {
-  driveThrough,
   farmPlane,
   finishRecording,
   getFarmPositions,

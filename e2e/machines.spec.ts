@@ -5,6 +5,7 @@ import {
   buildPath,
   buildTrack,
 } from '../dev/testing/records';
+import { setSimulationSpeed } from '../dev/testing/simulatedDriver';
 import { expectJobState, startFarmJob } from './support/drive';
 import {
   expect,
@@ -24,7 +25,6 @@ import {
   pairTerminal,
   pressRow,
   seedMachine,
-  setSimulationSpeed,
 } from './support/machines';
 import { seedRecords } from './support/seed';
 

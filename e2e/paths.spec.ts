@@ -1,6 +1,7 @@
 import type { Field } from '@furrowline/contracts';
 import type { Page } from '@playwright/test';
 import { buildField, buildPath } from '../dev/testing/records';
+import { driveThrough } from '../dev/testing/simulatedDriver';
 import {
   computeDistanceM,
   computeHeadingDeg,
@@ -8,7 +9,6 @@ import {
 import { expectJobState, startFarmJob } from './support/drive';
 import {
   addStraightPath,
-  driveThrough,
   farmPlane,
   finishRecording,
   getFarmPosition,

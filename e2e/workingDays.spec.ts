@@ -1,6 +1,10 @@
 import Papa from 'papaparse';
 import { buildField, buildMachine } from '../dev/testing/records';
 import {
+  driveThrough,
+  setSimulationSpeed,
+} from '../dev/testing/simulatedDriver';
+import {
   buildFarm,
   completeJob,
   driveToEndOfPass,
@@ -10,7 +14,6 @@ import {
   selectJob,
 } from './support/drive';
 import {
-  driveThrough,
   farmPlane,
   getFarmPositions,
   openField,
@@ -37,7 +40,6 @@ import {
   callTerminal,
   pressRow,
   seedMachine,
-  setSimulationSpeed,
 } from './support/machines';
 import { expectMapSource } from './support/map';
 import { buildPaddyFile } from './support/paddies';

@@ -1,8 +1,8 @@
 import { buildField, buildPath } from '../../dev/testing/records';
+import { setSimulationSpeed } from '../../dev/testing/simulatedDriver';
 import { createCalibratedMachine } from '../../dev/testing/terminalFixture';
 import { getFarmPosition } from './fields';
 import { expect, getButton, openTab } from './fixtures';
-import { setSimulationSpeed } from './machines';
 import { seedRecords } from './seed';
 
 const FAST_SIMULATION_SPEED = 20;

@@ -95,16 +95,6 @@ export async function addStraightPath(
   await savePath(page, name);
 }
 
-/** Drives the simulated tractor by hand through `positions`, in accelerated time. */
-export function driveThrough(page: Page, positions: LatLon[]) {
-  return page.evaluate(async points => {
-    const { clock, simulator } = window.furrowlineDev;
-    clock.setSpeed(30);
-    await simulator.terminal.driveAlong(points, 8);
-    clock.setSpeed(1);
-  }, positions);
-}
-
 export async function startRecording(page: Page) {
   await getButton(page, 'Start recording').click();
   await expect(getButton(page, 'Pause')).toBeVisible();

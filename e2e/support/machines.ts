@@ -12,13 +12,6 @@ export function callTerminal(page, method, ...args) {
   );
 }
 
-export function setSimulationSpeed(page, speed) {
-  return page.evaluate(
-    value => window.furrowlineDev.clock.setSpeed(value),
-    speed,
-  );
-}
-
 export function listMachines(page) {
   return page.evaluate(() =>
     window.furrowlineDev.services.database.machines.list(),
@@ -64,29 +57,4 @@ export async function addPreset(page, workType, values) {
   }
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Add work preset')).toBeVisible();
-}
-
-/** Drives the open calibration wizard to Save. The tractor ends 25 m ahead, facing the other way. */
-export async function completeCalibration(page) {
-  const waitForInstruction = name =>
-    expect(page.getByRole('heading', { name })).toBeVisible();
-  await expect(page.getByTestId('live-wheel-angle')).toContainText('°');
-  await setSimulationSpeed(page, 30);
-  await callTerminal(page, 'driveStraight', 25);
-  await getButton(page, 'Next').click();
-  await waitForInstruction('Drive 50 m straight');
-  await callTerminal(page, 'driveStraight', 50);
-  await waitForInstruction('Turn around');
-  await callTerminal(page, 'turnAround');
-  await waitForInstruction('Drive 50 m back');
-  await callTerminal(page, 'driveStraight', 50);
-  await getButton(page, 'Next').click();
-  await callTerminal(page, 'driveByHand', 0, -1);
-  await waitForInstruction('Turn the wheel fully right');
-  await callTerminal(page, 'driveByHand', 0, 1);
-  await waitForInstruction('All measured');
-  await callTerminal(page, 'driveByHand', 0, 0);
-  await setSimulationSpeed(page, 1);
-  await getButton(page, 'Save').click();
-  await expect(page.getByTestId('live-wheel-angle')).toBeHidden();
 }
