@@ -14,7 +14,7 @@ import {
 } from './machineSuggestion';
 
 /** Key of the local `MachineUsage` that was chosen last. */
-export const PLANNING_USAGE_KEY = 'planningUsage';
+const PLANNING_USAGE_KEY = 'planningUsage';
 
 /** Returns a function that makes `choice` the suggestion, until a later job or choice. */
 export function useSaveMachineChoice(): (

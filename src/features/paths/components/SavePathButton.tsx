@@ -3,14 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NewRecord } from '../../../services/database/AccountDatabase';
 import { Button } from '../../../shared/components/Button';
-import { usePlatform } from '../../../shared/context/platform';
 import { useServices } from '../../../shared/context/services';
 import { NameDialog } from '../../../shared/fields/NameDialog';
 import { suggestName } from '../../../shared/fields/suggestName';
 import { useBoundaryAccuracyNotice } from '../../../shared/fields/useBoundaryAccuracyNotice';
 import { useAction } from '../../../shared/hooks/useAction';
-import type { MachineUsage } from '../../../shared/machines/machineSuggestion';
-import { PLANNING_USAGE_KEY } from '../../../shared/machines/useMachineSuggestion';
+import { useSaveMachineChoice } from '../../../shared/machines/useMachineSuggestion';
 import type { PathEditor } from '../hooks/usePathEditor';
 
 type PathAttributes = Omit<NewRecord<Path>, 'name' | 'fieldId' | 'source'>;
@@ -25,8 +23,8 @@ export function SavePathButton({
   onSaved,
 }: SavePathButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { clock, crashReporter } = usePlatform();
-  const { database, deviceId } = useServices();
+  const { database } = useServices();
+  const saveMachineChoice = useSaveMachineChoice();
   const confirmAccuracy = useBoundaryAccuracyNotice();
   const [openedPath] = useState(path ?? undefined);
   // The attributes as previewed at the tap on Save, while they wait for a name.
@@ -43,14 +41,10 @@ export function SavePathButton({
     await onSaved(fieldId);
     setUnnamedPath(null);
     if (attributes.previewMachineId) {
-      await database.localValues
-        .setJson(PLANNING_USAGE_KEY, {
-          machineId: attributes.previewMachineId,
-          presetId: attributes.previewPresetId,
-          deviceId,
-          startedAt: new Date(clock.getWallTimeMs()).toISOString(),
-        } satisfies MachineUsage)
-        .catch(crashReporter.captureError);
+      await saveMachineChoice({
+        machineId: attributes.previewMachineId,
+        presetId: attributes.previewPresetId,
+      });
     }
   }
 
