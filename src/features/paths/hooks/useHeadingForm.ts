@@ -2,12 +2,14 @@ import {
   aPlusLengthSchema,
   headingSchema,
   type Field,
+  type LatLon,
   type Path,
 } from '@furrowline/contracts';
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { suggestAPlusValues } from '../state/edgeHeadings';
 import type { APlusValues } from '../state/pathDraft';
 
@@ -23,11 +25,16 @@ export interface HeadingForm {
   isDirty: boolean;
   /** Leaves saved values, and those that the user has typed, unchanged. */
   suggestValues: (values: Partial<APlusValues>) => void;
+  /** Suggests the values of a line from `pointA` into the field. */
+  suggestLine: (pointA: LatLon) => void;
 }
 
 /** The typed heading and length of an A+ line, or the typed pass angle of a generated path. */
 export function useHeadingForm(field: Field, path: Path | null): HeadingForm {
-  const [suggestion] = useState(() => suggestAPlusValues(field.boundary));
+  const lengthStepM = useFormatter().getUnit('length').size;
+  const [suggestion] = useState(() =>
+    suggestAPlusValues(field.boundary, lengthStepM),
+  );
   const { control, trigger, resetField, formState } = useZodForm(
     headingFormSchema,
     {
@@ -46,6 +53,14 @@ export function useHeadingForm(field: Field, path: Path | null): HeadingForm {
     void trigger();
   }, [trigger, headingDeg, lengthM]);
 
+  function suggestValues(values: Partial<APlusValues>): void {
+    for (const name of ['headingDeg', 'lengthM'] as const) {
+      if (!path && !dirtyFields[name] && !touchedFields[name]) {
+        resetField(name, { defaultValue: values[name] });
+      }
+    }
+  }
+
   return {
     control,
     values: useMemo(
@@ -53,12 +68,8 @@ export function useHeadingForm(field: Field, path: Path | null): HeadingForm {
       [headingDeg, lengthM],
     ),
     isDirty,
-    suggestValues(values) {
-      for (const name of ['headingDeg', 'lengthM'] as const) {
-        if (!path && !dirtyFields[name] && !touchedFields[name]) {
-          resetField(name, { defaultValue: values[name] });
-        }
-      }
-    },
+    suggestValues,
+    suggestLine: pointA =>
+      suggestValues(suggestAPlusValues(field.boundary, lengthStepM, pointA)),
   };
 }

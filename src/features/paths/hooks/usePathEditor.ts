@@ -15,7 +15,6 @@ import {
   type RoutePreview,
 } from '../../../shared/fields/useRoutePreview';
 import { useTractor, type Tractor } from '../../../shared/fields/useTractor';
-import { suggestAPlusValues } from '../state/edgeHeadings';
 import { buildPathDefinition, type PathDraft } from '../state/pathDraft';
 import {
   createPathEditorState,
@@ -95,7 +94,7 @@ export function usePathEditor(input: PathEditorInput): PathEditor {
       passAngle.selectSide(position);
     }
     if (mode === 'aplus' && draft.controlPoints.length === 0) {
-      headingForm.suggestValues(suggestAPlusValues(field.boundary, position));
+      headingForm.suggestLine(position);
     }
     dispatch({ type: 'addPoint', position });
   }

@@ -46,9 +46,10 @@ export function roundHeadingDeg(headingDeg: number): number {
   return (Math.round(headingDeg * 10) % 3600) / 10;
 }
 
-/** Returns a line from `pointA`, parallel to the longest side and as far as that side's farther end. */
+/** Returns a line from `pointA`, parallel to the longest side and as far as that side's farther end, in whole `lengthStepM`. */
 export function suggestAPlusValues(
   boundary: readonly LatLon[],
+  lengthStepM: number,
   pointA = boundary[0],
 ): APlusValues {
   const [nearEnd, farEnd] = findLongestSide(boundary).sort(
@@ -56,7 +57,8 @@ export function suggestAPlusValues(
       computeDistanceM(pointA, first) - computeDistanceM(pointA, second),
   );
   const { position } = findNearestEdge([nearEnd, farEnd], pointA);
-  const lengthM = Math.round(computeDistanceM(position, farEnd));
+  const lengthM =
+    lengthStepM * Math.round(computeDistanceM(position, farEnd) / lengthStepM);
   return {
     headingDeg: roundHeadingDeg(computeHeadingDeg(nearEnd, farEnd)),
     lengthM: Math.min(

@@ -95,14 +95,20 @@ describe('a densely recorded boundary', () => {
   });
 
   test.each([
-    ['5,5', 90],
-    ['95,25', 270],
-  ])('suggests an A+ line from %s into the field', (pointA, headingDeg) => {
-    expect(suggestAPlusValues(boundary, toPositions(pointA)[0])).toEqual({
-      headingDeg,
-      lengthM: 95,
-    });
-  });
+    ['5,5', 1, 90, 95],
+    ['95,25', 1, 270, 95],
+    ['5,5', 0.3048, 90, 312 * 0.3048],
+  ])(
+    'suggests an A+ line from %s into the field, in steps of %s m',
+    (pointA, lengthStepM, headingDeg, lengthM) => {
+      expect(
+        suggestAPlusValues(boundary, lengthStepM, toPositions(pointA)[0]),
+      ).toEqual({
+        headingDeg,
+        lengthM,
+      });
+    },
+  );
 });
 
 test('roundHeadingDeg stays within the input range', () => {
