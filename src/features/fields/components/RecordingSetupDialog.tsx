@@ -35,7 +35,7 @@ export function RecordingSetupDialog({
   const source = kind === 'device' ? { kind } : tractor.createSource(side);
   return (
     <Dialog title={t('fields.recording.setup.title')} onClose={onClose}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Column gap="md">
           <SegmentedControl
             label={t('fields.recording.setup.method')}

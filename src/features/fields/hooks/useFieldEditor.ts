@@ -102,7 +102,12 @@ export function useFieldEditor(
     await closeEditor(id);
   }
 
-  const save = useAction<[]>(form.handleSubmit(saveField));
+  const save = useAction<[]>(
+    // A collapsed panel hides the error under the name.
+    form.handleSubmit(saveField, errors =>
+      showToast(`${t('common.name')}: ${errors.name?.message}`, 'danger'),
+    ),
+  );
   return {
     state,
     dispatch,
