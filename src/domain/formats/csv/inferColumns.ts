@@ -1,4 +1,5 @@
 import type { LatLon } from '@furrowline/contracts';
+import { ImportError } from '../ImportError';
 import {
   countParts,
   isContinuous,
@@ -38,6 +39,25 @@ function listNumericColumns(rows: readonly CsvRow[]): number[] {
   );
 }
 
+/** Returns the first of `pairs`. Throws where only a later one has a value that must be a longitude. */
+function selectCoarsePair(
+  rows: readonly CsvRow[],
+  pairs: readonly AxisColumns[],
+): AxisColumns {
+  const longitudePairIndex = pairs.findIndex(
+    columns => Math.abs(readValidPositions(rows, columns)[0].lon) > 90,
+  );
+  if (longitudePairIndex > 0) {
+    const [{ cells, rowNumber }] = rows;
+    throw new ImportError(
+      'ambiguousColumns',
+      { value: cells.join(', ') },
+      { rowNumber },
+    );
+  }
+  return pairs[0];
+}
+
 /** Finds the coordinates among the names, counters, times and measurements of `rows`, which have no header. */
 export function inferColumns(rows: readonly CsvRow[]): AxisColumns {
   const indices = listNumericColumns(rows);
@@ -57,12 +77,14 @@ export function inferColumns(rows: readonly CsvRow[]): AxisColumns {
   const leadingPairs = pairs.filter((_, offset) =>
     indices.slice(0, offset).every(index => isIntegerColumn(rows, index)),
   );
+  const pathPairs = pairs.filter(isPath).filter(hasFractions);
   return (
-    pairs.find(
-      columns =>
-        isPath(columns) && hasGnssPrecision(readValidPositions(rows, columns)),
+    pathPairs.find(columns =>
+      hasGnssPrecision(readValidPositions(rows, columns)),
     ) ??
-    leadingPairs.find(columns => isPath(columns) && hasFractions(columns)) ??
+    (leadingPairs.includes(pathPairs[0])
+      ? selectCoarsePair(rows, pathPairs)
+      : undefined) ??
     // Whole minutes without seconds could be decimals after a comma.
     [...listCandidates(3), ...listCandidates(2).filter(hasFractions)].find(
       columns =>

@@ -249,6 +249,7 @@ test.each([
     'projectedCoordinates',
     1,
   ],
+  ['12.51,43.06,141.35\n12.52,43.061,141.351', 'ambiguousColumns', 1],
   ['X(m),Y(m)\n1.5,2\n20.5,3.1', 'projectedCoordinates', 1],
   ['lat,lon\n0,0\n43.06,141.35\n43.07,141.35', 'zeroPosition', 2],
   ['lat,lon,datum\n43.06,141.35,Tokyo\n43.07,141.35,Tokyo', 'tokyoDatum', 2],
