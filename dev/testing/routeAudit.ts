@@ -5,7 +5,7 @@ import type {
   RouteSegment,
   SegmentKind,
 } from '@furrowline/contracts';
-import { isReplayedPath } from '../../src/domain/boundary/accuracy';
+import { isReplayedPath } from '../../src/domain/planner/pathKinds';
 import { createLocalPlane } from '../../src/domain/geodesy/localPlane';
 import {
   computeDirectionRad,

@@ -1,20 +1,7 @@
-import type { Field, PathDefinition } from '@furrowline/contracts';
+import type { Field } from '@furrowline/contracts';
+import { hasAutomaticTurns, type PathKind } from '../planner/pathKinds';
 
-type PathKind = Pick<PathDefinition, 'mode' | 'options'>;
-
-export function isReplayedPath({ mode, options }: PathKind): boolean {
-  return mode === 'memory' || (mode === 'imported' && options.replayAsRecorded);
-}
-
-/** Returns whether the planner adds turns, which rely on the boundary's accuracy. */
-export function hasAutomaticTurns(path: PathKind): boolean {
-  return (
-    path.mode === 'auto' ||
-    path.mode === 'rectangle' ||
-    (path.options.automaticTurns && !isReplayedPath(path))
-  );
-}
-
+/** Automatic turns rely on the boundary's accuracy. */
 export function isAccuracyNoticeRequired(
   field: Pick<Field, 'isAccuracyAcknowledged'>,
   path: PathKind,

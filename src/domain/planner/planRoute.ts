@@ -5,6 +5,7 @@ import { toAngleRad, toHeadingDeg } from './curves/heading';
 import { planAuto } from './modes/autoMode';
 import { getReferenceLine, planLine, projectLine } from './modes/lineModes';
 import { planRectangle } from './modes/rectangleMode';
+import { isGeneratedMode } from './pathKinds';
 import { PlanningError } from './PlanningError';
 import { isRectangleInsideField } from './rectangle/rectangle';
 import type { Itinerary } from './route/leg';
@@ -63,7 +64,7 @@ function planItinerary(
 /** Derives the route of a path for a vehicle, deterministically. Throws `PlanningError` when there is none. */
 export function* planRoute(request: PlanRequest): Task<RoutePlan> {
   const { field, path, vehicle } = request;
-  const hasReference = path.mode !== 'auto' && path.mode !== 'rectangle';
+  const hasReference = !isGeneratedMode(path.mode);
   const referenceLine = hasReference ? getReferenceLine(path) : [];
   const workspace = yield* createWorkspace(field, field.boundary[0], vehicle);
   const referencePoints = hasReference

@@ -4,8 +4,8 @@ import type {
   Path,
   PathDefinition,
 } from '@furrowline/contracts';
-import { isReplayedPath } from '../../boundary/accuracy';
 import { createLocalPlane } from '../../geodesy/localPlane';
+import { isGeneratedMode, isReplayedPath } from '../../planner/pathKinds';
 
 /** A path reduced to the one line that a file or another field can take. */
 export interface PathLine {
@@ -20,7 +20,7 @@ function createPathLine(
   getRoutePoints: () => LatLon[],
 ): PathLine {
   const { mode, pointA, pointB, sourcePoints } = path;
-  if (mode === 'auto' || mode === 'rectangle') {
+  if (isGeneratedMode(mode)) {
     return { name, points: getRoutePoints(), replayAsRecorded: true };
   }
   if (mode === 'straight' || mode === 'aplus') {

@@ -1,5 +1,4 @@
 import type { LatLon, PathDefinition, Point } from '@furrowline/contracts';
-import { isReplayedPath } from '../../boundary/accuracy';
 import { computeDestination, computeDistanceM } from '../../geodesy/geodesic';
 import {
   computeBounds,
@@ -12,6 +11,7 @@ import { MIN_PASS_LENGTH_M } from '../footprint/clipCurve';
 import { assertCurvedLength } from '../limits';
 import { repeatCurve } from '../passes/curvedPasses';
 import { repeatLine } from '../passes/straightPasses';
+import { isReplayedPath } from '../pathKinds';
 import { PlanningError } from '../PlanningError';
 import { joinForwardRuns, splitIntoGearRuns } from '../recording/gearRuns';
 import type { Itinerary } from '../route/leg';

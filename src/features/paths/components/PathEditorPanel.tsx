@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasAutomaticTurns } from '../../../domain/boundary/accuracy';
+import { hasAutomaticTurns } from '../../../domain/planner/pathKinds';
 import { Banner } from '../../../shared/components/Banner';
 import { Text } from '../../../shared/components/Text';
 import { EditorHint } from '../../../shared/fields/EditorHint';

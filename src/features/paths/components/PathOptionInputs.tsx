@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   hasAutomaticTurns,
+  isGeneratedMode,
   isReplayedPath,
-} from '../../../domain/boundary/accuracy';
-import { isGeneratedMode } from '../../../domain/planner/pathKinds';
+} from '../../../domain/planner/pathKinds';
 import { Picker } from '../../../shared/forms/Picker';
 import { SwitchRow } from '../../../shared/forms/SwitchRow';
 import { useFormatter } from '../../../shared/hooks/useFormatter';

@@ -1,6 +1,6 @@
 import type { Field, LatLon, Path } from '@furrowline/contracts';
 import { useMemo, useState } from 'react';
-import { isReplayedPath } from '../../../domain/boundary/accuracy';
+import { isReplayedPath } from '../../../domain/planner/pathKinds';
 import {
   computePassHeadingDeg,
   findLongestSide,
