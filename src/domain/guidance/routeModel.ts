@@ -19,6 +19,7 @@ import {
 } from '../planner';
 import { toHeadingDeg } from '../planner/curves/heading';
 import { createEdgeIndex } from '../planner/footprint/edgeIndex';
+import { isReplayedPath } from '../planner/pathKinds';
 import { type FieldOutline, projectField } from '../planner/projectField';
 import { createEdgeOverlap, type EdgeOverlap } from './edgeOverlap';
 import { getPoseAt, type MeasuredLine, measureLine } from './measuredLine';
@@ -132,9 +133,7 @@ export function createRouteModel(
     isWorkingSegment(segment) ? [index] : [],
   );
   const lines = segments.map(segment => measureLine(segment.points));
-  const isReplay =
-    path.mode === 'memory' ||
-    (path.mode === 'imported' && path.options.replayAsRecorded);
+  const isReplay = isReplayedPath(path);
   const hasAutomaticTurns =
     !isReplay &&
     segments.some(({ kind }) => kind === 'turn' || kind === 'transit');
