@@ -26,7 +26,7 @@ import {
   pressRow,
   seedMachine,
 } from './support/machines';
-import { seedRecords } from './support/seed';
+import { seedRecords, updateRecord } from './support/seed';
 
 function getVisibleText(page, text) {
   return getText(page, text, { exact: true }).filter({ visible: true });
@@ -54,10 +54,20 @@ test('acceptance 4: gain 1.2 is saved and synced', async ({ page }) => {
   await pressRow(page, (await seedMachine(page)).name);
   await pressRow(page, 'Vehicle control settings');
   await getTextbox(page, 'Steering gain').fill('1.2');
+  // An edit that a sync stores meanwhile is shown, and survives the save.
+  const [{ id, settings }] = await listMachines(page);
+  await updateRecord(page, 'machines', id, {
+    settings: { ...settings, maxSpeedKmh: 4 },
+  });
+  await expect(getTextbox(page, 'Maximum speed')).toHaveValue('4');
   await getButton(page, 'Save').click();
   await expect
     .poll(async () => (await listMachines(page))[0].settings)
-    .toMatchObject({ steeringGain: 1.2, syncedToTerminal: true });
+    .toMatchObject({
+      steeringGain: 1.2,
+      maxSpeedKmh: 4,
+      syncedToTerminal: true,
+    });
   await expect(getVisibleText(page, 'Sent to terminal')).toBeVisible();
   expect(await callTerminal(page, 'getSnapshot')).toMatchObject({
     configuration: { steeringGain: 1.2 },
@@ -209,8 +219,14 @@ test('a work preset is added, edited and deleted', async ({ page }) => {
   await getButton(page, 'Save').click();
   await pressRow(page, 'Puddling');
   await getTextbox(page, 'Implement width').fill('4');
+  const [{ id, presets }] = await listMachines(page);
+  expect(presets).toMatchObject([{ overlapM: 0.15 }]);
+  await updateRecord(page, 'machines', id, {
+    presets: [{ ...presets[0], overlapM: 0.25 }],
+  });
+  await expect(page.getByTestId('pass-spacing')).toHaveText('3.75 m');
   await getButton(page, 'Save').click();
-  await pressRow(page, 'Width 4 m · spacing 3.85 m');
+  await pressRow(page, 'Width 4 m · spacing 3.75 m');
   await getButton(page, 'Delete work preset').click();
   await getButton(page, 'Delete').click();
   await expect

@@ -19,7 +19,7 @@ import {
 } from './support/fixtures';
 import { openLatestJob } from './support/history';
 import { expectMapSource } from './support/map';
-import { seedRecords } from './support/seed';
+import { seedRecords, updateRecord } from './support/seed';
 import {
   expectSyncStatus,
   getSyncIndicator,
@@ -46,13 +46,6 @@ function readAccount(page) {
       ),
     );
   });
-}
-
-function updateField(page, id, changes) {
-  return page.evaluate(
-    args => window.furrowlineDev.services.database.fields.update(...args),
-    [id, changes],
-  );
 }
 
 test('acceptance sync: a job recorded offline reaches another device, which never alters it', async ({
@@ -119,7 +112,7 @@ test('a boundary and a machine name changed on two devices are both kept and rep
     [page, 40],
     [otherPage, 50],
   ]) {
-    await updateField(device, field.id, {
+    await updateRecord(device, 'fields', field.id, {
       boundary: buildRectangle(eastM, 100),
       areaHa: eastM / 100,
     });

@@ -5,3 +5,12 @@ export function seedRecords(page, batch) {
     batch,
   );
 }
+
+/** Edits a stored record behind the screens. `table` is a repository's name, such as `fields`. */
+export function updateRecord(page, table, id, changes) {
+  return page.evaluate(
+    ([name, ...args]) =>
+      window.furrowlineDev.services.database[name].update(...args),
+    [table, id, changes],
+  );
+}

@@ -1,13 +1,12 @@
 import { jobSchema, type Job } from '@furrowline/contracts';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { isUnfinished } from '../../../domain/job/jobStatus';
 import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
-import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useRecordForm } from '../../../shared/forms/useRecordForm';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
@@ -31,20 +30,12 @@ export function useJobActions(job: Job): JobActions {
   const { requestConfirmation, showToast } = useFeedback();
   const { formatDate } = useFormatter();
   const { workType, note } = job;
-  const { control, formState, handleSubmit, reset } = useZodForm(
+  const { control, formState, handleSubmit, reset } = useRecordForm(
     annotationSchema,
     { workType, note },
   );
   const { isDirty, dirtyFields } = formState;
   const disableGuard = useUnsavedChangesGuard(isDirty);
-
-  useEffect(() => {
-    if (!isDirty) {
-      reset({ workType, note });
-    }
-    // Only a change of the record may replace the values; the end of an edit must not.
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [reset, workType, note]);
 
   const saveAnnotation = useAction(() =>
     handleSubmit(

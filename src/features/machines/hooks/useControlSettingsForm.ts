@@ -8,7 +8,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
-import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useRecordForm } from '../../../shared/forms/useRecordForm';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
 import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
 import { useConfigurationSync } from '../../../shared/machines/useConfigurationSync';
@@ -30,7 +30,7 @@ export function useControlSettingsForm(machine: Machine): ControlSettingsForm {
   const { showToast } = useFeedback();
   const { connect, problem } = useTerminalConnection(machine.terminalId);
   const syncConfiguration = useConfigurationSync();
-  const form = useZodForm(controlSettingsSchema, machine.settings);
+  const form = useRecordForm(controlSettingsSchema, machine.settings);
   const [isRejected, setIsRejected] = useState(false);
   useUnsavedChangesGuard(form.formState.isDirty);
 

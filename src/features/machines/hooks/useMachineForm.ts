@@ -7,7 +7,7 @@ import { invalidateCalibration } from '../../../domain/calibration/invalidation'
 import { DuplicateMachineNameError } from '../../../services/database/errors';
 import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
-import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useRecordForm } from '../../../shared/forms/useRecordForm';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
 import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
 import { DEFAULT_MACHINE } from '../machineDefaults';
@@ -33,7 +33,7 @@ export function useMachineForm(machine: Machine | null): {
   const navigation = useNavigation();
   const { database } = useServices();
   const { requestConfirmation } = useFeedback();
-  const form = useZodForm(machineFormSchema, machine ?? DEFAULT_MACHINE);
+  const form = useRecordForm(machineFormSchema, machine ?? DEFAULT_MACHINE);
   const { isDirty, dirtyFields } = form.formState;
   const disableGuard = useUnsavedChangesGuard(isDirty);
 

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useFeedback } from '../../../shared/context/feedback';
 import { useServices } from '../../../shared/context/services';
-import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useRecordForm } from '../../../shared/forms/useRecordForm';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
 import { useUnsavedChangesGuard } from '../../../shared/hooks/useUnsavedChangesGuard';
 import { DEFAULT_PRESET } from '../machineDefaults';
@@ -42,7 +42,7 @@ export function useWorkPresetForm(
         implementWidthM: machine.implementWidthM,
       },
   );
-  const form = useZodForm(workPresetSchema, initialPreset);
+  const form = useRecordForm(workPresetSchema, storedPreset ?? initialPreset);
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function storePresets(presets: WorkPreset[]): Promise<void> {
@@ -66,7 +66,9 @@ export function useWorkPresetForm(
     selectWorkType(workType) {
       const values = form.getValues();
       if (values.name === t(`machines.workType.${values.workType}`)) {
-        form.setValue('name', t(`machines.workType.${workType}`));
+        form.setValue('name', t(`machines.workType.${workType}`), {
+          shouldDirty: true,
+        });
       }
       form.setValue('workType', workType, { shouldDirty: true });
     },
@@ -79,7 +81,10 @@ export function useWorkPresetForm(
         isDestructive: true,
       });
       if (isConfirmed) {
-        await storePresets(machine.presets.filter(({ id }) => id !== presetId));
+        // A sync can change the other presets while the dialog is open.
+        const { presets } =
+          (await database.machines.get(machine.id)) ?? machine;
+        await storePresets(presets.filter(({ id }) => id !== presetId));
       }
     }),
   };
