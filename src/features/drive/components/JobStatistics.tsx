@@ -20,8 +20,7 @@ const STATISTICS = {
   passCount: (_formatter, _progress, { passCount }) => String(passCount),
   distance: ({ formatQuantity }, { distanceWorkedM }) =>
     formatQuantity('distance', distanceWorkedM),
-  area: ({ formatQuantity }, { coveredAreaHa }) =>
-    formatQuantity('area', coveredAreaHa),
+  area: ({ formatQuantity }, { areaHa }) => formatQuantity('area', areaHa),
   fieldArea: ({ formatQuantity }, { fieldAreaHa }) =>
     formatQuantity('area', fieldAreaHa),
   estimate: ({ formatDuration }, { remainingTimeMs }) =>

@@ -6,7 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { Column, Row } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { useRecord } from '../../../shared/hooks/useRecords';
+import { useJobContinuation } from '../../../shared/jobs/jobContinuation';
 import { useDriveState } from '../hooks/useDriveState';
 import { useJobLoader } from '../hooks/useJobLoader';
 import { JobStatistics } from './JobStatistics';
@@ -15,7 +15,7 @@ export function JobSummary({ job }: { job: ActiveJob }): ReactElement {
   const { t } = useTranslation();
   const { continueJob } = useJobLoader();
   const isCompleted = useDriveState(drive => drive.state === 'completed');
-  const machine = useRecord('machines', job.machineId).data;
+  const { canContinue } = useJobContinuation(job);
   return (
     <>
       <Row>
@@ -37,7 +37,7 @@ export function JobSummary({ job }: { job: ActiveJob }): ReactElement {
       </Row>
       <JobStatistics names={['area', 'distance']} />
       <JobStatistics names={['duration', 'averageError']} />
-      {!isCompleted && machine !== null && (
+      {!isCompleted && canContinue && (
         <Button
           variant="link"
           icon="backup-restore"

@@ -1,11 +1,31 @@
+import type { Job } from '@furrowline/contracts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AccountDatabase } from '../../../services/database/AccountDatabase';
 import { ListRow } from '../../../shared/components/ListRow';
 import { useServices } from '../../../shared/context/services';
 import { OptionDialog } from '../../../shared/forms/OptionDialog';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useDatabaseQuery } from '../../../shared/hooks/useRecords';
+import { findContinuingJob } from '../../../shared/jobs/jobContinuation';
 import { useJobLoader } from '../hooks/useJobLoader';
+
+/** Omits another device's job once it is continued, because only that device can end it. */
+async function listOfferedJobs(
+  database: AccountDatabase,
+  deviceId: string,
+): Promise<Job[]> {
+  const jobs: Job[] = [];
+  for (const job of await database.jobs.listUnfinished()) {
+    if (
+      job.deviceId === deviceId ||
+      !(await findContinuingJob(database, job))
+    ) {
+      jobs.push(job);
+    }
+  }
+  return jobs;
+}
 
 /** Offers the unfinished jobs of every device. Opening one does not steer. */
 export function UnfinishedJobs(): ReactElement | null {
@@ -16,7 +36,7 @@ export function UnfinishedJobs(): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
   const jobs =
     useDatabaseQuery(['jobs', 'unfinished'], database =>
-      database.jobs.listUnfinished(),
+      listOfferedJobs(database, deviceId),
     ).data ?? [];
   if (jobs.length === 0) {
     return null;

@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { isUnfinished } from '../../../domain/job/jobStatus';
 import type { ButtonProps } from '../../../shared/components/Button';
 import { useServices } from '../../../shared/context/services';
-import { useRecord } from '../../../shared/hooks/useRecords';
+import { useJobContinuation } from '../../../shared/jobs/jobContinuation';
 import { useOpenTab } from '../../../shared/navigation/useOpenTab';
 
-/** Returns the button that opens `job` on Drive, or null when it is complete or its machine or field is deleted. */
+/** Returns the button that opens `job` on Drive, or null when it can be neither resumed nor continued. */
 export function useContinueAction(job: Job): ButtonProps | null {
   const { t } = useTranslation();
   const { deviceId } = useServices();
   const openTab = useOpenTab();
-  const machine = useRecord('machines', job.machineId).data;
-  const field = useRecord('fields', job.fieldId).data;
-  if (job.state === 'completed' || !machine || !field) {
+  const { canContinue } = useJobContinuation(job);
+  const isResumable = job.deviceId === deviceId && isUnfinished(job.state);
+  if (job.state === 'completed' || !(isResumable || canContinue)) {
     return null;
   }
-  const isResumable = job.deviceId === deviceId && isUnfinished(job.state);
   return {
     icon: 'steering',
     label: t(isResumable ? 'history.resumeJob' : 'history.continueJob'),

@@ -11,6 +11,7 @@ import { QueryView } from '../../../shared/components/QueryView';
 import { useExportTrack } from '../../../shared/export/useExport';
 import { useFormatter } from '../../../shared/hooks/useFormatter';
 import { useRecord } from '../../../shared/hooks/useRecords';
+import { useJobContinuation } from '../../../shared/jobs/jobContinuation';
 import { MapScreen } from '../../../shared/map';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { AnnotationFields } from '../components/AnnotationFields';
@@ -33,15 +34,20 @@ function ExportButton({ job }: { job: Job }): ReactElement {
   );
 }
 
-function ContinuedJobRow({ jobId }: { jobId: string }): ReactElement | null {
-  const { t } = useTranslation();
+function LinkedJobRow({
+  jobId,
+  title,
+}: {
+  jobId: string;
+  title: string;
+}): ReactElement | null {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatter();
   const job = useRecord('jobs', jobId).data;
   return job ? (
     <ListRow
       icon="history"
-      title={t('history.continuedJob')}
+      title={title}
       detail={formatDateTime(job.startedAt)}
       onPress={() =>
         navigation.dispatch(StackActions.push('JobDetail', { jobId }))
@@ -54,6 +60,7 @@ function JobDetailView({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { scene, passErrors, status, reload } = useJobContent(job);
   const { control, hasChanges, saveAnnotation, deleteJob } = useJobActions(job);
+  const { continuingJob } = useJobContinuation(job);
   const continueAction = useContinueAction(job);
   const mainAction = hasChanges
     ? {
@@ -84,7 +91,18 @@ function JobDetailView({ job }: { job: Job }): ReactElement {
       {passErrors.length > 0 && (
         <PassErrorChart passErrors={passErrors} avgErrorCm={job.avgErrorCm} />
       )}
-      {job.continuedJobId && <ContinuedJobRow jobId={job.continuedJobId} />}
+      {job.continuedJobId && (
+        <LinkedJobRow
+          jobId={job.continuedJobId}
+          title={t('history.continuedJob')}
+        />
+      )}
+      {continuingJob && (
+        <LinkedJobRow
+          jobId={continuingJob.id}
+          title={t('history.continuingJob')}
+        />
+      )}
       <AnnotationFields control={control} />
       {deleteJob && (
         <Button
