@@ -1,5 +1,6 @@
 import { buildField } from '../dev/testing/records';
 import { registerAccount, setFaultMode, submitSignIn } from './support/account';
+import { openField } from './support/fields';
 import { captureSharedFile } from './support/files';
 import {
   expect,
@@ -10,6 +11,7 @@ import {
   test,
 } from './support/fixtures';
 import { seedRecords } from './support/seed';
+import { synchronize } from './support/sync';
 
 /** Waits for the Machines tab, and returns the id of the signed-in account. */
 async function waitForAccountId(page) {
@@ -180,9 +182,15 @@ test('a 401 after one refresh returns to sign-in with the reason', async ({
   credentials,
 }) => {
   const accountId = await waitForAccountId(page);
+  await seedRecords(page, { fields: [buildField()] });
+  await openField(page, 'North paddy');
+  await getButton(page, 'Field options').click();
+  await getButton(page, 'Delete field').click();
+  await expect(getButton(page, 'Delete')).toBeVisible();
   await setFaultMode(page, 'unauthorized');
-  await openApp(page);
+  await synchronize(page);
   await expect(getText(page, 'Please sign in again')).toBeVisible();
+  await expect(page.getByText('North paddy')).toHaveCount(0);
   await expect(getTextbox(page, 'Email')).toHaveValue(credentials.email);
   await setFaultMode(page, 'none');
   await submitSignIn(page, credentials);

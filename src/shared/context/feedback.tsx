@@ -4,6 +4,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { useStore } from 'zustand';
+import { useAuth } from '../account/auth';
 import {
   ConfirmationDialog,
   type Confirmation,
@@ -41,6 +43,14 @@ export function FeedbackProvider({
     [],
   );
   const [confirmation] = confirmations;
+
+  // A pending question names a record of the account that asked it.
+  const accountId = useStore(useAuth().store, state => state.account?.id);
+  const [previousAccountId, setPreviousAccountId] = useState(accountId);
+  if (accountId !== previousAccountId) {
+    setPreviousAccountId(accountId);
+    setConfirmations([]);
+  }
 
   function handleAnswer(isConfirmed: boolean): void {
     setConfirmations(queue => queue.filter(entry => entry !== confirmation));
