@@ -45,6 +45,8 @@ test('a driven boundary that overshoots and crosses itself is saved as 0.30 ha',
   // Clockwise, 1.2 m inside the edge of a 30 × 100 m field.
   await driveThrough(page, getFarmPositions('0,99.6 27.6,99.6 27.6,2 -3.2,2'));
   await finishRecording(page);
+  await getButton(page, 'Undo').click();
+  await finishRecording(page);
   await saveField(page);
 
   await expect(page.getByTestId('field-area')).toHaveText('0.30 ha');

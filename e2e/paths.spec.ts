@@ -31,7 +31,7 @@ import {
 } from './support/fixtures';
 import { seedMachine } from './support/machines';
 import { dragOnMap, expectMapSource, waitForMap } from './support/map';
-import { seedRecords } from './support/seed';
+import { seedRecords, updateRecord } from './support/seed';
 
 async function openSeededField(
   page: Page,
@@ -94,6 +94,7 @@ test('a straight line is set from the tractor, edited, renamed and deleted', asy
 }) => {
   await seedMachine(page);
   await openSeededField(page, '-10,-10 20,-10 20,70 -10,70');
+  await expect(getText(page, 'No paths yet')).toBeVisible();
   await openPathEditor(page, 'Straight AB');
   await expect(getText(page, 'RTK fixed')).toBeVisible();
   await getButton(page, 'Set A here').click();
@@ -112,13 +113,18 @@ test('a straight line is set from the tractor, edited, renamed and deleted', asy
 
   await runPathCommand(page, 'Rename path');
   await page.getByRole('textbox', { name: 'Name' }).fill('Ridges');
+  // A path that a sync adds meanwhile takes neither the selection nor the dialog.
+  const [{ fieldId }] = await readPaths(page);
+  const createdAt = '2099-01-01T00:00:00.000Z';
+  await seedRecords(page, { paths: [buildPath({ fieldId, createdAt })] });
+  await expect(page.getByText('2 paths').last()).toBeAttached();
   await getButton(page, 'Save').click();
   await expect(getFigure(page, 'selected-path')).toHaveText('Ridges');
   await expect(getFigure(page, 'line-length')).toHaveText(/^(59|60)/);
 
   await runPathCommand(page, 'Delete path');
   await getButton(page, 'Delete').click();
-  await expect(getText(page, 'No paths yet')).toBeVisible();
+  await expect(getFigure(page, 'selected-path')).toHaveText('AB line');
 });
 
 test('a generated path takes its angle from an edge, a line or the user, and follows a boundary edit', async ({
@@ -172,6 +178,9 @@ test('a curve and a memory path are recorded by driving', async ({ page }) => {
     await startRecording(page);
     await driveThrough(page, getFarmPositions(waypoints));
     await finishRecording(page);
+    await getButton(page, 'Undo').click();
+    await expect(getText(page, 'Your recording was kept')).toBeVisible();
+    await finishRecording(page);
     await expect(getFigure(page, 'line-length')).toHaveText(/^(29|30)/);
     await expect(getFigure(page, 'pass-count')).toHaveText(expectedPassCount);
     await savePath(page, `${modeName} 1`);
@@ -180,6 +189,19 @@ test('a curve and a memory path are recorded by driving', async ({ page }) => {
     { mode: 'curve' },
     { mode: 'memory' },
   ]);
+
+  // A line that a sync stores during a new recording is kept as a copy.
+  await runPathCommand(page, 'Edit path');
+  await getButton(page, 'Record again').click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  const [{ sourcePoints }, { id }] = await readPaths(page);
+  await updateRecord(page, 'paths', id, { sourcePoints });
+  await driveThrough(page, getFarmPositions('3,68'));
+  await finishRecording(page);
+  await getButton(page, 'Save').click();
+  await expect
+    .poll(async () => (await readPaths(page)).map(path => path.name))
+    .toContain('Memory 1 (2)');
 });
 
 test('an imported line is switched from repeats to a replay', async ({

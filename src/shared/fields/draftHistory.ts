@@ -3,6 +3,8 @@ const MAX_UNDO_STEP_COUNT = 200;
 export interface DraftHistory<Draft> {
   draft: Draft;
   previousDrafts: Draft[];
+  /** The draft that the latest finished recording produced. */
+  recordedDraft?: Draft;
 }
 
 /** Applies `changes` to the draft as one undo step. */
@@ -17,6 +19,12 @@ export function commitDraft<State extends DraftHistory<object>>(
       -MAX_UNDO_STEP_COUNT,
     ),
   };
+}
+
+export function markDraftRecorded<State extends DraftHistory<object>>(
+  state: State,
+): State {
+  return { ...state, recordedDraft: state.draft };
 }
 
 export function undoDraft<State extends DraftHistory<object>>(

@@ -22,6 +22,7 @@ interface SelectedPathProps {
   field: Field;
   path: Path;
   preview: RoutePreview;
+  onOpenMenu: () => void;
 }
 
 /** The path that the map previews, with its figures and its menu. */
@@ -29,6 +30,7 @@ export function SelectedPath({
   field,
   path,
   preview,
+  onOpenMenu,
 }: SelectedPathProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -82,7 +84,10 @@ export function SelectedPath({
           variant="outlined"
           icon="dots-vertical"
           label={t('paths.menu')}
-          onPress={() => setDialog('menu')}
+          onPress={() => {
+            onOpenMenu();
+            setDialog('menu');
+          }}
         />
       </Row>
       <PlanningBanner preview={preview} />

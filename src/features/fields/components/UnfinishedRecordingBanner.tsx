@@ -28,10 +28,16 @@ export function UnfinishedRecordingBanner(): ReactElement | null {
     }, [database, crashReporter]),
   );
 
-  const getFieldName = ({ fieldId }: RecordingTarget): string | undefined =>
-    fieldId
-      ? fields?.find(({ id }) => id === fieldId)?.name
-      : t('fields.recording.unfinished.newField');
+  // The editor saves the boundary of a deleted field as a new field.
+  const getFieldName = ({
+    kind,
+    fieldId,
+  }: RecordingTarget): string | undefined =>
+    fields &&
+    (fields.find(({ id }) => id === fieldId)?.name ??
+      (kind === 'field'
+        ? t('fields.recording.unfinished.newField')
+        : undefined));
   const target = targets.find(getFieldName);
   if (!target) {
     return null;

@@ -1,4 +1,5 @@
 import type { Field, Path } from '@furrowline/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import {
   createPreviewVehicle,
@@ -16,17 +17,24 @@ interface PathSelection {
   selectPath: (pathId: string) => void;
 }
 
-/** Previews one of `paths`, which are newest first. A newly added path takes the selection. */
+/**
+ * Previews one of `paths`, which are newest first. A new path replaces the
+ * user's selection only after a visit to another screen, such as the editor.
+ */
 export function useSelectedPath(
   { boundary, obstacles, entrance }: Field,
   paths: readonly Path[],
 ): PathSelection {
   const machines = useMachines().data;
-  const [selection, setSelection] = useState({ pathId: '', pathCount: 0 });
+  const [selection, setSelection] = useState({ pathId: '', maxPathCount: 0 });
+  const isFocused = useIsFocused();
+  if (!isFocused && selection.maxPathCount === Infinity) {
+    setSelection({ ...selection, maxPathCount: paths.length });
+  }
   const path =
     paths.find(
       ({ id }) =>
-        id === selection.pathId && paths.length <= selection.pathCount,
+        id === selection.pathId && paths.length <= selection.maxPathCount,
     ) ?? paths.at(0);
   const request = useMemo(() => {
     if (!path || !machines) {
@@ -39,6 +47,6 @@ export function useSelectedPath(
   return {
     path,
     preview: useRoutePreview(request),
-    selectPath: pathId => setSelection({ pathId, pathCount: paths.length }),
+    selectPath: pathId => setSelection({ pathId, maxPathCount: Infinity }),
   };
 }

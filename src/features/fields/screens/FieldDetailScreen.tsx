@@ -73,6 +73,7 @@ function FieldDetailView({
           field={field}
           path={path}
           preview={preview}
+          onOpenMenu={() => selectPath(path.id)}
         />
       ) : (
         <EditorHint text={t('fields.detail.noPaths')} />

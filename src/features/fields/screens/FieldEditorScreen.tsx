@@ -89,7 +89,8 @@ function FieldEditorView({
             {!recording.isActive && (
               <UndoButton
                 history={editor.state}
-                onPress={() => editor.dispatch({ type: 'undo' })}
+                recording={recording}
+                onUndo={() => editor.dispatch({ type: 'undo' })}
               />
             )}
           </>

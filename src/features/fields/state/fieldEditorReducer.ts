@@ -2,6 +2,7 @@ import type { Field, LatLon } from '@furrowline/contracts';
 import { findNearestEdge } from '../../../domain/boundary/nearestEdge';
 import {
   commitDraft,
+  markDraftRecorded,
   undoDraft,
   type DraftHistory,
 } from '../../../shared/fields/draftHistory';
@@ -197,7 +198,10 @@ export function reduceFieldEditor(
               isAccuracyAcknowledged:
                 isAccurate && draft.isAccuracyAcknowledged,
             };
-      return selectTool(commitRing(state, ring, changes), tool);
+      return selectTool(
+        markDraftRecorded(commitRing(state, ring, changes)),
+        tool,
+      );
     }
     case 'restore':
       return selectTool({ ...state, draft: action.draft }, action.tool);

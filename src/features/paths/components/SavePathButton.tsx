@@ -19,14 +19,22 @@ interface SavePathButtonProps {
 }
 
 export function SavePathButton({
-  editor: { field, mode, path, paths, definition, preview, tractor },
+  editor: {
+    field,
+    mode,
+    path,
+    openedPath,
+    paths,
+    definition,
+    preview,
+    tractor,
+  },
   onSaved,
 }: SavePathButtonProps): ReactElement {
   const { t } = useTranslation();
   const { database } = useServices();
   const saveMachineChoice = useSaveMachineChoice();
   const confirmAccuracy = useBoundaryAccuracyNotice();
-  const [openedPath] = useState(path ?? undefined);
   // The attributes as previewed at the tap on Save, while they wait for a name.
   const [unnamedPath, setUnnamedPath] = useState<PathAttributes | null>(null);
 

@@ -5,7 +5,7 @@ import type {
   PathDefinition,
   PathMode,
 } from '@furrowline/contracts';
-import { useMemo, useReducer, type Dispatch } from 'react';
+import { useMemo, useReducer, useState, type Dispatch } from 'react';
 import {
   useRecording,
   type Recording,
@@ -36,6 +36,8 @@ export interface PathEditorInput {
 export interface PathEditor extends PathEditorInput {
   /** Null for a new path, and for one that another device has deleted. */
   path: Path | null;
+  /** `path` when the editor opened, against which a save detects a concurrent edit. */
+  openedPath: Path | undefined;
   state: PathEditorState;
   dispatch: Dispatch<PathEditorAction>;
   headingForm: HeadingForm;
@@ -53,6 +55,7 @@ export interface PathEditor extends PathEditorInput {
 export function usePathEditor(input: PathEditorInput): PathEditor {
   const { field, mode, pathId, paths } = input;
   const path = paths.find(({ id }) => id === pathId) ?? null;
+  const [openedPath] = useState(path ?? undefined);
   const [state, dispatch] = useReducer(
     reducePathEditor,
     createPathEditorState(mode, path),
@@ -110,6 +113,7 @@ export function usePathEditor(input: PathEditorInput): PathEditor {
   return {
     ...input,
     path,
+    openedPath,
     state,
     dispatch,
     headingForm,

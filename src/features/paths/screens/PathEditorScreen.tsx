@@ -80,7 +80,8 @@ function PathEditorView(input: PathEditorInput): ReactElement {
           <>
             <UndoButton
               history={state}
-              onPress={() => dispatch({ type: 'undo' })}
+              recording={recording}
+              onUndo={() => dispatch({ type: 'undo' })}
             />
             {isReversible && (
               <IconButton

@@ -7,6 +7,7 @@ import type {
 import { createRectangle } from '../../../domain/planner';
 import {
   commitDraft,
+  markDraftRecorded,
   undoDraft,
   type DraftHistory,
 } from '../../../shared/fields/draftHistory';
@@ -74,7 +75,7 @@ export function reducePathEditor(
     case 'setPoints':
       return commitPoints(state, action.positions);
     case 'setLine':
-      return commitDraft(state, { line: action.line });
+      return markDraftRecorded(commitDraft(state, { line: action.line }));
     case 'setOptions':
       return commitDraft(state, { options: { ...options, ...action.options } });
     case 'reverseDirection':

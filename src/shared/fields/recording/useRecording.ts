@@ -23,6 +23,8 @@ export interface Recording<EditorState = unknown>
   isActive: boolean;
   /** Pauses and resolves to the points as one line, or to null when the user declines to join its gaps. */
   collectPoints: () => Promise<LatLon[] | null>;
+  /** Loads the finished recording again, paused, unless its points are deleted. */
+  reopen: () => Promise<void>;
 }
 
 const POINT_RENDER_INTERVAL_MS = 400;
@@ -110,10 +112,18 @@ export function useRecording<EditorState>(
     return isAccepted ? segments.flat() : null;
   }
 
+  async function reopen(): Promise<void> {
+    const editorState = await recorder.restore();
+    if (editorState && recorder.store.getState().status === 'paused') {
+      onRestore(editorState);
+    }
+  }
+
   return {
     ...state,
     recorder,
     isActive: isRecording || state.status === 'paused',
     collectPoints,
+    reopen,
   };
 }
