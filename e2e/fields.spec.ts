@@ -18,7 +18,7 @@ import {
   test,
 } from './support/fixtures';
 import { dragOnMap, getMapCamera, tapMap } from './support/map';
-import { seedRecords } from './support/seed';
+import { seedRecords, updateRecord } from './support/seed';
 
 function selectTool(page: Page, name: string) {
   return page.getByRole('radio', { name }).click();
@@ -66,6 +66,21 @@ test('a field is drawn, corrected, saved and deleted', async ({ page }) => {
     expect(
       computeDistanceM(field.entrance!, getFarmPosition(0, -50)),
     ).toBeLessThan(0.5);
+  });
+
+  await test.step('a save keeps the edits that a sync stored meanwhile', async () => {
+    await getButton(page, 'Edit field').click();
+    await getButton(page, 'Insert corner 2').click();
+    const [{ id }] = await readFields(page);
+    const changes = { name: '南の田', entrance: null };
+    await updateRecord(page, 'fields', id, changes);
+    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+      changes.name,
+    );
+    await saveField(page);
+    const [field] = await readFields(page);
+    expect(field).toMatchObject(changes);
+    expect(field.boundary).toHaveLength(5);
   });
 
   await getButton(page, 'Field options').click();

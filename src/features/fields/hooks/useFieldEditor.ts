@@ -20,9 +20,9 @@ import { useFeedback } from '../../../shared/context/feedback';
 import { usePlatform } from '../../../shared/context/platform';
 import { useServices } from '../../../shared/context/services';
 import { useEditorExit } from '../../../shared/fields/useEditorExit';
-import { useZodForm } from '../../../shared/forms/useZodForm';
+import { useRecordForm } from '../../../shared/forms/useRecordForm';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
-import { deriveFieldGeometry } from '../state/fieldDraft';
+import { deriveFieldGeometry, rebaseFieldDraft } from '../state/fieldDraft';
 import {
   createFieldEditorState,
   reduceFieldEditor,
@@ -62,7 +62,9 @@ export function useFieldEditor(
   const { draft } = state;
   const [initialDraft] = useState(draft);
   const [openedField] = useState(field ?? undefined);
-  const form = useZodForm(nameFormSchema, { name: initialName });
+  const form = useRecordForm(nameFormSchema, {
+    name: field?.name ?? initialName,
+  });
   const recording = useEdgeRecording(fieldId, state, dispatch);
 
   const geometry = useMemo(() => deriveFieldGeometry(draft), [draft]);
@@ -76,16 +78,26 @@ export function useFieldEditor(
   const isReshaped = draft !== initialDraft;
   const closeEditor = useEditorExit(isRenamed || isReshaped, recording);
 
+  /** Keeps what another device has changed meanwhile, unless this editor changed it too. */
+  function buildShape(): Omit<NewRecord<Field>, 'name'> {
+    const savedDraft =
+      field && field !== openedField
+        ? rebaseFieldDraft(draft, initialDraft, field)
+        : draft;
+    const savedGeometry =
+      savedDraft === draft ? geometry : deriveFieldGeometry(savedDraft);
+    return {
+      ...savedDraft,
+      ...savedGeometry,
+      areaHa: computeFieldAreaHa(savedGeometry),
+    };
+  }
+
   async function saveField({ name }: { name: string }): Promise<void> {
     if (problem) {
       showToast(t(`fields.problem.${problem.code}`), 'danger');
       return;
     }
-    const buildShape = (): Omit<NewRecord<Field>, 'name'> => ({
-      ...draft,
-      ...geometry,
-      areaHa: computeFieldAreaHa(geometry),
-    });
     const { id } = field
       ? await database.fields.update(
           field.id,

@@ -24,6 +24,19 @@ export function createFieldDraft(field: Field | null): FieldDraft {
   };
 }
 
+/** Takes the rings or the entrance from `field` where `draft` still has those of `initialDraft`. */
+export function rebaseFieldDraft(
+  draft: FieldDraft,
+  initialDraft: FieldDraft,
+  field: Field,
+): FieldDraft {
+  const hasSameRings =
+    draft.boundary === initialDraft.boundary &&
+    draft.obstacles === initialDraft.obstacles;
+  const { entrance } = draft.entrance === initialDraft.entrance ? field : draft;
+  return { ...(hasSameRings ? createFieldDraft(field) : draft), entrance };
+}
+
 /** Returns a square around one vertex (a pole), or a strip along two (a ditch). */
 function createNarrowRing([start, end = start]: LatLon[]): LatLon[] {
   const headingDeg = computeHeadingDeg(start, end);
