@@ -269,3 +269,19 @@ test('the controls stay in place while a route is planned', async ({
   expect(frames.some(({ isPlanning }) => isPlanning)).toBe(true);
   expect(new Set(frames.map(({ tops }) => tops.join())).size).toBe(1);
 });
+
+test('turns that do not fit are announced without moving an input', async ({
+  page,
+}) => {
+  await seedMachine(page);
+  await openSeededField(page, '0,0 7.5,0 7.5,60 0,60');
+  await openPathEditor(page, 'Straight AB');
+  await tapPositions(page, getFarmPositions('3.75,10 3.75,50'));
+  await expect(getButton(page, 'Save')).toBeEnabled();
+  const toggle = page.getByRole('switch', { name: 'Automatic turns' });
+  await toggle.evaluate(element => element.scrollIntoView());
+  const box = await toggle.boundingBox();
+  await toggle.click();
+  await expect(getText(page, /turns? by hand \(dashed\)/)).toBeVisible();
+  expect(await toggle.boundingBox()).toEqual(box);
+});

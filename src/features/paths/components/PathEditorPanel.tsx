@@ -1,8 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasAutomaticTurns } from '../../../domain/planner/pathKinds';
-import { Banner } from '../../../shared/components/Banner';
 import { Text } from '../../../shared/components/Text';
 import { EditorHint } from '../../../shared/fields/EditorHint';
 import { RouteSummary } from '../../../shared/fields/RouteSummary';
@@ -47,9 +45,8 @@ export function PathEditorPanel({
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const { mode, state, tractor, headingForm, preview } = editor;
-  const { line, options } = state.draft;
+  const { line } = state.draft;
   const hintKey = selectHintKey(state);
-  const manualTurnCount = preview.plan?.summary.manualConnectionCount ?? 0;
   return (
     <>
       {hintKey && <EditorHint text={t(hintKey)} />}
@@ -60,12 +57,6 @@ export function PathEditorPanel({
       {mode === 'auto' && <PassAngleInputs editor={editor} />}
       {mode === 'rectangle' && <LargestRectangleButton editor={editor} />}
       {!hintKey && <RouteSummary mode={mode} preview={preview} />}
-      {manualTurnCount > 0 && hasAutomaticTurns({ mode, options }) && (
-        <Banner
-          tone="warning"
-          message={t('paths.editor.manualTurns', { count: manualTurnCount })}
-        />
-      )}
       {tractor.machine && (!hintKey || isRecordedMode(mode)) && (
         <TractorPicker tractor={tractor} />
       )}

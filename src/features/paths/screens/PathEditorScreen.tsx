@@ -1,5 +1,7 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasAutomaticTurns } from '../../../domain/planner/pathKinds';
+import { Chip } from '../../../shared/components/Chip';
 import { IconButton } from '../../../shared/components/IconButton';
 import { QueryView } from '../../../shared/components/QueryView';
 import { PlanningBanner } from '../../../shared/fields/PlanningBanner';
@@ -59,6 +61,10 @@ function PathEditorView(input: PathEditorInput): ReactElement {
     useDraftSource(editor, dragAction),
     ...useRecordingSources(recording),
   ];
+  const manualTurnCount =
+    preview.plan && hasAutomaticTurns({ mode, options: state.draft.options })
+      ? preview.plan.summary.manualConnectionCount
+      : 0;
   const isReversible =
     !!editor.definition && ['straight', 'curve', 'imported'].includes(mode);
   return (
@@ -68,7 +74,18 @@ function PathEditorView(input: PathEditorInput): ReactElement {
       // The panel grows when the last point is placed.
       fitKey={state.draft.controlPoints.length === CONTROL_POINT_COUNTS[mode]}
       onPress={editor.handleMapPress}
-      pills={<TractorChips tractor={tractor} />}
+      pills={
+        <>
+          <TractorChips tractor={tractor} />
+          {manualTurnCount > 0 && (
+            <Chip
+              tone="warning"
+              icon="alert"
+              label={t('paths.editor.manualTurns', { count: manualTurnCount })}
+            />
+          )}
+        </>
+      }
       overlay={
         <>
           <TractorMarker tractor={tractor} />
