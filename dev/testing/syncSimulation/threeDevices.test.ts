@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { createSessionClient } from '../../../src/services/auth/sessionClient';
 import { createMemoryState } from '../../server/memory/MemoryState';
 import { openMemoryStorage } from '../../server/storage';
+import { exportText, restoreText } from '../backupText';
 import { buildTrack } from '../records';
 import {
   buildJobParents,
@@ -56,18 +57,26 @@ const syncStep = fc.record({
 const environmentStep = fc.record({
   ...target,
   kind: fc.constantFrom(
-    'backUp',
-    'restore',
+    'dumpBackend',
+    'restoreBackend',
+    'exportBackup',
     'expireTokens',
     'deliverDelayed',
     'openJob',
   ),
+});
+// Restores an earlier export, or a new one of another device.
+const restoreStep = fc.record({
+  ...target,
+  kind: fc.constant('restoreBackup'),
+  isSyncedAtOnce: fc.boolean(),
 });
 const historyArbitrary = fc.array(
   fc.oneof(
     { weight: 7, arbitrary: userStep },
     { weight: 3, arbitrary: syncStep },
     { weight: 2, arbitrary: environmentStep },
+    { weight: 1, arbitrary: restoreStep },
   ),
   { minLength: STEP_COUNT, maxLength: STEP_COUNT },
 );
@@ -110,7 +119,7 @@ async function createWorld() {
       return openUnreliableDevice({ apiClient, clock, delayedRequests });
     }),
   );
-  const backup = serialize(serverState.records);
+  const backendDump = serialize(serverState.records);
   const { batch, ids } = buildJobParents();
   await devices[0].app.database.insertBatch(batch);
   for (const device of devices) {
@@ -131,7 +140,8 @@ async function createWorld() {
   return {
     devices,
     delayedRequests,
-    backup,
+    backendDump,
+    backupTexts: [],
     expected,
     stepCount: 0,
   };
@@ -149,14 +159,22 @@ async function runStep(world, step) {
         ),
       );
     }
-  } else if (kind === 'backUp') {
-    world.backup = serialize(serverState.records);
-  } else if (kind === 'restore') {
+  } else if (kind === 'dumpBackend') {
+    world.backendDump = serialize(serverState.records);
+  } else if (kind === 'restoreBackend') {
     serverState.records.clear();
-    deserialize(world.backup).forEach((records, id) =>
+    deserialize(world.backendDump).forEach((records, id) =>
       serverState.records.set(id, records),
     );
     world.delayedRequests.length = 0;
+  } else if (kind === 'exportBackup') {
+    world.backupTexts.unshift((await exportText(database)).text);
+  } else if (kind === 'restoreBackup') {
+    const { backupTexts, devices } = world;
+    const sourceIndex =
+      (deviceIndex + 1 + (world.stepCount % 2)) % devices.length;
+    await runStep(world, { kind: 'exportBackup', deviceIndex: sourceIndex });
+    await restoreText(database, backupTexts[choice % backupTexts.length]);
   } else if (kind === 'expireTokens') {
     backend.advanceTime(3600_000);
   } else if (kind === 'deliverDelayed') {
@@ -164,9 +182,7 @@ async function runStep(world, step) {
       await sendRequest();
     }
   } else if (kind === 'openJob') {
-    for (const job of await database.jobs.list()) {
-      await sync.downloadJob(job.id);
-    }
+    await sync.downloadJob(...(await database.jobs.list()).map(({ id }) => id));
   } else {
     const { expected } = world;
     const deviceId = DEVICE_IDS[deviceIndex];
@@ -229,9 +245,10 @@ async function expectNothingLost(account, expected, database) {
     [...expected.jobs.keys()].filter(isKept).sort(),
   );
   for (const job of account.jobs) {
-    const { pointCount, geometry } = expected.jobs.get(job.id);
+    const { pointCount, geometry, endedAt } = expected.jobs.get(job.id);
     const pointTimes = [...buildTrack(pointCount).t];
     expect(job).toMatchObject({
+      endedAt,
       geometry,
       pointTimes,
       trackPointCount: pointCount,

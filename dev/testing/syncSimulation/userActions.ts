@@ -23,7 +23,10 @@ export interface ExpectedState {
   presets: { id: string; machineId: string }[];
   /** The id of the record that each geometry was saved in, until a user replaces or deletes it. */
   recordIdByGeometry: Map<string, string>;
-  jobs: Map<string, { pointCount: number; geometry: string }>;
+  jobs: Map<
+    string,
+    { pointCount: number; geometry: string; endedAt: string | null }
+  >;
   deletedIds: Set<string>;
 }
 
@@ -178,12 +181,14 @@ export const USER_ACTIONS = {
       pathId,
       deviceId,
       state: 'running',
+      endedAt: null,
       startedAt: new Date(serialNumber).toISOString(),
     });
     await database.jobs.create(job, snapshot);
     await recordTrackPoints(database, job.id, 2);
     expected.jobs.set(job.id, {
       pointCount: 2,
+      endedAt: null,
       geometry: getGeometryKey(snapshot.field),
     });
   }),
@@ -203,9 +208,10 @@ export const USER_ACTIONS = {
       buildJobSnapshot({ field }),
     );
   }),
-  stopJob: withOwnRunningJob(({ database }, { id }) =>
-    database.jobs.update(id, { state: 'stopped' }),
-  ),
+  stopJob: withOwnRunningJob(({ database, expected }, { id, startedAt }) => {
+    expected.jobs.get(id)!.endedAt = startedAt;
+    return database.jobs.update(id, { state: 'stopped', endedAt: startedAt });
+  }),
   editNote: withJob(({ database, serialNumber }, { id }) =>
     database.jobs.update(id, { note: `Note ${serialNumber}` }),
   ),

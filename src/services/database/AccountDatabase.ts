@@ -66,6 +66,12 @@ export interface EncodedJobContent {
   chunks: Pick<TrackChunk, 'pointCount' | 'bytes'>[];
 }
 
+export interface JobWithContent {
+  job: Job;
+  snapshot: JobSnapshot;
+  track: Track;
+}
+
 export interface JobRepository
   extends Pick<RecordRepository<Job>, 'get' | 'update' | 'delete'> {
   create(job: NewRecord<Job>, snapshot: JobSnapshot): Promise<Job>;
@@ -84,6 +90,10 @@ export interface JobRepository
   /** Returns what this device holds of each job, in the order of `jobIds`. */
   readContents(jobIds: string[]): Promise<EncodedJobContent[]>;
   replaceSnapshot(jobId: string, snapshot: JobSnapshot): Promise<void>;
+  /** Returns the number of points that this device or the backend holds, by job id. */
+  getStoredPointCounts(): Promise<Map<string, number>>;
+  /** Adds to a stored job the points, snapshot and progress of `content` that it lacks. */
+  extendTrack(content: JobWithContent): Promise<void>;
 }
 
 export type JobMetrics = Pick<
@@ -133,7 +143,7 @@ export interface RecordBatch {
   machines?: Machine[];
   fields?: Field[];
   paths?: Path[];
-  jobs?: { job: Job; snapshot: JobSnapshot; track: Track }[];
+  jobs?: JobWithContent[];
 }
 
 export interface InsertOptions {

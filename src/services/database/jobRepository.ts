@@ -14,7 +14,8 @@ import {
 } from './jobContent';
 import { readJobContents } from './readJobContents';
 import { requireLiveRecord } from './recordRows';
-import { deleteRecord, insertRecords, replaceRecord } from './recordWrites';
+import { addToOutbox, deleteRecord, insertRecords } from './recordWrites';
+import { extendTrack, readStoredPointCounts } from './restoredTracks';
 import type { SqlStore, Transaction } from './sqlStore';
 
 /** The metrics of a job's last unsealed point supersede those of its record. */
@@ -114,17 +115,14 @@ export function createJobRepository(store: SqlStore): JobRepository {
       store.runTransaction(transaction => readJobContents(transaction, jobIds)),
     replaceSnapshot: (jobId, snapshot) =>
       store.runTransaction(async transaction => {
-        const { record, vectors } = await requireLiveRecord(
-          transaction,
-          'jobs',
-          jobId,
-        );
+        await requireLiveRecord(transaction, 'jobs', jobId);
         const revision = (await readSnapshotRevision(transaction, jobId)) + 1;
         writeSnapshot(transaction, jobId, revision, snapshot);
-        replaceRecord(transaction, 'jobs', {
-          record,
-          vectors: transaction.stampEdit(vectors, []),
-        });
+        addToOutbox(transaction, 'jobs', [jobId]);
+        transaction.hasLocalEdit = true;
       }),
+    getStoredPointCounts: () => readStoredPointCounts(store),
+    extendTrack: content =>
+      store.runTransaction(transaction => extendTrack(transaction, content)),
   };
 }

@@ -1,6 +1,7 @@
 // Edits made on this device. Each adds the record and its outbox entry to one transaction.
 import {
   areValuesEqual,
+  createRestoredVectors,
   createTombstone,
   getAttributeGroup,
   listChangedPartGroups,
@@ -62,11 +63,16 @@ export function insertRecords<R extends Resource>(
       id: input.id ?? generateUuid(),
     }),
   );
-  const vectors = transaction.stampEdit({}, isRestored ? [] : ['id']);
+  const vectors = transaction.stampEdit({}, ['id']);
   insertRows(
     transaction,
     resource,
-    records.map(record => convertRecordToRow(resource, { record, vectors })),
+    records.map(record =>
+      convertRecordToRow(resource, {
+        record,
+        vectors: isRestored ? createRestoredVectors(record) : vectors,
+      }),
+    ),
   );
   addToOutbox(
     transaction,
@@ -119,8 +125,9 @@ export async function deleteRecord(
   if (local?.record.deletedAt === null) {
     replaceRecord(transaction, resource, {
       record: createTombstone(local.record, transaction.timestamp),
-      vectors: transaction.stampEdit(local.vectors, []),
+      vectors: local.vectors,
     });
+    transaction.hasLocalEdit = true;
   }
 }
 

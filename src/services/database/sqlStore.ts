@@ -25,6 +25,8 @@ export interface Transaction extends SqlReader {
   writtenValues: SqlStoreEvents['valueWrite'][];
   /** Set by a task that changes how data is stored, but not what a reader sees. */
   isSilent: boolean;
+  /** Emits `localEdit` after the commit. `stampEdit` sets it. */
+  hasLocalEdit: boolean;
   addStatement(sql: string, parameters?: SqlValue[]): void;
   /** Notifies the subscribers of `resource` after the commit. */
   markChanged(resource: Resource, id: string): void;
@@ -72,10 +74,10 @@ export function createSqlStore(
     const timeMs = clock.getWallTimeMs();
     const statements: SqlStatement[] = [];
     const changedIds = new Map<Resource, Set<string>>();
-    let hasLocalEdit = false;
     const transaction: Transaction = {
       select,
       isSilent: false,
+      hasLocalEdit: false,
       writtenValues: [],
       timestamp: new Date(timeMs).toISOString(),
       addStatement(sql, parameters = []) {
@@ -86,7 +88,7 @@ export function createSqlStore(
         changedIds.set(resource, ids.add(id));
       },
       stampEdit(vectors, groups) {
-        hasLocalEdit = true;
+        transaction.hasLocalEdit = true;
         return advanceVectors(vectors, groups, replicaId, timeMs);
       },
     };
@@ -103,7 +105,7 @@ export function createSqlStore(
       transaction.writtenValues.forEach(value =>
         events.emit('valueWrite', ...value),
       );
-      if (hasLocalEdit) {
+      if (transaction.hasLocalEdit) {
         events.emit('localEdit', 'record');
       }
     }

@@ -1,7 +1,7 @@
 // A deleted record's id is never reused, so the record comes back under an id
 // that differs only in its first byte. The rest of the id, its lineage, then
 // identifies it in every backup and account, and no restore duplicates it.
-import type { BaseRecord } from '@furrowline/contracts';
+import type { BaseRecord, Job } from '@furrowline/contracts';
 import type { AccountDatabase, TableName } from '../database/AccountDatabase';
 import type { Backup } from './readBackup';
 
@@ -21,7 +21,12 @@ export interface TablePlan {
   deletedCount: number;
 }
 
-export type RestorePlan = Record<TableName, TablePlan>;
+interface JobPlan extends TablePlan {
+  /** Stored jobs whose track is longer in the backup. They count as added. */
+  extendedIds: Set<string>;
+}
+
+export type RestorePlan = Record<TableName, TablePlan> & { jobs: JobPlan };
 
 function getLineage(id: string): string {
   return id.slice(PREFIX_LENGTH);
@@ -78,18 +83,50 @@ async function planTable(
   return plan;
 }
 
+async function planJobs(
+  database: AccountDatabase,
+  jobs: readonly Job[],
+  includeDeleted: boolean,
+): Promise<JobPlan> {
+  const plan = await planTable(database, 'jobs', jobs, includeDeleted);
+  const pointCounts = await database.jobs.getStoredPointCounts();
+  const extendedIds = new Set(
+    jobs
+      .filter(
+        job => job.trackPointCount > (pointCounts.get(job.id) ?? Infinity),
+      )
+      .map(({ id }) => id),
+  );
+  plan.addedCount += extendedIds.size;
+  plan.presentCount -= extendedIds.size;
+  return { ...plan, extendedIds };
+}
+
+/** A path of a deleted field can lack a tombstone of its own. */
+function cascadeFieldDeletions({ fields, paths }: Backup): BaseRecord[] {
+  const deletionTimes = new Map(
+    fields.map(field => [field.id, field.deletedAt]),
+  );
+  return paths.map(path => ({
+    ...path,
+    deletedAt: deletionTimes.get(path.fieldId) ?? path.deletedAt,
+  }));
+}
+
 /** Decides which records of `backup` the account lacks. `includeDeleted` counts those that it has deleted. */
 export async function planRestore(
   database: AccountDatabase,
   backup: Backup,
   includeDeleted: boolean,
 ): Promise<RestorePlan> {
-  const createPlan = (table: TableName): Promise<TablePlan> =>
-    planTable(database, table, backup[table], includeDeleted);
+  const createPlan = (
+    table: TableName,
+    records: BaseRecord[] = backup[table],
+  ): Promise<TablePlan> => planTable(database, table, records, includeDeleted);
   return {
     machines: await createPlan('machines'),
     fields: await createPlan('fields'),
-    paths: await createPlan('paths'),
-    jobs: await createPlan('jobs'),
+    paths: await createPlan('paths', cascadeFieldDeletions(backup)),
+    jobs: await planJobs(database, backup.jobs, includeDeleted),
   };
 }

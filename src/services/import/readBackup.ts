@@ -86,6 +86,9 @@ export async function readBackup(
       entryKeys.add(key);
       if (entry.type === 'header') {
         backup.createdAt = entry.createdAt;
+      } else if (entry.type === 'job') {
+        const trackPointCount = entry.track.pointCount;
+        backup.jobs.push({ ...entry.record, trackPointCount });
       } else if (entry.type !== 'trailer') {
         (backup[`${entry.type}s`] as (typeof entry.record)[]).push(
           entry.record,

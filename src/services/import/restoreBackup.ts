@@ -5,7 +5,11 @@ import {
   type Machine,
 } from '@furrowline/contracts';
 import { createUniqueName } from '../../domain/formats/names';
-import type { AccountDatabase, RecordBatch } from '../database/AccountDatabase';
+import type {
+  AccountDatabase,
+  JobWithContent,
+  RecordBatch,
+} from '../database/AccountDatabase';
 import { planRestore, type RestorePlan, type TablePlan } from './planRestore';
 import { readBackupEntries, type Backup } from './readBackup';
 
@@ -63,9 +67,9 @@ function mapJob(job: Job, plan: RestorePlan): Job {
 }
 
 /**
- * Adds the records of `backup` that the account lacks, and changes none that it
- * has. Jobs beyond the first batch follow in further transactions; after a
- * failure, another call adds the rest.
+ * Adds the records and track points of `backup` that the account lacks. Jobs
+ * beyond the first batch follow in further transactions; after a failure,
+ * another call adds the rest.
  */
 export async function restoreBackup(
   database: AccountDatabase,
@@ -90,19 +94,21 @@ export async function restoreBackup(
         path.previewMachineId && mapId(plan.machines, path.previewMachineId),
     })),
   };
-  const jobs: NonNullable<RecordBatch['jobs']> = [];
+  const jobs: JobWithContent[] = [];
   let batchLength = 0;
   await readBackupEntries(
     backup.file,
     { onProgress },
     async (entry, lineLength) => {
-      if (entry.type === 'job' && plan.jobs.insertedIds.has(entry.record.id)) {
-        jobs.push({
-          job: mapJob(entry.record, plan),
-          snapshot: entry.snapshot,
-          track: entry.track,
-        });
-        batchLength += lineLength;
+      if (entry.type === 'job') {
+        const { record, snapshot, track } = entry;
+        const content = { job: mapJob(record, plan), snapshot, track };
+        if (plan.jobs.extendedIds.has(record.id)) {
+          await database.jobs.extendTrack(content);
+        } else if (plan.jobs.insertedIds.has(record.id)) {
+          jobs.push(content);
+          batchLength += lineLength;
+        }
       }
       if (batchLength >= maxBatchLength || entry.type === 'trailer') {
         await database.insertBatch(

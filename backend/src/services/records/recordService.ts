@@ -1,9 +1,11 @@
 import {
+  alignVersions,
   compareGroupVectors,
   createTombstone,
   GEOMETRY_GROUP,
   getAttributeGroup,
   hasGeometryConflict,
+  isRestoredTombstone,
   mergeRecord,
   pickAttributes,
   pickChangedAttributes,
@@ -51,9 +53,10 @@ async function assertKnownReferences(
 /** Takes each group of `incoming` that holds an unseen edit, so the later request wins. */
 function applyEdits(
   { resource, id }: RecordScope,
-  current: RecordState,
-  incoming: VersionedRecord,
+  stored: RecordState,
+  received: VersionedRecord,
 ): RecordState {
+  const [current, incoming] = alignVersions(stored, received);
   if (hasGeometryConflict(resource, current, incoming)) {
     const message = `The geometry of ${resource}/${id} has an edit that vectors does not include`;
     throw new HttpError(409, SyncErrorCode.geometryConflict, message);
@@ -64,8 +67,8 @@ function applyEdits(
     incoming,
     order => order === 'newer' || order === 'concurrent',
   );
-  const changes = pickChangedAttributes(resource, merged, current.vectors);
-  return Object.keys(changes).length > 0 ? { ...current, ...merged } : current;
+  const changes = pickChangedAttributes(resource, merged, stored.vectors);
+  return Object.keys(changes).length > 0 ? { ...stored, ...merged } : stored;
 }
 
 function applyDeletion(
@@ -133,6 +136,9 @@ export async function createRecord(
     await assertKnownReferences(reader, incoming.record);
     if (!current) {
       return { ...incoming, snapshotRevision: 0, pointCount: 0 };
+    }
+    if (isRestoredTombstone(incoming.vectors)) {
+      return current;
     }
     return incoming.record.deletedAt === null
       ? applyEdits(scope, current, incoming)

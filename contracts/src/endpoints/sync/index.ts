@@ -4,5 +4,6 @@ export * from './compositeAttributes';
 export * from './mergeRecord';
 export * from './messages';
 export * from './resources';
+export * from './restoredRecords';
 export * from './trackChunk';
 export * from './versionVectors';

@@ -5,8 +5,10 @@ import {
   GEOMETRY_ATTRIBUTES,
   GEOMETRY_GROUP,
   getAttributeGroup,
+  PROGRESS_GROUP,
   type Resource,
 } from './resources';
+import { inheritCreation, isProgressAhead } from './restoredRecords';
 import {
   compareGroupVectors,
   compareVectors,
@@ -19,6 +21,17 @@ import {
 export interface VersionedRecord<T extends Attributes = Attributes> {
   record: T;
   vectors: RecordVectors;
+}
+
+/** Returns two versions of one record with comparable vectors. Call it before the other merge functions. */
+export function alignVersions<
+  A extends VersionedRecord,
+  B extends VersionedRecord,
+>(first: A, second: B): [A, B] {
+  return [
+    { ...first, vectors: inheritCreation(first.vectors, second.vectors) },
+    { ...second, vectors: inheritCreation(second.vectors, first.vectors) },
+  ];
 }
 
 function listGroups(resource: Resource, attributes: Attributes): Set<string> {
@@ -66,17 +79,26 @@ export function mergeRecord<T extends Attributes>(
     compareGroupVectors(group, incoming.vectors, current.vectors);
   const accepted: Attributes = {};
   for (const [name, value] of Object.entries(incoming.record)) {
-    const order = compareGroup(getAttributeGroup(resource, name));
-    if (name !== 'deletedAt' && isAccepted(order)) {
-      accepted[name] =
-        order === 'concurrent'
-          ? mergeConcurrentValues(
-              name,
-              current.record[name],
-              value,
-              compareGroup,
-            )
-          : value;
+    const group = getAttributeGroup(resource, name);
+    const order = compareGroup(group);
+    const currentValue = current.record[name];
+    if (name === 'deletedAt' || !isAccepted(order)) {
+      continue;
+    }
+    if (order !== 'concurrent') {
+      accepted[name] = value;
+    } else if (
+      group === PROGRESS_GROUP &&
+      isProgressAhead(current.record, incoming.record)
+    ) {
+      accepted[name] = currentValue;
+    } else {
+      accepted[name] = mergeConcurrentValues(
+        name,
+        currentValue,
+        value,
+        compareGroup,
+      );
     }
   }
   const record = { ...current.record, ...accepted };

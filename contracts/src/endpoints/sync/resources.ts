@@ -32,6 +32,9 @@ export const MAX_RECORD_LENGTH = 60_000_000;
 /** The attribute group whose concurrent edits are both kept. */
 export const GEOMETRY_GROUP = 'geometry';
 
+/** The attribute group of a job's state and totals. */
+export const PROGRESS_GROUP = 'progress';
+
 /** The attributes of `GEOMETRY_GROUP` that the user supplies. The others are derived from them. */
 export const GEOMETRY_ATTRIBUTES: Record<Resource, string[]> = {
   machines: [],
@@ -70,7 +73,7 @@ const ATTRIBUTE_GROUPS: Record<Resource, Record<string, string[]>> = {
     ],
   },
   jobs: {
-    progress: [
+    [PROGRESS_GROUP]: [
       'state',
       'endedAt',
       'distanceWorkedM',

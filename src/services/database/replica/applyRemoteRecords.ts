@@ -1,9 +1,16 @@
 import {
-  GEOMETRY_GROUP,
-  hasGeometryConflict,
-  mergeRecord,
-  SyncErrorCode,
+  alignVersions,
   areValuesEqual,
+  compareGroupVectors,
+  GEOMETRY_GROUP,
+  getGroupVector,
+  hasGeometryConflict,
+  isProgressAhead,
+  isRestoredTombstone,
+  joinVectors,
+  mergeRecord,
+  PROGRESS_GROUP,
+  SyncErrorCode,
   type AccountRecord,
   type Attributes,
   type RemoteRecord,
@@ -27,20 +34,41 @@ function extractRemoteState(remote: RemoteRecord): RemoteState {
 async function mergeRemoteRecord(
   transaction: Transaction,
   resource: Resource,
-  local: LocalRecord | undefined,
-  remote: RemoteRecord,
+  stored: LocalRecord | undefined,
+  received: RemoteRecord,
 ): Promise<LocalRecord> {
-  if (!local || remote.record.deletedAt !== null) {
-    return { record: remote.record as AccountRecord, vectors: remote.vectors };
+  if (
+    !stored ||
+    isRestoredTombstone(stored.vectors) ||
+    received.record.deletedAt !== null
+  ) {
+    return {
+      record: received.record as AccountRecord,
+      vectors: received.vectors,
+    };
   }
-  const { record } = local;
+  const { record } = stored;
   if (record.deletedAt !== null) {
-    return local;
+    return stored;
   }
+  const [local, remote] = alignVersions(stored, received);
   let { vectors } = local;
   if (hasGeometryConflict(resource, local, remote)) {
     await copyConflictingRecord(transaction, resource, local, 'copiedLocal');
     vectors = { ...vectors, [GEOMETRY_GROUP]: {} };
+  }
+  if (
+    isProgressAhead(record, remote.record) &&
+    compareGroupVectors(PROGRESS_GROUP, vectors, remote.vectors) !== 'newer'
+  ) {
+    // Progress from a backup file becomes an edit that supersedes the backend's.
+    const vector = joinVectors(
+      getGroupVector(vectors, PROGRESS_GROUP),
+      getGroupVector(remote.vectors, PROGRESS_GROUP),
+    );
+    vectors = transaction.stampEdit({ ...vectors, [PROGRESS_GROUP]: vector }, [
+      PROGRESS_GROUP,
+    ]);
   }
   return mergeRecord(
     resource,

@@ -11,7 +11,7 @@ import { resolveNameConflict } from './conflicts';
 import type { RecordKey, Replica } from './Replica';
 import {
   readRevisedSnapshot,
-  saveDownloadedContents,
+  saveMissingContents,
   sealTracks,
 } from './replicaContent';
 import {
@@ -131,7 +131,7 @@ export function createReplica(store: SqlStore): Replica {
 
     readSnapshot: wrapInTransaction(readRevisedSnapshot),
     readChunks: (jobId, from, limit) => readChunks(store, jobId, from, limit),
-    saveContents: wrapInTransaction(saveDownloadedContents),
+    saveContents: wrapInTransaction(saveMissingContents),
 
     readStatus: () => readReplicaStatus(store),
     markSynced: wrapInTransaction(({ addStatement, timestamp }) =>

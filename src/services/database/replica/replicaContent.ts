@@ -28,7 +28,7 @@ export async function readRevisedSnapshot(
 }
 
 /** Stores each later snapshot, and the chunks that continue the sealed track of a job that is not being recorded here. */
-export async function saveDownloadedContents(
+export async function saveMissingContents(
   transaction: Transaction,
   downloads: ContentWrite[],
 ): Promise<void> {
