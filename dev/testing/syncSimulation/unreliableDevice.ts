@@ -4,6 +4,7 @@ import type {
 } from '../../../src/platform/ports/apiClient';
 import type { Clock } from '../../../src/platform/ports/common';
 import { ApiError } from '../../../src/services/api/ApiError';
+import { createTaskQueue } from '../../../src/services/database/taskQueue';
 import { createNodeDatabaseOpener } from '../database';
 import { injectStorageFault } from '../storageFault';
 import { openSyncDevice, type SyncDevice } from '../syncDevice';
@@ -45,6 +46,7 @@ export async function openUnreliableDevice({
 }: UnreliableDeviceOptions): Promise<UnreliableDevice> {
   const connection = await createNodeDatabaseOpener()('simulation');
   const networkError = new ApiError({ code: 'network', message: 'Injected' });
+  const eventQueue = createTaskQueue();
   let pendingEvents: RequestEvent[] = [];
   let hasCrashed = false;
 
@@ -53,7 +55,8 @@ export async function openUnreliableDevice({
     const sendUnanswered = (): Promise<unknown> =>
       apiClient.sendRequest(request).catch(() => {});
     if (typeof event === 'function') {
-      await event();
+      // A user does one thing at a time, also during concurrent requests.
+      await eventQueue.enqueue(event);
     } else if (event === 'duplicateLater') {
       delayedRequests.push(sendUnanswered);
     } else if (event && event !== 'loseRequest') {

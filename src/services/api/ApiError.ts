@@ -33,3 +33,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Whether the backend would refuse the same request again. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && !error.isTransient;
+}

@@ -7,7 +7,7 @@ import type {
   Connectivity,
   CrashReporter,
 } from '../../platform/ports/device';
-import { ApiError } from '../api/ApiError';
+import { ApiError, isRefusal } from '../api/ApiError';
 import type { AccountDatabase } from '../database/AccountDatabase';
 import { createTaskQueue, type TaskQueue } from '../database/taskQueue';
 import { downloadJobContent } from './downloadJobContent';
@@ -94,7 +94,7 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
     try {
       await downloadJobContent(context, jobIds);
     } catch (error) {
-      if (!(error instanceof ApiError) || error.isTransient) {
+      if (!isRefusal(error)) {
         throw error;
       }
       // A job has been deleted, or the backend restored, since the last pull.

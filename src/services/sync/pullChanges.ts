@@ -27,9 +27,12 @@ async function pullResource(
 }
 
 /** Pulls jobs last, so a new device can drive before its history is complete. */
-export async function pullChanges(context: SyncContext): Promise<void> {
+export async function pullChanges(
+  context: SyncContext,
+  resources: readonly Resource[] = RESOURCES,
+): Promise<void> {
   let latestVersion = Infinity;
-  for (const resource of RESOURCES) {
+  for (const resource of resources) {
     const pulledVersion = await context.replica.getPulledVersion(resource);
     if (pulledVersion < latestVersion) {
       latestVersion = await pullResource(context, resource, pulledVersion);

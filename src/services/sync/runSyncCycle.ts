@@ -1,16 +1,25 @@
 import { SyncErrorCode } from '@furrowline/contracts';
 import { ApiError, hasErrorCode } from '../api/ApiError';
+import type { RecordKey } from '../database/replica/Replica';
 import { pullChanges } from './pullChanges';
 import type { SyncContext } from './syncContext';
+import {
+  filterWaitingKeys,
+  uploadJobsConcurrently,
+} from './uploadJobsConcurrently';
 import { uploadRecord } from './uploadRecord';
 
 /** A cycle gives up after this many uploads have failed for a transient cause. */
 const MAX_POSTPONED_COUNT = 10;
 
-async function drainOutbox(context: SyncContext): Promise<void> {
+/** Sets refused entries aside, and appends the errors of postponed ones to `transientErrors`. */
+async function uploadSequentially(
+  context: SyncContext,
+  keys: RecordKey[],
+  transientErrors: ApiError[],
+): Promise<void> {
   const { replica } = context;
-  const transientErrors: ApiError[] = [];
-  for (const key of await replica.listOutbox()) {
+  for (const key of keys) {
     try {
       await uploadRecord(context, key);
     } catch (error) {
@@ -33,6 +42,21 @@ async function drainOutbox(context: SyncContext): Promise<void> {
       }
     }
   }
+}
+
+async function drainOutbox(context: SyncContext): Promise<void> {
+  // Listed once, so that no job precedes a record that it refers to.
+  const keys = await context.replica.listOutbox();
+  const parentKeys = keys.filter(({ resource }) => resource !== 'jobs');
+  const jobKeys = keys.slice(parentKeys.length);
+  const transientErrors: ApiError[] = [];
+  await uploadSequentially(context, parentKeys, transientErrors);
+  await uploadJobsConcurrently(context, jobKeys);
+  await uploadSequentially(
+    context,
+    await filterWaitingKeys(context, jobKeys),
+    transientErrors,
+  );
   if (transientErrors.length > 0) {
     throw transientErrors[0];
   }
@@ -47,8 +71,8 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
 }
 
 /**
- * Pulls, then uploads. Requests are sequential: each cursor then vouches for
- * every earlier response, and a backend that has lost any of them refuses it.
+ * Pulls, then uploads. Only responses to sequential requests are applied, so each
+ * cursor covers all earlier ones, and a backend that has lost any of them refuses it.
  */
 export async function runSyncCycle(context: SyncContext): Promise<void> {
   try {

@@ -1,59 +1,19 @@
 import {
   areValuesEqual,
-  packTrackChunks,
   recordResponseSchema,
   SyncErrorCode,
 } from '@furrowline/contracts';
-import type { ApiRequest } from '../../platform/ports/apiClient';
-import { ApiError, hasErrorCode } from '../api/ApiError';
+import { hasErrorCode, isRefusal, type ApiError } from '../api/ApiError';
 import type {
   RecordKey,
   Replica,
   ReplicaRecord,
 } from '../database/replica/Replica';
-import {
-  getUploadStep,
-  type UploadStep,
-} from '../database/replica/replicaRecords';
+import { buildUploadRequest } from './buildUploadRequest';
 import { pullChanges } from './pullChanges';
 import type { SyncContext } from './syncContext';
 
 const MAX_CONFLICT_COUNT = 3;
-/** About 60 kB. A socket buffer drains without progress events, and must do so within the request timeout. */
-const CHUNKS_PER_UPLOAD = 8;
-
-async function buildRequest(
-  replica: Replica,
-  { resource, id }: RecordKey,
-  { record, vectors }: ReplicaRecord,
-  step: UploadStep,
-): Promise<ApiRequest> {
-  const path = `/${resource}/${id}`;
-  switch (step.kind) {
-    case 'create':
-      return {
-        method: 'POST',
-        path: `/${resource}`,
-        body: { record, vectors },
-      };
-    case 'update':
-      return { method: 'PUT', path, body: { changes: step.changes, vectors } };
-    case 'delete':
-      return { method: 'DELETE', path };
-    case 'snapshot': {
-      const body = await replica.readSnapshot(id);
-      return { method: 'PUT', path: `${path}/snapshot`, body };
-    }
-    case 'track': {
-      const chunks = await replica.readChunks(id, step.from, CHUNKS_PER_UPLOAD);
-      return {
-        method: 'POST',
-        path: `${path}/track`,
-        body: packTrackChunks(chunks),
-      };
-    }
-  }
-}
 
 /** Sends one request for `local`. Returns the record's new version, or null when nothing remains to be sent. */
 async function sendNextStep(
@@ -61,14 +21,13 @@ async function sendNextStep(
   key: RecordKey,
   local: ReplicaRecord | null,
 ): Promise<number | null> {
-  const step = local && getUploadStep(key.resource, local);
-  if (!step) {
+  const request =
+    local && (await buildUploadRequest(replica, key.resource, local));
+  if (!request) {
     await replica.settleEntry(key);
     return null;
   }
-  const response = recordResponseSchema.parse(
-    await sendRequest(await buildRequest(replica, key, local, step)),
-  );
+  const response = recordResponseSchema.parse(await sendRequest(request));
   const isSettled = await replica.applyResponse(key.resource, response);
   return isSettled ? null : response.version;
 }
@@ -106,9 +65,7 @@ async function isObsoleteRefusal(
   error: unknown,
 ): Promise<boolean> {
   return (
-    error instanceof ApiError &&
-    !error.isTransient &&
-    !areValuesEqual(sent, await replica.readRecord(key))
+    isRefusal(error) && !areValuesEqual(sent, await replica.readRecord(key))
   );
 }
 
