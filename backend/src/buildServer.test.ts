@@ -107,15 +107,17 @@ test.each([
         rateLimits: { ...DEFAULT_RATE_LIMITS, requestsPerAddress },
       },
     });
-    const sendFrom = address =>
+    const sendFromAddress = address =>
       server.inject({
         method: 'POST',
         url: '/auth/password-reset/code',
         headers: { 'x-forwarded-for': address },
         payload: { email: 'user@example.com', language: 'en' },
       });
-    await sendFrom('192.0.2.1');
-    expectRefusal(await sendFrom('192.0.2.1'), 429, 'rate_limited');
-    expect((await sendFrom('192.0.2.2')).statusCode).toBe(expectedStatus);
+    await sendFromAddress('192.0.2.1');
+    expectRefusal(await sendFromAddress('192.0.2.1'), 429, 'rate_limited');
+    expect((await sendFromAddress('192.0.2.2')).statusCode).toBe(
+      expectedStatus,
+    );
   },
 );

@@ -10,7 +10,7 @@ import {
 import { openPostgres } from './repositories/postgres/openPostgres';
 import { createSmtpMailer } from './services/mailer';
 
-/** Requests that are still open this long after a shutdown signal are cut off. */
+/** Requests that are still open this long after a shutdown signal are aborted. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 runMain(async () => {

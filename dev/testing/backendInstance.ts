@@ -30,13 +30,13 @@ export function startBackendInstance(
     },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exitEvent = once(child, 'exit');
 
-  async function kill(
+  async function killProcess(
     signal: NodeJS.Signals = 'SIGKILL',
   ): Promise<number | null> {
     child.kill(signal);
-    const [exitCode] = await exit;
+    const [exitCode] = await exitEvent;
     return exitCode;
   }
 
@@ -45,10 +45,10 @@ export function startBackendInstance(
       const match = /listening at (http:[^"]+)/.exec(output.toString());
       if (match) {
         child.stdout.off('data', findAddress).resume();
-        resolve({ url: match[1], kill });
+        resolve({ url: match[1], kill: killProcess });
       }
     });
-    exit.then(
+    exitEvent.then(
       ([code]) => reject(new Error(`Backend exited with code ${code}`)),
       reject,
     );

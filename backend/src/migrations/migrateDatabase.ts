@@ -22,7 +22,7 @@ export async function migrateDatabase<Tables>(
   const { error } = await new Migrator({
     db: database,
     provider: { getMigrations: async () => MIGRATIONS },
-    // Without it, Kysely takes a migration table in any other schema for its own.
+    // Without it, Kysely treats a migration table in any other schema as its own.
     migrationTableSchema: rows[0].name,
   }).migrateToLatest();
   if (error) {

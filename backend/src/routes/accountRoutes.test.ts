@@ -79,10 +79,10 @@ describeBackends('account deletion', backend => {
       'invalid_token',
     );
     const { refreshToken, credentials } = user;
-    const refresh = await backend.sendRequest('POST', '/auth/refresh', {
+    const refreshResponse = await backend.sendRequest('POST', '/auth/refresh', {
       refreshToken,
     });
-    expectRefusal(refresh, 401, 'account_not_found');
+    expectRefusal(refreshResponse, 401, 'account_not_found');
     const registration = await backend.sendRequest(
       'POST',
       '/auth/register',

@@ -4,11 +4,12 @@ import {
 } from '../../../dev/testing/describeBackends';
 
 describeBackends('password routes', backend => {
-  const register = body => backend.sendRequest('POST', '/auth/register', body);
+  const registerAccount = body =>
+    backend.sendRequest('POST', '/auth/register', body);
   const logIn = body => backend.sendRequest('POST', '/auth/login', body);
 
   test('case, spaces and full-width characters do not change the credentials', async () => {
-    const registration = await register({
+    const registration = await registerAccount({
       email: '　Ｔａｒｏ..ｙ＠Example.JP ',
       password: 'ｔａｎｂｏ２０２７',
     });
@@ -25,17 +26,23 @@ describeBackends('password routes', backend => {
 
   test('the password is stored as an argon2id hash', async () => {
     const { account } = await backend.registerAccount();
-    const stored = await backend.repositories.accounts.findById(account.id);
-    expect(stored.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+    const storedAccount = await backend.repositories.accounts.findById(
+      account.id,
+    );
+    expect(storedAccount.passwordHash).toMatch(
+      /^\$argon2id\$v=19\$m=19456,t=2,p=1\$/,
+    );
   });
 
   test('one of several concurrent registrations of an email succeeds', async () => {
     const body = { email: 'race@example.com', password: 'long enough' };
-    const responses = await Promise.all([body, body, body].map(register));
+    const responses = await Promise.all(
+      [body, body, body].map(registerAccount),
+    );
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([
       201, 409, 409,
     ]);
-    expectRefusal(await register(body), 409, 'email_in_use');
+    expectRefusal(await registerAccount(body), 409, 'email_in_use');
   });
 
   test('a wrong password and an unknown email get the same response', async () => {
@@ -46,8 +53,11 @@ describeBackends('password routes', backend => {
       password: other.credentials.password,
     });
     expectRefusal(response, 401, 'invalid_credentials');
-    const unknown = await logIn({ ...credentials, email: 'none@example.com' });
-    expect(unknown.body).toBe(response.body);
+    const unknownEmailResponse = await logIn({
+      ...credentials,
+      email: 'none@example.com',
+    });
+    expect(unknownEmailResponse.body).toBe(response.body);
   });
 
   test('ten failures in a row block that email only', async () => {
@@ -63,9 +73,11 @@ describeBackends('password routes', backend => {
     expect(
       failures.filter(({ statusCode }) => statusCode === 401),
     ).toHaveLength(10);
-    const blocked = await logIn(credentials);
-    expectRefusal(blocked, 429, 'rate_limited');
-    expect(Number(blocked.headers['retry-after'])).toBeGreaterThan(0);
+    const rateLimitedResponse = await logIn(credentials);
+    expectRefusal(rateLimitedResponse, 429, 'rate_limited');
+    expect(Number(rateLimitedResponse.headers['retry-after'])).toBeGreaterThan(
+      0,
+    );
     expect((await logIn(other.credentials)).statusCode).toBe(200);
   });
 });

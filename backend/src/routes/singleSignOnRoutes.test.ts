@@ -66,11 +66,11 @@ describeBackends(
       const email = 'shared@example.com';
       const { account } = await openSession({ sub: 'first', email });
       expect(account).toMatchObject({ email, hasPassword: false });
-      const renamed = await openSession({
+      const renamedSession = await openSession({
         sub: 'first',
         email: 'b@example.com',
       });
-      expect(renamed.account.id).toBe(account.id);
+      expect(renamedSession.account.id).toBe(account.id);
       const other = await openSession({ sub: 'second', email });
       expect(other.account.id).not.toBe(account.id);
     });
@@ -129,8 +129,8 @@ describeBackends(
       const claims = { sub: randomUUID(), email, email_verified: true };
       const proof = await createProof(backend, claims);
       expectRefusal(await signIn(proof), 409, 'password_required');
-      const refused = await signIn({ ...proof, password: 'wrong' });
-      expectRefusal(refused, 401, 'invalid_credentials');
+      const refusal = await signIn({ ...proof, password: 'wrong' });
+      expectRefusal(refusal, 401, 'invalid_credentials');
       expect((await signIn({ ...proof, password })).json().account).toEqual(
         account,
       );
@@ -180,9 +180,9 @@ test('a provider outage is a 503, after which the same proof works', async () =>
   const backend = createTestBackend(getOptions());
   const proof = await createProof(backend);
   isProviderAvailable = false;
-  const refused = await backend.sendRequest('POST', '/auth/sso', proof);
+  const refusal = await backend.sendRequest('POST', '/auth/sso', proof);
   isProviderAvailable = true;
-  expectRefusal(refused, 503, 'sso_unavailable');
+  expectRefusal(refusal, 503, 'sso_unavailable');
   const accepted = await backend.sendRequest('POST', '/auth/sso', proof);
   expect(accepted.statusCode).toBe(200);
 });

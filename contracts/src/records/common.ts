@@ -18,7 +18,7 @@ export type LatLon = z.infer<typeof latLonSchema>;
 /**
  * Returns the equivalent of `z.array(pointSchema)` that stops at the first
  * invalid point. Without a JIT, zod is too slow per element for long lists, so
- * `copyValidPoint` takes the points that it can vouch for, and zod the rest.
+ * `copyValidPoint` copies the points that pass its check, and zod parses the rest.
  */
 export function createPointListSchema<T>(
   pointSchema: z.ZodType<T, T>,

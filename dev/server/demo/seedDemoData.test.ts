@@ -34,10 +34,12 @@ test("a restart of the fake server keeps the user's session, changes and catalog
 
   const secondRun = await startSeededBackend(filePath);
   fs.rmSync(directory, { recursive: true });
-  const refresh = await secondRun.sendRequest('POST', '/auth/refresh', {
+  const refreshResponse = await secondRun.sendRequest('POST', '/auth/refresh', {
     refreshToken,
   });
-  const sendRequest = secondRun.createSender(refresh.json().accessToken);
+  const sendRequest = secondRun.createSender(
+    refreshResponse.json().accessToken,
+  );
   const readDeletedAt = async ({ id }) =>
     (await sendRequest('GET', `/fields/${id}`)).json().record.deletedAt;
   expect(await Promise.all(fields.map(readDeletedAt))).toEqual([

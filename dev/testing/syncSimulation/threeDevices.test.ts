@@ -24,12 +24,12 @@ const DEVICE_IDS = [randomUUID(), randomUUID(), randomUUID()];
 const CLOCK_YEARS = [2026, 2019, 2031];
 
 // Half of the actions apply to the first record, which makes them collide.
-const target = {
+const targetArbitraries = {
   deviceIndex: fc.nat(2),
   choice: fc.oneof(fc.constant(0), fc.nat(11)),
 };
-const userStep = fc.record({
-  ...target,
+const userStepArbitrary = fc.record({
+  ...targetArbitraries,
   kind: fc.constantFrom(
     ...Object.keys(USER_ACTIONS),
     ...[
@@ -43,19 +43,19 @@ const userStep = fc.record({
     ],
   ),
 });
-const requestEvent = fc.oneof(
+const requestEventArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.constant(null) },
   { weight: 2, arbitrary: fc.constantFrom(...REQUEST_FAULTS) },
-  userStep,
-  userStep.map(step => ({ ...step, isSyncedAtOnce: true })),
+  userStepArbitrary,
+  userStepArbitrary.map(step => ({ ...step, isSyncedAtOnce: true })),
 );
-const syncStep = fc.record({
-  ...target,
+const syncStepArbitrary = fc.record({
+  ...targetArbitraries,
   kind: fc.constant('synchronize'),
-  events: fc.array(requestEvent, { maxLength: 8 }),
+  events: fc.array(requestEventArbitrary, { maxLength: 8 }),
 });
-const environmentStep = fc.record({
-  ...target,
+const environmentStepArbitrary = fc.record({
+  ...targetArbitraries,
   kind: fc.constantFrom(
     'dumpBackend',
     'restoreBackend',
@@ -66,17 +66,17 @@ const environmentStep = fc.record({
   ),
 });
 // Restores an earlier export, or a new one of another device.
-const restoreStep = fc.record({
-  ...target,
+const restoreStepArbitrary = fc.record({
+  ...targetArbitraries,
   kind: fc.constant('restoreBackup'),
   isSyncedAtOnce: fc.boolean(),
 });
 const historyArbitrary = fc.array(
   fc.oneof(
-    { weight: 7, arbitrary: userStep },
-    { weight: 3, arbitrary: syncStep },
-    { weight: 2, arbitrary: environmentStep },
-    { weight: 1, arbitrary: restoreStep },
+    { weight: 7, arbitrary: userStepArbitrary },
+    { weight: 3, arbitrary: syncStepArbitrary },
+    { weight: 2, arbitrary: environmentStepArbitrary },
+    { weight: 1, arbitrary: restoreStepArbitrary },
   ),
   { minLength: STEP_COUNT, maxLength: STEP_COUNT },
 );
@@ -110,7 +110,7 @@ beforeAll(async () => {
 });
 afterAll(() => backend.close());
 
-async function createWorld() {
+async function createSimulation() {
   serverState.records.clear();
   const delayedRequests = [];
   const devices = await Promise.all(
@@ -147,46 +147,49 @@ async function createWorld() {
   };
 }
 
-async function runStep(world, step) {
+async function runStep(simulation, step) {
   const { kind, deviceIndex, choice, events = [] } = step;
-  const device = world.devices[deviceIndex];
+  const device = simulation.devices[deviceIndex];
   const { database, sync } = device.app;
   if (kind === 'synchronize') {
     if (!device.isSyncing) {
       await device.synchronize(
         events.map(event =>
-          event?.kind ? () => runStep(world, event) : event,
+          event?.kind ? () => runStep(simulation, event) : event,
         ),
       );
     }
   } else if (kind === 'dumpBackend') {
-    world.backendDump = serialize(serverState.records);
+    simulation.backendDump = serialize(serverState.records);
   } else if (kind === 'restoreBackend') {
     serverState.records.clear();
-    deserialize(world.backendDump).forEach((records, id) =>
+    deserialize(simulation.backendDump).forEach((records, id) =>
       serverState.records.set(id, records),
     );
-    world.delayedRequests.length = 0;
+    simulation.delayedRequests.length = 0;
   } else if (kind === 'exportBackup') {
-    world.backupTexts.unshift((await exportText(database)).text);
+    simulation.backupTexts.unshift((await exportText(database)).text);
   } else if (kind === 'restoreBackup') {
-    const { backupTexts, devices } = world;
+    const { backupTexts, devices } = simulation;
     const sourceIndex =
-      (deviceIndex + 1 + (world.stepCount % 2)) % devices.length;
-    await runStep(world, { kind: 'exportBackup', deviceIndex: sourceIndex });
+      (deviceIndex + 1 + (simulation.stepCount % 2)) % devices.length;
+    await runStep(simulation, {
+      kind: 'exportBackup',
+      deviceIndex: sourceIndex,
+    });
     await restoreText(database, backupTexts[choice % backupTexts.length]);
   } else if (kind === 'expireTokens') {
     backend.advanceTime(3600_000);
   } else if (kind === 'deliverDelayed') {
-    for (const sendRequest of world.delayedRequests.splice(0).reverse()) {
+    for (const sendRequest of simulation.delayedRequests.splice(0).reverse()) {
       await sendRequest();
     }
   } else if (kind === 'openJob') {
     await sync.downloadJob(...(await database.jobs.list()).map(({ id }) => id));
   } else {
-    const { expected } = world;
+    const { expected } = simulation;
     const deviceId = DEVICE_IDS[deviceIndex];
-    const serialNumber = ++world.stepCount;
+    const serialNumber = ++simulation.stepCount;
     await USER_ACTIONS[kind]({
       database,
       deviceId,
@@ -196,7 +199,7 @@ async function runStep(world, step) {
     });
   }
   if (step.isSyncedAtOnce) {
-    await runStep(world, { kind: 'synchronize', deviceIndex });
+    await runStep(simulation, { kind: 'synchronize', deviceIndex });
   }
 }
 
@@ -271,23 +274,23 @@ test(
   async () => {
     let conflictCount = 0;
     const property = fc.asyncProperty(historyArbitrary, async history => {
-      const world = await createWorld();
+      const simulation = await createSimulation();
       for (const step of history) {
-        await runStep(world, step);
+        await runStep(simulation, step);
       }
-      await synchronizeUntilIdle(world);
+      await synchronizeUntilIdle(simulation);
 
       const newDevice = await openSyncDevice({ apiClient: apiClients[0] });
       await newDevice.synchronize();
       const account = await readAccount(newDevice);
-      await expectNothingLost(account, world.expected, newDevice.database);
-      for (const { app } of world.devices) {
+      await expectNothingLost(account, simulation.expected, newDevice.database);
+      for (const { app } of simulation.devices) {
         expect(await readAccount(app)).toEqual(account);
         expect(app.sync.store.getState().unsentCount).toBe(0);
         conflictCount += app.sync.store.getState().conflicts.length;
       }
       await Promise.all(
-        [newDevice, ...world.devices].map(device => device.close()),
+        [newDevice, ...simulation.devices].map(device => device.close()),
       );
     });
     await fc.assert(property, {

@@ -27,7 +27,7 @@ export interface UnreliableDevice {
   /** The running instance of the app. A crash replaces it. */
   app: SyncDevice;
   isSyncing: boolean;
-  /** Runs one cycle in which request `n` meets `events[n]`. */
+  /** Runs one cycle that applies `events[n]` to request `n`. */
   synchronize(events: RequestEvent[]): Promise<void>;
   close(): Promise<void>;
 }
@@ -65,7 +65,7 @@ export async function openUnreliableDevice({
     if (event === 'loseRequest' || event === 'loseResponse' || hasCrashed) {
       throw networkError;
     }
-    // The app receives this response, but dies before it commits anything more.
+    // The app receives this response, but crashes before it commits anything more.
     hasCrashed = event === 'crash';
     return apiClient.sendRequest(request);
   }

@@ -93,13 +93,19 @@ function createActionFactory<T extends BaseRecord>(
   };
 }
 
-const withMachine = createActionFactory(({ database }) =>
+const createMachineAction = createActionFactory(({ database }) =>
   database.machines.list(),
 );
-const withField = createActionFactory(({ database }) => database.fields.list());
-const withPath = createActionFactory(({ database }) => database.paths.list());
-const withJob = createActionFactory(({ database }) => database.jobs.list());
-const withOwnRunningJob = createActionFactory<Job>(
+const createFieldAction = createActionFactory(({ database }) =>
+  database.fields.list(),
+);
+const createPathAction = createActionFactory(({ database }) =>
+  database.paths.list(),
+);
+const createJobAction = createActionFactory(({ database }) =>
+  database.jobs.list(),
+);
+const createRunningJobAction = createActionFactory<Job>(
   async ({ database, deviceId }) =>
     (await database.jobs.listUnfinished()).filter(
       job => job.deviceId === deviceId,
@@ -114,17 +120,17 @@ export const USER_ACTIONS = {
         ({ id }) => context.expected.machineIds.push(id),
         ignoreDuplicateName,
       ),
-  renameMachine: withMachine(({ database, serialNumber }, { id }) =>
+  renameMachine: createMachineAction(({ database, serialNumber }, { id }) =>
     database.machines
       .update(id, { name: MACHINE_NAMES[serialNumber % MACHINE_NAMES.length] })
       .catch(ignoreDuplicateName),
   ),
-  addPreset: withMachine(({ database, expected }, { id, presets }) => {
+  addPreset: createMachineAction(({ database, expected }, { id, presets }) => {
     const preset = buildWorkPreset();
     expected.presets.push({ id: preset.id, machineId: id });
     return database.machines.update(id, { presets: [...presets, preset] });
   }),
-  deleteMachine: withMachine(({ database, expected }, { id }) => {
+  deleteMachine: createMachineAction(({ database, expected }, { id }) => {
     expected.deletedIds.add(id);
     return database.machines.delete(id);
   }),
@@ -133,10 +139,10 @@ export const USER_ACTIONS = {
     const field = buildField({ boundary: buildGeometry(context) });
     expectGeometry(context, await context.database.fields.create(field));
   },
-  renameField: withField(({ database, serialNumber }, { id }) =>
+  renameField: createFieldAction(({ database, serialNumber }, { id }) =>
     database.fields.update(id, { name: `Field ${serialNumber}` }),
   ),
-  editBoundary: withField(async (context, field) => {
+  editBoundary: createFieldAction(async (context, field) => {
     const changes = { boundary: buildGeometry(context) };
     releaseGeometry(context, field);
     expectGeometry(
@@ -144,7 +150,7 @@ export const USER_ACTIONS = {
       await context.database.fields.update(field.id, changes),
     );
   }),
-  deleteField: withField(async (context, field) => {
+  deleteField: createFieldAction(async (context, field) => {
     const { database, expected } = context;
     for (const record of [
       field,
@@ -156,14 +162,14 @@ export const USER_ACTIONS = {
     await database.fields.delete(field.id);
   }),
 
-  addPath: withField(async (context, { id }) => {
+  addPath: createFieldAction(async (context, { id }) => {
     const path = buildPath({
       fieldId: id,
       sourcePoints: buildGeometry(context),
     });
     expectGeometry(context, await context.database.paths.create(path));
   }),
-  editPath: withPath(async (context, path) => {
+  editPath: createPathAction(async (context, path) => {
     const changes = { sourcePoints: buildGeometry(context) };
     releaseGeometry(context, path);
     expectGeometry(
@@ -172,7 +178,7 @@ export const USER_ACTIONS = {
     );
   }),
 
-  startJob: withPath(async (context, { id: pathId, fieldId }) => {
+  startJob: createPathAction(async (context, { id: pathId, fieldId }) => {
     const { database, deviceId, expected, serialNumber } = context;
     const snapshot = buildJobSnapshot();
     const job = buildJob({
@@ -192,11 +198,11 @@ export const USER_ACTIONS = {
       geometry: getGeometryKey(snapshot.field),
     });
   }),
-  recordPoints: withOwnRunningJob(({ database, expected }, { id }) => {
+  recordPoints: createRunningJobAction(({ database, expected }, { id }) => {
     expected.jobs.get(id)!.pointCount += 3;
     return recordTrackPoints(database, id, 3);
   }),
-  replanJob: withOwnRunningJob((context, { id }) => {
+  replanJob: createRunningJobAction((context, { id }) => {
     const field = {
       boundary: buildGeometry(context),
       obstacles: [],
@@ -208,14 +214,16 @@ export const USER_ACTIONS = {
       buildJobSnapshot({ field }),
     );
   }),
-  stopJob: withOwnRunningJob(({ database, expected }, { id, startedAt }) => {
-    expected.jobs.get(id)!.endedAt = startedAt;
-    return database.jobs.update(id, { state: 'stopped', endedAt: startedAt });
-  }),
-  editNote: withJob(({ database, serialNumber }, { id }) =>
+  stopJob: createRunningJobAction(
+    ({ database, expected }, { id, startedAt }) => {
+      expected.jobs.get(id)!.endedAt = startedAt;
+      return database.jobs.update(id, { state: 'stopped', endedAt: startedAt });
+    },
+  ),
+  editNote: createJobAction(({ database, serialNumber }, { id }) =>
     database.jobs.update(id, { note: `Note ${serialNumber}` }),
   ),
-  deleteJob: withJob(async ({ database, expected }, { id, state }) => {
+  deleteJob: createJobAction(async ({ database, expected }, { id, state }) => {
     if (state === 'stopped') {
       expected.deletedIds.add(id);
       await database.jobs.delete(id);

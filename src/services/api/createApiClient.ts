@@ -83,7 +83,7 @@ export function createApiClient({
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
     timeout: TOTAL_TIMEOUT_MS,
-    // A Wi-Fi login page arrives with status 200 and must not pass for an acknowledgement.
+    // A captive portal responds with status 200, which is no acknowledgement.
     transitional: { silentJSONParsing: false },
   });
   return {

@@ -62,7 +62,7 @@ export function createSqlStore(
 ): SqlStore {
   const queue = createTaskQueue();
   const events = new EventEmitter<SqlStoreEvents>();
-  let closing: Promise<void> | undefined;
+  let closePromise: Promise<void> | undefined;
 
   function select<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
     return connection.execute(sql, parameters) as Promise<Row[]>;
@@ -121,6 +121,6 @@ export function createSqlStore(
     runTransaction,
     commitStatement: (sql, parameters) =>
       runTransaction(transaction => transaction.addStatement(sql, parameters)),
-    close: () => (closing ??= queue.enqueue(() => connection.close())),
+    close: () => (closePromise ??= queue.enqueue(() => connection.close())),
   };
 }

@@ -28,7 +28,7 @@ const ALLOCATION_STATEMENTS = [
 
 /**
  * The reserve is a file of its own, opened on first use. Free pages inside the account's
- * database would not do: releasing or filling them needs room for its write-ahead log.
+ * database would not suffice: releasing or filling them needs room for its write-ahead log.
  */
 export function createStorageReserve(
   openDatabase: OpenDatabase,

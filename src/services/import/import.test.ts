@@ -101,7 +101,7 @@ test('refuses an oversized file without reading it', async () => {
 
 test('stops parsing when it is cancelled', async () => {
   const controller = new AbortController();
-  const reading = readImportFiles(
+  const pendingRead = readImportFiles(
     [createPickedFile('a.json', buildParcelGeoJson(10_000))],
     undefined,
     {
@@ -109,7 +109,7 @@ test('stops parsing when it is cancelled', async () => {
       onProgress: () => controller.abort(),
     },
   );
-  await expect(reading).rejects.toThrow(TaskAbortedError);
+  await expect(pendingRead).rejects.toThrow(TaskAbortedError);
 });
 
 test('offers the path of a past job after that path is deleted', async () => {

@@ -15,7 +15,7 @@ import {
 import { ImportError, locateError } from '../../domain/formats/ImportError';
 import type { RunTaskOptions } from '../../domain/tasks';
 import type { PickedFile } from '../../platform/ports/files';
-import { readChunks } from './readImportFiles';
+import { readFileChunks } from './readFileChunks';
 
 /** A job's line holds its snapshot and its track. */
 const MAX_LINE_LENGTH = 2 * MAX_RECORD_LENGTH;
@@ -42,7 +42,7 @@ export async function readBackupEntries(
 ): Promise<void> {
   const decoder = new StreamDecoder();
   let partialLine = '';
-  await readChunks(file, signal, async (chunk, offset) => {
+  await readFileChunks(file, signal, async (chunk, offset) => {
     const isLastChunk = offset + chunk.length >= file.sizeBytes;
     const lines = decoder.decode(chunk, { stream: !isLastChunk }).split('\n');
     lines[0] = partialLine + lines[0];

@@ -190,7 +190,7 @@ test.each([
   ['pull', () => tablet.synchronize()],
   ['upload', interleaveTabletCycle],
 ])(
-  'a restored tombstone deletes no live record that its %s meets',
+  'a restored tombstone deletes no live record during the %s',
   async (_step, uploadLiveRecord) => {
     const database = await openTestDatabase();
     await startJob(database, 0);

@@ -9,7 +9,7 @@ import {
 } from './uploadJobsConcurrently';
 import { uploadRecord } from './uploadRecord';
 
-/** A cycle gives up after this many uploads have failed for a transient cause. */
+/** A cycle aborts after this many uploads have failed for a transient cause. */
 const MAX_POSTPONED_COUNT = 10;
 
 /** Sets refused entries aside, and appends the errors of postponed ones to `transientErrors`. */

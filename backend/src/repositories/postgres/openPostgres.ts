@@ -10,7 +10,7 @@ import { createRecordRepository } from './recordRepository';
 import { createSessionRepository } from './sessionRepository';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-/** Releases the row locks of an instance that freezes or is cut off in a transaction. */
+/** Releases the row locks of an instance that hangs or disconnects in a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export interface PostgresStorage {

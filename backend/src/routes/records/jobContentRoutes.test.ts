@@ -21,20 +21,23 @@ function packPoints(start, end, firstSequenceNumber = start) {
 }
 
 describeBackends('job content routes', backend => {
-  let send;
+  let sendRequest;
   let path;
 
   beforeAll(async () => {
-    send = (await backend.registerAccount()).sendRequest;
+    sendRequest = (await backend.registerAccount()).sendRequest;
   });
   beforeEach(async () => {
-    path = `/jobs/${(await postFarmRecords(send)).jobs.id}`;
-    await send('PUT', `${path}/snapshot`, { revision: 2, snapshot });
-    await send('POST', `${path}/track`, packPoints(0, 10));
+    path = `/jobs/${(await postFarmRecords(sendRequest)).jobs.id}`;
+    await sendRequest('PUT', `${path}/snapshot`, { revision: 2, snapshot });
+    await sendRequest('POST', `${path}/track`, packPoints(0, 10));
   });
 
   async function listChunkRanges(from = 0) {
-    const { rawPayload } = await send('GET', `${path}/track?from=${from}`);
+    const { rawPayload } = await sendRequest(
+      'GET',
+      `${path}/track?from=${from}`,
+    );
     return unpackTrackChunks(rawPayload).map(chunk => [
       chunk.firstSequenceNumber,
       chunk.pointCount,
@@ -42,9 +45,9 @@ describeBackends('job content routes', backend => {
   }
 
   test('repeated and overlapping uploads store each point once', async () => {
-    await send('POST', `${path}/track`, packPoints(0, 10));
+    await sendRequest('POST', `${path}/track`, packPoints(0, 10));
     const responses = await Promise.all(
-      [1, 2].map(() => send('POST', `${path}/track`, packPoints(5, 30))),
+      [1, 2].map(() => sendRequest('POST', `${path}/track`, packPoints(5, 30))),
     );
     expect(responses.map(response => response.json().pointCount)).toEqual([
       30, 30,
@@ -53,20 +56,20 @@ describeBackends('job content routes', backend => {
       [0, 10],
       [10, 20],
     ]);
-    expect((await send('GET', `${path}/track?from=12`)).rawPayload).toEqual(
-      Buffer.from(packPoints(10, 30)),
-    );
+    expect(
+      (await sendRequest('GET', `${path}/track?from=12`)).rawPayload,
+    ).toEqual(Buffer.from(packPoints(10, 30)));
     expect(await listChunkRanges(30)).toEqual([]);
   });
 
   test('an upload that leaves a gap or changes a stored point gets 409', async () => {
     expectRefusal(
-      await send('POST', `${path}/track`, packPoints(11, 20)),
+      await sendRequest('POST', `${path}/track`, packPoints(11, 20)),
       409,
       'track_gap',
     );
     expectRefusal(
-      await send('POST', `${path}/track`, packPoints(1, 20, 0)),
+      await sendRequest('POST', `${path}/track`, packPoints(1, 20, 0)),
       409,
       'track_conflict',
     );
@@ -74,27 +77,33 @@ describeBackends('job content routes', backend => {
   });
 
   test('only a later revision replaces a snapshot', async () => {
-    const replanned = {
+    const replannedSnapshot = {
       ...snapshot,
       route: { ...snapshot.route, segments: [] },
     };
-    await send('PUT', `${path}/snapshot`, { revision: 1, snapshot: replanned });
-    expect((await send('GET', `${path}/snapshot`)).json()).toEqual({
+    await sendRequest('PUT', `${path}/snapshot`, {
+      revision: 1,
+      snapshot: replannedSnapshot,
+    });
+    expect((await sendRequest('GET', `${path}/snapshot`)).json()).toEqual({
       revision: 2,
       snapshot,
     });
-    await send('PUT', `${path}/snapshot`, { revision: 3, snapshot: replanned });
-    expect((await send('GET', `${path}/snapshot`)).json().snapshot).toEqual(
-      replanned,
-    );
+    await sendRequest('PUT', `${path}/snapshot`, {
+      revision: 3,
+      snapshot: replannedSnapshot,
+    });
+    expect(
+      (await sendRequest('GET', `${path}/snapshot`)).json().snapshot,
+    ).toEqual(replannedSnapshot);
   });
 
   test('a deleted job has no content, and takes none', async () => {
-    await send('DELETE', path);
-    await send('POST', `${path}/track`, packPoints(0, 10));
+    await sendRequest('DELETE', path);
+    await sendRequest('POST', `${path}/track`, packPoints(0, 10));
     expect(await listChunkRanges()).toEqual([]);
     expectRefusal(
-      await send('GET', `${path}/snapshot`),
+      await sendRequest('GET', `${path}/snapshot`),
       404,
       'snapshot_not_found',
     );
@@ -115,7 +124,7 @@ describeBackends('job content routes', backend => {
         'invalid_token',
       );
     }
-    expect((await send('GET', path)).json()).toMatchObject({
+    expect((await sendRequest('GET', path)).json()).toMatchObject({
       snapshotRevision: 2,
       pointCount: 10,
     });
@@ -123,7 +132,7 @@ describeBackends('job content routes', backend => {
 
   test('a job with the same id in another account, as after a restore, shares no content', async () => {
     const { sendRequest: sendAsOther } = await backend.registerAccount();
-    const { id } = (await send('GET', path)).json().record;
+    const { id } = (await sendRequest('GET', path)).json().record;
     const { jobs: job } = await postFarmRecords(sendAsOther);
     await sendAsOther('POST', '/jobs', { record: { ...job, id } });
     expectRefusal(
@@ -135,12 +144,14 @@ describeBackends('job content routes', backend => {
 
     await sendAsOther('DELETE', path);
     expect(await listChunkRanges()).toEqual([[0, 10]]);
-    expect((await send('GET', `${path}/snapshot`)).json().revision).toBe(2);
+    expect((await sendRequest('GET', `${path}/snapshot`)).json().revision).toBe(
+      2,
+    );
   });
 
   test("a content page holds only the caller's jobs, and needs a known cursor", async () => {
     const body = { jobIds: [path.split('/')[2]] };
-    expect((await send('POST', '/jobs/content', body)).json()).toEqual([
+    expect((await sendRequest('POST', '/jobs/content', body)).json()).toEqual([
       {
         snapshot: { revision: 2, snapshot },
         track: Buffer.from(packPoints(0, 10)).toString('base64'),
@@ -151,7 +162,11 @@ describeBackends('job content routes', backend => {
       (await other.sendRequest('POST', '/jobs/content', body)).json(),
     ).toEqual([{ track: '' }]);
     expectRefusal(
-      await send('POST', '/jobs/content?cursor=1.0000000000000000', body),
+      await sendRequest(
+        'POST',
+        '/jobs/content?cursor=1.0000000000000000',
+        body,
+      ),
       410,
       'unknown_cursor',
     );
@@ -170,27 +185,27 @@ describeBackends('job content routes', backend => {
       ['lat must be', packTrackChunks(outOfRange)],
     ]) {
       expectRefusal(
-        await send('POST', `${path}/track`, body),
+        await sendRequest('POST', `${path}/track`, body),
         400,
         'invalid_request',
         cause,
       );
     }
     expectRefusal(
-      await send('GET', `${path}/track?from=x`),
+      await sendRequest('GET', `${path}/track?from=x`),
       400,
       'invalid_request',
       'from',
     );
     expectRefusal(
-      await send('GET', '/jobs/1/snapshot'),
+      await sendRequest('GET', '/jobs/1/snapshot'),
       400,
       'invalid_request',
       'params/id',
     );
     const body = { revision: 3, snapshot: { ...snapshot, route: null } };
     expectRefusal(
-      await send('PUT', `${path}/snapshot`, body),
+      await sendRequest('PUT', `${path}/snapshot`, body),
       400,
       'invalid_request',
       'route',

@@ -16,6 +16,7 @@ import {
   saveSnapshot,
 } from '../../services/records/jobContentService';
 import {
+  createAccountScope,
   createRecordScope,
   GEOMETRY_BODY_LIMIT_BYTES,
   RECORD_ADDRESS_SCHEMAS,
@@ -54,10 +55,10 @@ export const jobContentRoutes: FastifyPluginAsyncZod<ResourceOptions> = async (
         response: { 200: contentPageSchema },
       },
     },
-    ({ accountId, query, body }) =>
+    request =>
       readContentPage(
-        { repository: options.repository, accountId, cursor: query.cursor },
-        body.jobIds,
+        createAccountScope(options, request),
+        request.body.jobIds,
       ),
   );
 

@@ -12,18 +12,18 @@ import {
 import { postFarmRecords } from '../../../../dev/testing/recordRequests';
 
 describeBackends('record routes', backend => {
-  let send;
-  let sendAsOther;
+  let sendRequest;
+  let sendAsOtherAccount;
   let records;
 
   beforeAll(async () => {
-    send = (await backend.registerAccount()).sendRequest;
-    sendAsOther = (await backend.registerAccount()).sendRequest;
-    records = await postFarmRecords(send);
+    sendRequest = (await backend.registerAccount()).sendRequest;
+    sendAsOtherAccount = (await backend.registerAccount()).sendRequest;
+    records = await postFarmRecords(sendRequest);
   });
 
   async function postRecord(resource, record) {
-    await send('POST', `/${resource}`, { record });
+    await sendRequest('POST', `/${resource}`, { record });
     return `/${resource}/${record.id}`;
   }
 
@@ -41,21 +41,26 @@ describeBackends('record routes', backend => {
         [attribute]: 'New',
       };
       const path = `/${resource}/${record.id}`;
-      const created = (await send('POST', `/${resource}`, { record })).json();
-      expect((await send('GET', path)).json().record).toEqual(record);
-      await send('PUT', path, edit);
-      await send('PUT', path, edit);
-      await send('POST', `/${resource}`, { record });
-      expect((await send('GET', path)).json()).toMatchObject({
+      const created = (
+        await sendRequest('POST', `/${resource}`, { record })
+      ).json();
+      expect((await sendRequest('GET', path)).json().record).toEqual(record);
+      await sendRequest('PUT', path, edit);
+      await sendRequest('PUT', path, edit);
+      await sendRequest('POST', `/${resource}`, { record });
+      expect((await sendRequest('GET', path)).json()).toMatchObject({
         version: created.version + 1,
         record: { ...record, ...edit.changes },
       });
 
-      await send('DELETE', path);
-      await send('DELETE', path);
-      await send('POST', `/${resource}`, { record, vectors: { id: { b: 1 } } });
+      await sendRequest('DELETE', path);
+      await sendRequest('DELETE', path);
+      await sendRequest('POST', `/${resource}`, {
+        record,
+        vectors: { id: { b: 1 } },
+      });
       const page = (
-        await send('GET', `/${resource}?since=${created.version}`)
+        await sendRequest('GET', `/${resource}?since=${created.version}`)
       ).json();
       expect(page.changes).toMatchObject([
         {
@@ -68,12 +73,12 @@ describeBackends('record routes', backend => {
     test("another account's token can neither read nor change a record", async () => {
       const record = records[resource];
       const path = `/${resource}/${record.id}`;
-      expect((await sendAsOther('GET', `/${resource}`)).body).not.toContain(
-        record.id,
-      );
+      expect(
+        (await sendAsOtherAccount('GET', `/${resource}`)).body,
+      ).not.toContain(record.id);
       for (const [method, body] of [['GET'], ['PUT', edit], ['DELETE']]) {
         expectRefusal(
-          await sendAsOther(method, path, body),
+          await sendAsOtherAccount(method, path, body),
           404,
           'record_not_found',
         );
@@ -95,7 +100,7 @@ describeBackends('record routes', backend => {
         record: { ...record, ...edit.changes },
         vectors: edit.vectors,
       });
-      expect((await send('GET', path)).json().record).toEqual(record);
+      expect((await sendRequest('GET', path)).json().record).toEqual(record);
     });
 
     test('malformed input gets a 400 that names the cause', async () => {
@@ -125,7 +130,12 @@ describeBackends('record routes', backend => {
         ['changes.id', 'PUT', path, { ...edit, changes: { id: randomUUID() } }],
         ['vectors', 'PUT', path, { changes: edit.changes }],
       ]) {
-        expectRefusal(await send(...request), 400, 'invalid_request', cause);
+        expectRefusal(
+          await sendRequest(...request),
+          400,
+          'invalid_request',
+          cause,
+        );
       }
     });
   });
@@ -138,18 +148,18 @@ describeBackends('record routes', backend => {
   ])(
     "%s cannot refer to another account's record by %s",
     async (resource, name) => {
-      const ownRecord = (await postFarmRecords(sendAsOther))[resource];
+      const ownRecord = (await postFarmRecords(sendAsOtherAccount))[resource];
       const changes = { [name]: records[resource][name] };
       const record = { ...ownRecord, ...changes, id: randomUUID() };
       expectRefusal(
-        await sendAsOther('POST', `/${resource}`, { record }),
+        await sendAsOtherAccount('POST', `/${resource}`, { record }),
         422,
         'unknown_reference',
         name,
       );
       const body = { changes, vectors: { [name]: { a: 1 } } };
       expectRefusal(
-        await sendAsOther('PUT', `/${resource}/${ownRecord.id}`, body),
+        await sendAsOtherAccount('PUT', `/${resource}/${ownRecord.id}`, body),
         422,
         'unknown_reference',
         name,
@@ -164,30 +174,34 @@ describeBackends('record routes', backend => {
     );
     const record = buildMachine({ name: ' ＫＵＢＯＴＡ ガ ' });
     expectRefusal(
-      await send('POST', '/machines', { record }),
+      await sendRequest('POST', '/machines', { record }),
       409,
       'duplicate_name',
     );
-    const rename = {
+    const renameBody = {
       changes: { name: record.name },
       vectors: { name: { a: 1 } },
     };
     expectRefusal(
-      await send('PUT', `/machines/${records.machines.id}`, rename),
+      await sendRequest('PUT', `/machines/${records.machines.id}`, renameBody),
       409,
       'duplicate_name',
     );
     expect(
-      (await sendAsOther('POST', '/machines', { record })).statusCode,
+      (await sendAsOtherAccount('POST', '/machines', { record })).statusCode,
     ).toBe(200);
-    await send('DELETE', holderPath);
-    expect((await send('POST', '/machines', { record })).statusCode).toBe(200);
+    await sendRequest('DELETE', holderPath);
+    expect(
+      (await sendRequest('POST', '/machines', { record })).statusCode,
+    ).toBe(200);
   });
 
   test('of simultaneous requests for one name, exactly one succeeds', async () => {
     const responses = await Promise.all(
       [1, 2, 3, 4].map(() =>
-        send('POST', '/machines', { record: buildMachine({ name: 'Iseki' }) }),
+        sendRequest('POST', '/machines', {
+          record: buildMachine({ name: 'Iseki' }),
+        }),
       ),
     );
     expect(responses.map(response => response.statusCode).sort()).toEqual([
@@ -197,39 +211,47 @@ describeBackends('record routes', backend => {
 
   test('the later of concurrent edits wins, a late duplicate loses, and geometry conflicts', async () => {
     const path = await postRecord('fields', buildField());
-    const rename = (name, vector) =>
-      send('PUT', path, { changes: { name }, vectors: { name: vector } });
-    await rename('First', { a: 1 });
-    await rename('Second', { b: 1 });
-    expect((await rename('First', { a: 1 })).json().record.name).toBe('Second');
+    const updateName = (name, vector) =>
+      sendRequest('PUT', path, {
+        changes: { name },
+        vectors: { name: vector },
+      });
+    await updateName('First', { a: 1 });
+    await updateName('Second', { b: 1 });
+    expect((await updateName('First', { a: 1 })).json().record.name).toBe(
+      'Second',
+    );
 
-    const reshape = (eastM, geometry) =>
-      send('PUT', path, {
+    const updateBoundary = (eastM, geometry) =>
+      sendRequest('PUT', path, {
         changes: { boundary: buildRectangle(eastM, 50) },
         vectors: { geometry },
       });
-    await reshape(10, { a: 1 });
-    expectRefusal(await reshape(20, { b: 1 }), 409, 'geometry_conflict');
-    await reshape(30, { a: 1, b: 2 });
-    expect((await send('GET', path)).json().record.boundary).toEqual(
+    await updateBoundary(10, { a: 1 });
+    expectRefusal(await updateBoundary(20, { b: 1 }), 409, 'geometry_conflict');
+    await updateBoundary(30, { a: 1, b: 2 });
+    expect((await sendRequest('GET', path)).json().record.boundary).toEqual(
       buildRectangle(30, 50),
     );
   });
 
   test('pages return each of simultaneous writes once, within a count and a size', async () => {
-    const { sendRequest } = await backend.registerAccount();
+    const account = await backend.registerAccount();
     const fields = Array.from({ length: 5 }, () => buildField());
     await Promise.all(
-      fields.map(record => sendRequest('POST', '/fields', { record })),
+      fields.map(record => account.sendRequest('POST', '/fields', { record })),
     );
     const boundary = Array(20_000).fill(buildRectangle(1, 1)[2]);
     for (const record of [{ ...buildField(), boundary }, buildField()]) {
-      await sendRequest('POST', '/fields', { record });
+      await account.sendRequest('POST', '/fields', { record });
     }
     const pages = [];
     for (let page = { nextSince: 0, hasMore: true }; page.hasMore; ) {
       page = (
-        await sendRequest('GET', `/fields?limit=4&since=${page.nextSince}`)
+        await account.sendRequest(
+          'GET',
+          `/fields?limit=4&since=${page.nextSince}`,
+        )
       ).json();
       pages.push(page.changes.map(change => change.version));
     }
@@ -237,24 +259,24 @@ describeBackends('record routes', backend => {
   });
 
   test('a cursor that is not in the write log gets 410', async () => {
-    const { cursor } = (await send('GET', '/fields')).json();
+    const { cursor } = (await sendRequest('GET', '/fields')).json();
     await postRecord('fields', buildField());
-    expect((await send('GET', `/fields?cursor=${cursor}`)).statusCode).toBe(
-      200,
-    );
+    expect(
+      (await sendRequest('GET', `/fields?cursor=${cursor}`)).statusCode,
+    ).toBe(200);
     expectRefusal(
-      await sendAsOther('GET', `/fields?cursor=${cursor}`),
+      await sendAsOtherAccount('GET', `/fields?cursor=${cursor}`),
       410,
       'unknown_cursor',
     );
     const path = `/fields/${records.fields.id}?cursor=1.0123456789abcdef`;
-    expectRefusal(await send('DELETE', path), 410, 'unknown_cursor');
+    expectRefusal(await sendRequest('DELETE', path), 410, 'unknown_cursor');
   });
 
   test('a body past its limit gets 413 with the limit', async () => {
     const record = buildMachine({ name: 'a'.repeat(2 ** 21) });
     expectRefusal(
-      await send('POST', '/machines', { record }),
+      await sendRequest('POST', '/machines', { record }),
       413,
       'body_too_large',
       '2097152',

@@ -18,6 +18,7 @@ import {
   updateRecord,
 } from '../../services/records/recordService';
 import {
+  createAccountScope,
   createRecordScope,
   GEOMETRY_BODY_LIMIT_BYTES,
   RECORD_ADDRESS_SCHEMAS,
@@ -40,7 +41,7 @@ export const resourceRoutes: FastifyPluginAsyncZod<ResourceOptions> = async (
   server,
   options,
 ) => {
-  const { repository, resource } = options;
+  const { resource } = options;
   const recordSchema = RECORD_SCHEMAS[resource];
   const tags = [resource];
   const response = { 200: recordResponseSchema };
@@ -62,11 +63,11 @@ export const resourceRoutes: FastifyPluginAsyncZod<ResourceOptions> = async (
         response: { 200: pageSchema },
       },
     },
-    ({ accountId, query }) =>
+    request =>
       listChanges(
-        { repository, accountId, cursor: query.cursor },
+        createAccountScope(options, request),
         resource,
-        query,
+        request.query,
       ),
   );
 

@@ -5,7 +5,10 @@ import {
 } from '@furrowline/contracts';
 import { z } from 'zod';
 import type { RecordRepository } from '../../repositories/RecordRepository';
-import type { RecordScope } from '../../services/records/recordAccess';
+import type {
+  AccountScope,
+  RecordScope,
+} from '../../services/records/recordAccess';
 
 /** Holds a record of `MAX_RECORD_LENGTH` with its version vectors. */
 export const GEOMETRY_BODY_LIMIT_BYTES = 64 * 1024 * 1024;
@@ -22,11 +25,26 @@ export interface ResourceOptions {
   resource: Resource;
 }
 
+interface ScopedRequest {
+  accountId: string;
+  query: { cursor?: string };
+}
+
+export function createAccountScope(
+  { repository }: ResourceOptions,
+  { accountId, query }: ScopedRequest,
+): AccountScope {
+  return { repository, accountId, cursor: query.cursor };
+}
+
 export function createRecordScope(
-  { repository, resource }: ResourceOptions,
-  request: { accountId: string; query: { cursor?: string } },
+  options: ResourceOptions,
+  request: ScopedRequest,
   id: string,
 ): RecordScope {
-  const { accountId, query } = request;
-  return { repository, resource, accountId, cursor: query.cursor, id };
+  return {
+    ...createAccountScope(options, request),
+    resource: options.resource,
+    id,
+  };
 }

@@ -56,9 +56,12 @@ describeWithPostgres('two instances on one database', () => {
     let uploadCount = 0;
     function sendRequest(request) {
       const client = clients[uploadCount < 2 ? 0 : 1];
-      const send = () => client.sendRequest({ ...request, accessToken });
+      const sendToInstance = () =>
+        client.sendRequest({ ...request, accessToken });
       const isUpload = request.body instanceof Uint8Array;
-      return isUpload && ++uploadCount === 2 ? killDuringRequest(send) : send();
+      return isUpload && ++uploadCount === 2
+        ? killDuringRequest(sendToInstance)
+        : sendToInstance();
     }
     const tablet = await openSyncDevice({ apiClient: { sendRequest } });
     const phone = await openSyncDevice({ apiClient: { sendRequest } });

@@ -11,15 +11,15 @@ import {
 } from './chunkTransfer';
 import { decodeTrackChunk, encodeTrackChunks } from './trackChunk';
 
-const scaledInteger = (limit, scale) =>
+const createScaledArbitrary = (limit, scale) =>
   fc
     .integer({ min: -limit * scale, max: limit * scale })
     .map(value => value / scale);
 const pointArbitrary = fc.record({
-  lat: scaledInteger(90, 1e8),
-  lon: scaledInteger(180, 1e8),
+  lat: createScaledArbitrary(90, 1e8),
+  lon: createScaledArbitrary(180, 1e8),
   t: fc.integer({ min: 0, max: Date.UTC(9999, 0) }),
-  crossTrackCm: scaledInteger(1e10, 10),
+  crossTrackCm: createScaledArbitrary(1e10, 10),
   passNumber: fc.constantFrom(0, 1, 0xffffffff),
   flags: fc.constantFrom(2, 255),
 });

@@ -17,7 +17,7 @@ export interface RecordKey {
   id: string;
 }
 
-/** What the backend held of a record when this device last heard of it. */
+/** What the backend held of a record when this device last received it. */
 export interface RemoteState extends ContentState {
   vectors: RecordVectors;
   isDeleted: boolean;
@@ -52,7 +52,7 @@ export interface ReplicaStatus {
 }
 
 export interface Replica {
-  /** Returns the cursor of the latest backend write that this device has heard of. */
+  /** Returns the cursor of the latest backend write that this device has received. */
   getCursor(): Promise<string | null>;
   /** Returns the version up to which every change of `resource` has been applied. */
   getPulledVersion(resource: Resource): Promise<number>;
