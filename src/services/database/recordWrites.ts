@@ -63,7 +63,7 @@ export function insertRecords<R extends Resource>(
       id: input.id ?? generateUuid(),
     }),
   );
-  const vectors = transaction.stampEdit({}, ['id']);
+  const vectors = transaction.stampCreation();
   insertRows(
     transaction,
     resource,
@@ -109,7 +109,7 @@ export function updateRecord<R extends Resource>(
     replaceRecord(transaction, resource, {
       // Keeps attributes that a later version of the app added on another device.
       record: { ...local.record, ...record },
-      vectors: transaction.stampEdit(local.vectors, groups),
+      vectors: transaction.stampEdit(id, local.vectors, groups),
     });
   }
   return record;

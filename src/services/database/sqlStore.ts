@@ -25,13 +25,19 @@ export interface Transaction extends SqlReader {
   writtenValues: SqlStoreEvents['valueWrite'][];
   /** Set by a task that changes how data is stored, but not what a reader sees. */
   isSilent: boolean;
-  /** Emits `localEdit` after the commit. `stampEdit` sets it. */
+  /** Emits `localEdit` after the commit. `stampCreation` and `stampEdit` set it. */
   hasLocalEdit: boolean;
   addStatement(sql: string, parameters?: SqlValue[]): void;
   /** Notifies the subscribers of `resource` after the commit. */
   markChanged(resource: Resource, id: string): void;
+  /** Returns the vectors of a record that this device creates. */
+  stampCreation(): RecordVectors;
   /** Returns `vectors` after an edit of `groups` on this device. */
-  stampEdit(vectors: RecordVectors, groups: string[]): RecordVectors;
+  stampEdit(
+    recordId: string,
+    vectors: RecordVectors,
+    groups: string[],
+  ): RecordVectors;
 }
 
 export type LocalEditKind = 'record' | 'trackPoint';
@@ -87,9 +93,17 @@ export function createSqlStore(
         const ids = changedIds.get(resource) ?? new Set();
         changedIds.set(resource, ids.add(id));
       },
-      stampEdit(vectors, groups) {
+      stampCreation() {
         transaction.hasLocalEdit = true;
-        return advanceVectors(vectors, groups, replicaId, timeMs);
+        return advanceVectors({}, ['id'], replicaId, timeMs);
+      },
+      stampEdit(recordId, vectors, groups) {
+        transaction.hasLocalEdit = true;
+        // A restored record lacks this replica's earlier counters, so it counts under an id of its own.
+        const counterId = vectors.id
+          ? replicaId
+          : replicaId + recordId.slice(0, 8);
+        return advanceVectors(vectors, groups, counterId, timeMs);
       },
     };
     const result = await task(transaction);

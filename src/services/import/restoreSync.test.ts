@@ -216,3 +216,18 @@ test('edits after a restore survive the first upload of the original', async () 
     expect(await database.fields.list()).toMatchObject([changes]);
   }
 });
+
+test('an edit of a restored conflict copy survives when the clock has not advanced', async () => {
+  const saveBoundary = ({ database }, id, widthM) =>
+    database.fields.update(id, { boundary: buildRectangle(widthM, 9) });
+  await insertParents(tablet.database);
+  await synchronizeInOrder(tablet, phone);
+  await saveBoundary(tablet, ids.fieldId, 5);
+  await saveBoundary(phone, ids.fieldId, 6);
+  await synchronizeInOrder(tablet, phone);
+  await restoreText(tablet.database, (await exportText(phone.database)).text);
+  const [{ id }] = phone.sync.store.getState().conflicts;
+  const editedCopy = await saveBoundary(tablet, id, 7);
+  await synchronizeInOrder(tablet, phone);
+  expect(await phone.database.fields.get(id)).toEqual(editedCopy);
+});

@@ -66,9 +66,11 @@ async function mergeRemoteRecord(
       getGroupVector(vectors, PROGRESS_GROUP),
       getGroupVector(remote.vectors, PROGRESS_GROUP),
     );
-    vectors = transaction.stampEdit({ ...vectors, [PROGRESS_GROUP]: vector }, [
-      PROGRESS_GROUP,
-    ]);
+    vectors = transaction.stampEdit(
+      record.id,
+      { ...vectors, [PROGRESS_GROUP]: vector },
+      [PROGRESS_GROUP],
+    );
   }
   return mergeRecord(
     resource,

@@ -109,7 +109,7 @@ export async function resolveNameConflict(
   // The real name becomes a later edit than the interim one, so it follows in any case.
   replaceRecord(transaction, resource as Resource, {
     record,
-    vectors: transaction.stampEdit(vectors, ['name']),
+    vectors: transaction.stampEdit(id, vectors, ['name']),
   });
   const interimName = appendSuffix(originalName, id.slice(0, 8));
   return { ...local, record: { ...record, name: interimName } };
