@@ -82,14 +82,31 @@ test('a database from a later version is told apart from other failures', async 
   expect(session.store.getState().status).toBe('appOutdated');
 });
 
-test('an expired session ends only after the job pauses and its points are stored', () => {
+test('an expired session ends only after the operator pauses and the points are stored', () => {
   const auth = createAuth('a');
   const store = createStore(() => ({ state: 'running' }));
   signOutWhenExpired(auth, { store });
   auth.store.setState({ isSessionExpired: true });
-  store.setState({ state: 'paused', isStorageFailing: true });
+  store.setState({ state: 'paused', pauseCause: 'endOfPass' });
+  store.setState({ state: 'interrupted', pauseCause: 'linkLost' });
+  store.setState({
+    state: 'paused',
+    pauseCause: 'operator',
+    isStorageFailing: true,
+  });
   expect(auth.signOut).not.toHaveBeenCalled();
   store.setState({ isStorageFailing: false });
   store.setState({ state: 'stopped' });
+  expect(auth.signOut).toHaveBeenCalledTimes(1);
+});
+
+test('a job that was already interrupted does not defer the end of a session', () => {
+  const auth = createAuth('a');
+  const store = createStore(() => ({
+    state: 'interrupted',
+    pauseCause: 'linkLost',
+  }));
+  signOutWhenExpired(auth, { store });
+  auth.store.setState({ isSessionExpired: true });
   expect(auth.signOut).toHaveBeenCalledTimes(1);
 });

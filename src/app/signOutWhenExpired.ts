@@ -15,11 +15,15 @@ function isJobBusy(job: JobControllerState): boolean {
   );
 }
 
-/** Returns to sign-in after the backend refuses the session, as soon as no job is running. */
+/**
+ * Returns to sign-in after the backend refuses the session. A running job defers
+ * that through its faults and manual turns, during which the machine may be moving.
+ */
 export function signOutWhenExpired(
   auth: Pick<AuthService, 'store' | 'signOut'>,
   jobController: Pick<JobController, 'store'>,
 ): Unsubscribe {
+  let isDeferred = false;
   const subscriptions = [
     auth.store.subscribe(checkSession),
     jobController.store.subscribe(checkSession),
@@ -30,10 +34,14 @@ export function signOutWhenExpired(
   }
 
   function checkSession(): void {
-    if (
-      auth.store.getState().isSessionExpired &&
-      !isJobBusy(jobController.store.getState())
-    ) {
+    if (!auth.store.getState().isSessionExpired) {
+      return;
+    }
+    const job = jobController.store.getState();
+    const isPauseUnrequested =
+      !!job.pauseCause && job.pauseCause !== 'operator';
+    isDeferred = isJobBusy(job) || (isDeferred && isPauseUnrequested);
+    if (!isDeferred) {
       unsubscribe();
       void auth.signOut();
     }
