@@ -146,7 +146,7 @@ export class JobFixture {
       t,
       terminal: this.service,
       batteryMonitor: createBatteryMonitor({ ...ports, t }),
-      downloadJob: async () => {},
+      downloadJobs: async () => {},
     });
     await this.controller.restoreJob();
   }

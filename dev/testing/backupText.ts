@@ -9,12 +9,12 @@ import { createPickedFile } from './pickedFile';
 
 export async function exportText(
   database: AccountDatabase,
-  downloadJob = async (): Promise<void> => {},
+  downloadJobs = async (): Promise<void> => {},
   signal?: AbortSignal,
 ): Promise<BackupResult & { text: string }> {
   let text = '';
   const result = await writeBackup(
-    { database, sync: { downloadJob } },
+    { database, sync: { downloadJobs } },
     {
       createdAt: '2026-05-01T00:00:00.000Z',
       signal,

@@ -78,7 +78,7 @@ export async function openAccount(
       createJobController({
         ...platform,
         ...services,
-        downloadJob: sync.downloadJob,
+        downloadJobs: sync.downloadJobs,
         t,
       }),
     );

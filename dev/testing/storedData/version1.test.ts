@@ -100,7 +100,7 @@ async function transferSampleRecords(backend, accessToken) {
   await sampleDevice.synchronize();
   await newDevice.synchronize();
   for (const { id } of await newDevice.database.jobs.list()) {
-    await newDevice.sync.downloadJob(id);
+    await newDevice.sync.downloadJobs(id);
   }
   expect(sampleDevice.sync.store.getState().unsentCount).toBe(0);
   return readRecords(newDevice.database);

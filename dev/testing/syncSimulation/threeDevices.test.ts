@@ -185,7 +185,9 @@ async function runStep(simulation, step) {
       await sendRequest();
     }
   } else if (kind === 'openJob') {
-    await sync.downloadJob(...(await database.jobs.list()).map(({ id }) => id));
+    await sync.downloadJobs(
+      ...(await database.jobs.list()).map(({ id }) => id),
+    );
   } else {
     const { expected } = simulation;
     const deviceId = DEVICE_IDS[deviceIndex];
@@ -222,7 +224,7 @@ async function readAccount({ database, sync }) {
     account[resource] = records.sort((a, b) => a.id.localeCompare(b.id));
   }
   for (const job of account.jobs) {
-    await sync.downloadJob(job.id);
+    await sync.downloadJobs(job.id);
     job.geometry = getGeometryKey(
       (await database.jobs.getSnapshot(job.id)).field,
     );

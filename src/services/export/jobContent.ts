@@ -5,7 +5,7 @@ import type { SyncService } from '../sync/SyncService';
 
 export interface JobSource {
   database: AccountDatabase;
-  sync: Pick<SyncService, 'downloadJob'>;
+  sync: Pick<SyncService, 'downloadJobs'>;
 }
 
 interface JobContent {
@@ -21,7 +21,7 @@ export async function tryDownloadJob(
   ...jobIds: string[]
 ): Promise<boolean> {
   try {
-    await sync.downloadJob(...jobIds);
+    await sync.downloadJobs(...jobIds);
     return true;
   } catch (error) {
     if (!(error instanceof ApiError)) {

@@ -22,7 +22,7 @@ const ATTEMPTS_PER_BATCH = 2;
 /** Failures in a row. Bounds the wait for an unreachable backend, where each can take a whole timeout. */
 export const MAX_FAILED_DOWNLOAD_COUNT = ATTEMPTS_PER_BATCH + 1;
 const NO_DOWNLOADS: JobSource['sync'] = {
-  downloadJob: () => Promise.resolve(),
+  downloadJobs: () => Promise.resolve(),
 };
 
 export interface BackupOptions extends RunTaskOptions {

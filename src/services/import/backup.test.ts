@@ -167,13 +167,13 @@ test('keeps and counts a job whose track is incomplete', async () => {
 test('an export stops downloading from an unreachable backend, and keeps every local job', async () => {
   const jobCount = 3 * MAX_FAILED_DOWNLOAD_COUNT;
   const { database } = await createAccount({ jobCount, pointCount: 2 });
-  const downloadJob = jest.fn(() =>
+  const downloadJobs = jest.fn(() =>
     Promise.reject(new ApiError({ code: 'network', message: 'Timeout' })),
   );
-  expect(await exportText(database, downloadJob)).toEqual(
+  expect(await exportText(database, downloadJobs)).toEqual(
     await exportText(database),
   );
-  expect(downloadJob).toHaveBeenCalledTimes(MAX_FAILED_DOWNLOAD_COUNT);
+  expect(downloadJobs).toHaveBeenCalledTimes(MAX_FAILED_DOWNLOAD_COUNT);
 });
 
 test('an export downloads every job over a link that drops every other request', async () => {
@@ -192,9 +192,9 @@ test('an export downloads every job over a link that drops every other request',
 test('cancelling an export does not wait for a pending download', async () => {
   const { database } = await createAccount();
   const controller = new AbortController();
-  const downloadJob = () => new Promise(() => controller.abort());
+  const downloadJobs = () => new Promise(() => controller.abort());
   await expect(
-    exportText(database, downloadJob, controller.signal),
+    exportText(database, downloadJobs, controller.signal),
   ).rejects.toThrow(TaskAbortedError);
 });
 

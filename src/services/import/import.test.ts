@@ -131,7 +131,7 @@ test('offers the path of a past job after that path is deleted', async () => {
     { name: 'AB line', drivenAt: '2026-04-01T00:00:00.000Z' },
   ]);
   const content = await readEarlierPath(
-    { database, sync: { downloadJob: async () => {} } },
+    { database, sync: { downloadJobs: async () => {} } },
     earlierPaths[0],
   );
   expect(content.paths[0].points).toEqual(path.polyline);

@@ -82,7 +82,7 @@ async function readJob({ jobs, tracks }, id) {
 async function expectJobOnBothDevices(id, expectedJob) {
   await synchronizeInOrder(phone, tablet, phone);
   for (const { database, sync } of [tablet, phone]) {
-    await sync.downloadJob(id);
+    await sync.downloadJobs(id);
     expect(await readJob(database, id)).toEqual(expectedJob);
     expect(sync.store.getState().unsentCount).toBe(0);
   }

@@ -33,8 +33,8 @@ export interface JobLoaderDependencies {
   clock: Clock;
   crashReporter: CrashReporter;
   routePlanner: RoutePlanner;
-  /** Downloads what this device lacks of a job's snapshot and track. */
-  downloadJob(jobId: string): Promise<unknown>;
+  /** Downloads what this device lacks of each job's snapshot and track. */
+  downloadJobs(...jobIds: string[]): Promise<unknown>;
 }
 
 export type LoadContext = JobLoaderDependencies & RunTaskOptions;
@@ -164,7 +164,7 @@ export async function loadStoredJob(
     job.deviceId === context.deviceId && isUnfinished(job.state);
   if (!isResumable) {
     for (const { id } of await readJobChain(context.database, jobId)) {
-      await context.downloadJob(id);
+      await context.downloadJobs(id);
     }
   }
   const snapshot = await jobs.getSnapshot(jobId);

@@ -22,7 +22,7 @@ export interface SyncService {
    * `MAX_CONTENT_JOB_COUNT` jobs, with no request when it lacks nothing.
    * Rejects with an `ApiError` when that fails.
    */
-  downloadJob(...jobIds: string[]): Promise<void>;
+  downloadJobs(...jobIds: string[]): Promise<void>;
   retryRejectedEntries(): Promise<void>;
   dismissConflict(id: string): Promise<void>;
   /** Cancels requests and timers. Unsent changes stay in the outbox. */

@@ -132,7 +132,7 @@ export function createSyncService(dependencies: SyncDependencies): SyncService {
   return {
     store,
     synchronize: scheduler.runNow,
-    downloadJob(...jobIds) {
+    downloadJobs(...jobIds) {
       const key = jobIds.join();
       const queue = downloadQueues.get(key) ?? createTaskQueue();
       downloadQueues.set(key, queue);

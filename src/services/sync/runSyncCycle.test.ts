@@ -214,12 +214,15 @@ describeBackends('two devices', backend => {
     await recordTrackPoints(tablet.database, id, 5);
     await synchronizeBoth();
     expect(await phone.database.jobs.getSnapshot(id)).toBeNull();
-    await phone.sync.downloadJob(id);
+    await phone.sync.downloadJobs(id);
 
     await recordTrackPoints(tablet.database, id, 5);
     await phone.database.jobs.update(id, { note: 'Wet corner' });
     await synchronizeBoth();
-    await Promise.all([phone.sync.downloadJob(id), phone.sync.downloadJob(id)]);
+    await Promise.all([
+      phone.sync.downloadJobs(id),
+      phone.sync.downloadJobs(id),
+    ]);
     expect(await listConverged('jobs')).toMatchObject([
       { state: 'running', trackPointCount: 10, note: 'Wet corner' },
     ]);
@@ -229,7 +232,7 @@ describeBackends('two devices', backend => {
     );
 
     sendRequest.mockClear();
-    await phone.sync.downloadJob(id);
+    await phone.sync.downloadJobs(id);
     expect(sendRequest).not.toHaveBeenCalled();
   });
 
@@ -244,7 +247,7 @@ describeBackends('two devices', backend => {
     await tablet.database.insertBatch({ jobs });
     await synchronizeBoth();
     sendRequest.mockClear();
-    await phone.sync.downloadJob(...jobIds);
+    await phone.sync.downloadJobs(...jobIds);
     expect(sendRequest.mock.calls.map(([{ path }]) => path)).toEqual([
       '/jobs/content',
       '/jobs/content',
@@ -269,7 +272,7 @@ describeBackends('two devices', backend => {
       jobs: [{ job, snapshot: buildJobSnapshot(), track }],
     });
     await synchronizeBoth();
-    await phone.sync.downloadJob(job.id);
+    await phone.sync.downloadJobs(job.id);
     const path = await phone.database.paths.get(ids.pathId);
     expect(JSON.stringify(path.sourcePoints)).toBe(
       JSON.stringify(sourcePoints),

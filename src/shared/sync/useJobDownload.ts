@@ -15,7 +15,7 @@ export function useJobDownload(jobId: string): UseQueryResult<null> {
   return useDatabaseQuery(
     ['jobs', 'download', jobId, isReachable],
     async () => {
-      await sync.downloadJob(jobId);
+      await sync.downloadJobs(jobId);
       return null;
     },
   );

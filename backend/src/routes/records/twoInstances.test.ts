@@ -80,7 +80,7 @@ describeWithPostgres('two instances on one database', () => {
     });
     await tablet.synchronize();
     await phone.synchronize();
-    await phone.sync.downloadJob(job.id);
+    await phone.sync.downloadJobs(job.id);
 
     // Three requests hold the track, and at most the interrupted one is repeated.
     expect(uploadCount).toBeLessThanOrEqual(4);
