@@ -1,5 +1,4 @@
 import { sql, type RawBuilder } from 'kysely';
-import { DatabaseError } from 'pg';
 import type { RecordRepository, RecordWrite } from '../RecordRepository';
 import type { Database } from './Database';
 import { createRecordReader } from './recordReader';
@@ -15,11 +14,12 @@ function buildRecordUpsert(
     INSERT INTO records (
       account_id, resource, id, version, unique_key,
       snapshot_revision, point_count, vectors, data
-    ) VALUES (
+    ) SELECT
       ${accountId}, ${resource}, ${record.id}, ${version}, ${uniqueKey},
       ${snapshotRevision}, ${pointCount},
       ${JSON.stringify(vectors)}, ${JSON.stringify(record)}
-    ) ON CONFLICT ON CONSTRAINT records_pkey DO UPDATE SET
+    FROM log_entry
+    ON CONFLICT ON CONSTRAINT records_pkey DO UPDATE SET
       version = excluded.version,
       unique_key = excluded.unique_key,
       snapshot_revision = excluded.snapshot_revision,
@@ -36,24 +36,25 @@ function buildContentStatements(
   const statements: Statement[] = [];
   if (resource === 'jobs' && stored.record.deletedAt !== null) {
     statements.push(
-      sql`DELETE FROM job_snapshots WHERE (account_id, job_id) = (${jobKey})`,
-      sql`DELETE FROM track_chunks WHERE (account_id, job_id) = (${jobKey})`,
+      sql`DELETE FROM job_snapshots USING log_entry WHERE (account_id, job_id) = (${jobKey})`,
+      sql`DELETE FROM track_chunks USING log_entry WHERE (account_id, job_id) = (${jobKey})`,
     );
   }
   if (snapshot) {
     statements.push(sql`
       INSERT INTO job_snapshots (account_id, job_id, data)
-      VALUES (${jobKey}, ${JSON.stringify(snapshot)})
+      SELECT ${jobKey}, ${JSON.stringify(snapshot)} FROM log_entry
       ON CONFLICT (account_id, job_id) DO UPDATE SET data = excluded.data`);
   }
   if (chunks) {
     const rows = chunks.map(
       ({ firstSequenceNumber, pointCount, bytes }) =>
-        sql`(${jobKey}, ${firstSequenceNumber}, ${pointCount}, ${bytes})`,
+        sql`(${firstSequenceNumber}::integer, ${pointCount}::integer, ${bytes}::bytea)`,
     );
     statements.push(sql`
       INSERT INTO track_chunks (account_id, job_id, first_sequence_number, point_count, bytes)
-      VALUES ${sql.join(rows)}`);
+      SELECT ${jobKey}, chunk.*
+      FROM log_entry, (VALUES ${sql.join(rows)}) AS chunk`);
   }
   return statements;
 }
@@ -63,8 +64,8 @@ export function createRecordRepository(database: Database): RecordRepository {
     createReader: accountId => createRecordReader(database, accountId),
 
     // One statement is atomic, takes one round trip, and holds no lock while an
-    // instance computes. PostgreSQL runs the main INSERT before its unreferenced
-    // WITH clauses, so the log's primary key admits one writer per version.
+    // instance computes. Each step joins `log_entry`, which has a row for only
+    // one writer per version.
     async commitWrite(accountId, write) {
       const clauses = [
         buildRecordUpsert(accountId, write),
@@ -72,22 +73,16 @@ export function createRecordRepository(database: Database): RecordRepository {
       ].map(
         (statement, index) => sql`${sql.id(`step_${index}`)} AS (${statement})`,
       );
-      try {
-        await sql`
-          WITH ${sql.join(clauses)}
+      const { rows } = await sql`
+        WITH log_entry AS (
           INSERT INTO account_writes (account_id, version, write_id)
           VALUES (${accountId}, ${write.stored.version}, ${write.writeId})
-        `.execute(database);
-        return true;
-      } catch (error) {
-        if (
-          error instanceof DatabaseError &&
-          error.constraint === 'account_writes_pkey'
-        ) {
-          return false;
-        }
-        throw error;
-      }
+          ON CONFLICT ON CONSTRAINT account_writes_pkey DO NOTHING
+          RETURNING write_id
+        ), ${sql.join(clauses)}
+        SELECT write_id FROM log_entry
+      `.execute(database);
+      return rows.length > 0;
     },
   };
 }

@@ -21,11 +21,12 @@ function packPoints(start, end, firstSequenceNumber = start) {
 }
 
 describeBackends('job content routes', backend => {
+  let account;
   let sendRequest;
   let path;
 
   beforeAll(async () => {
-    sendRequest = (await backend.registerAccount()).sendRequest;
+    ({ account, sendRequest } = await backend.registerAccount());
   });
   beforeEach(async () => {
     path = `/jobs/${(await postFarmRecords(sendRequest)).jobs.id}`;
@@ -60,6 +61,35 @@ describeBackends('job content routes', backend => {
       (await sendRequest('GET', `${path}/track?from=12`)).rawPayload,
     ).toEqual(Buffer.from(packPoints(10, 30)));
     expect(await listChunkRanges(30)).toEqual([]);
+  });
+
+  test('a write whose version is taken changes neither the job nor its content', async () => {
+    const { records } = backend.repositories;
+    const { record, vectors, version } = (
+      await sendRequest('GET', path)
+    ).json();
+    for (const deletedAt of [null, record.createdAt]) {
+      const isCommitted = await records.commitWrite(account.id, {
+        resource: 'jobs',
+        stored: {
+          record: { ...record, note: 'Late', deletedAt },
+          vectors,
+          version,
+          snapshotRevision: 3,
+          pointCount: 30,
+        },
+        writeId: 'late',
+        uniqueKey: null,
+        snapshot: { revision: 3, snapshot },
+        chunks: unpackTrackChunks(packPoints(10, 30)),
+      });
+      expect(isCommitted).toBe(false);
+    }
+    expect((await sendRequest('GET', path)).json().record).toEqual(record);
+    expect((await sendRequest('GET', `${path}/snapshot`)).json().revision).toBe(
+      2,
+    );
+    expect(await listChunkRanges()).toEqual([[0, 10]]);
   });
 
   test('an upload that leaves a gap or changes a stored point gets 409', async () => {
