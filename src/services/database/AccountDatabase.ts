@@ -128,7 +128,8 @@ export interface LocalValueRepository {
 export interface RecordingRepository {
   appendPoint(recordingKey: string, point: LatLon): Promise<void>;
   readPoints(recordingKey: string): Promise<LatLon[]>;
-  delete(recordingKey: string): Promise<void>;
+  /** `keyPattern` is a key, in which `*` matches any text. */
+  delete(keyPattern: string): Promise<void>;
 }
 
 /** Disk space that is set aside for the last writes of a job when storage runs out. */

@@ -59,10 +59,10 @@ export function createRecordingRepository(
           [recordingKey],
         ),
       ),
-    delete: recordingKey =>
+    delete: keyPattern =>
       store.commitStatement(
-        'DELETE FROM recording_points WHERE recording_key = ?',
-        [recordingKey],
+        'DELETE FROM recording_points WHERE recording_key GLOB ?',
+        [keyPattern],
       ),
   };
 }

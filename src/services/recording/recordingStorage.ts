@@ -2,7 +2,7 @@ import type { LatLon, PathMode } from '@furrowline/contracts';
 import type { EdgeSide } from '../../domain/boundary/recordedEdge';
 import type { AccountDatabase } from '../database/AccountDatabase';
 
-const HEADERS_KEY = 'recordings.v1';
+export const RECORDING_HEADERS_KEY = 'recordings.v1';
 
 export type RecordingDatabase = Pick<
   AccountDatabase,
@@ -44,7 +44,7 @@ function getTargetKey(target: RecordingTarget): string {
 /** A segment is a run of points without a gap. */
 export function getSegmentKey(
   header: RecordingHeader,
-  segmentIndex: number,
+  segmentIndex: number | '*',
 ): string {
   return `${header.id}/${segmentIndex}`;
 }
@@ -53,7 +53,7 @@ export function getSegmentKey(
 export async function listRecordings(
   database: RecordingDatabase,
 ): Promise<RecordingHeader[]> {
-  return (await database.localValues.getJson(HEADERS_KEY)) ?? [];
+  return (await database.localValues.getJson(RECORDING_HEADERS_KEY)) ?? [];
 }
 
 export async function findRecording(
@@ -94,13 +94,10 @@ export async function replaceRecording(
     other => other.id !== previous?.id,
   );
   await database.localValues.setJson(
-    HEADERS_KEY,
+    RECORDING_HEADERS_KEY,
     header ? [...others, header] : others,
   );
   if (previous && previous.id !== header?.id) {
-    const segments = await readSegments(database, previous);
-    for (const segmentIndex of segments.keys()) {
-      await database.recordings.delete(getSegmentKey(previous, segmentIndex));
-    }
+    await database.recordings.delete(getSegmentKey(previous, '*'));
   }
 }

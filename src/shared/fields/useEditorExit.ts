@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { usePlatform } from '../context/platform';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { waitForPaint } from '../utils/waitForPaint';
 import type { Recording } from './recording/useRecording';
 
 /**
@@ -10,7 +11,7 @@ import type { Recording } from './recording/useRecording';
 export function useEditorExit(
   hasChanges: boolean,
   { recorder, header }: Recording,
-): (fieldId: string) => Promise<void> {
+): (fieldId: string) => void {
   const navigation = useNavigation();
   const { crashReporter } = usePlatform();
   const discardRecording = (): Promise<void> =>
@@ -19,9 +20,9 @@ export function useEditorExit(
     hasChanges || header !== null,
     discardRecording,
   );
-  return async fieldId => {
-    await discardRecording();
+  return fieldId => {
     disableGuard();
     navigation.dispatch(StackActions.popTo('FieldDetail', { fieldId }));
+    void waitForPaint().then(discardRecording);
   };
 }

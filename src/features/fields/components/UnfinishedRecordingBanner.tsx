@@ -1,32 +1,24 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   listRecordings,
+  RECORDING_HEADERS_KEY,
   type RecordingTarget,
 } from '../../../services/recording/recordingStorage';
 import { Banner } from '../../../shared/components/Banner';
-import { usePlatform } from '../../../shared/context/platform';
-import { useServices } from '../../../shared/context/services';
-import { useFields } from '../../../shared/hooks/useRecords';
+import { useDatabaseQuery, useFields } from '../../../shared/hooks/useRecords';
 
 /** Offers the latest recording that was neither saved nor discarded. */
 export function UnfinishedRecordingBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { database } = useServices();
-  const { crashReporter } = usePlatform();
   const fields = useFields().data;
-  const [targets, setTargets] = useState<RecordingTarget[]>([]);
-
-  useFocusEffect(
-    useCallback(() => {
-      listRecordings(database).then(
-        headers => setTargets(headers.map(header => header.target).reverse()),
-        crashReporter.captureError,
-      );
-    }, [database, crashReporter]),
-  );
+  const headers =
+    useDatabaseQuery(
+      ['localValues', 'value', RECORDING_HEADERS_KEY],
+      listRecordings,
+    ).data ?? [];
 
   // The editor saves the boundary of a deleted field as a new field.
   const getFieldName = ({
@@ -38,7 +30,10 @@ export function UnfinishedRecordingBanner(): ReactElement | null {
       (kind === 'field'
         ? t('fields.recording.unfinished.newField')
         : undefined));
-  const target = targets.find(getFieldName);
+  const target = headers
+    .map(header => header.target)
+    .reverse()
+    .find(getFieldName);
   if (!target) {
     return null;
   }

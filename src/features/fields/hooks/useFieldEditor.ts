@@ -111,7 +111,7 @@ export function useFieldEditor(
     if (field && isReshaped) {
       refreshPathPreviews(database, id).catch(crashReporter.captureError);
     }
-    await closeEditor(id);
+    closeEditor(id);
   }
 
   const save = useAction<[]>(

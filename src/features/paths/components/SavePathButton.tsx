@@ -15,7 +15,7 @@ type PathAttributes = Omit<NewRecord<Path>, 'name' | 'fieldId' | 'source'>;
 
 interface SavePathButtonProps {
   editor: PathEditor;
-  onSaved: (fieldId: string) => Promise<void>;
+  onSaved: (fieldId: string) => void;
 }
 
 export function SavePathButton({
@@ -46,7 +46,7 @@ export function SavePathButton({
     await (path
       ? database.paths.update(path.id, attributes, openedPath)
       : database.paths.create({ ...attributes, name, fieldId, source: null }));
-    await onSaved(fieldId);
+    onSaved(fieldId);
     setUnnamedPath(null);
     if (attributes.previewMachineId) {
       await saveMachineChoice({
