@@ -81,6 +81,11 @@ export function isValidPosition(lat: number, lon: number): boolean {
   return lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180;
 }
 
+/** Receivers and loggers write `0,0` while they have no fix. */
+export function isZeroPosition({ lat, lon }: LatLon): boolean {
+  return lat === 0 && lon === 0;
+}
+
 /** Returns the position, or throws the most likely reason why it is out of range. */
 export function createPosition(lat: number, lon: number): LatLon {
   if (isValidPosition(lat, lon)) {

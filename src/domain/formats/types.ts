@@ -31,6 +31,7 @@ export type ImportNotice =
   | 'headingLine'
   | 'jgd2000'
   | 'longSegment'
+  | 'missingPositions'
   | 'obstaclesRepaired'
   | 'originRepaired'
   | 'tracedParcel';

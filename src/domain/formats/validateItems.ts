@@ -1,6 +1,7 @@
 import { repairFieldRings } from '../boundary/repairFieldRings';
 import { computeDistanceM } from '../geodesy/geodesic';
 import type { Task } from '../tasks';
+import { isZeroPosition } from './coordinates';
 import type { CollectedPath, ItemCollector } from './ItemCollector';
 import { computeSegmentLengthsM } from './lineGeometry';
 import type {
@@ -65,6 +66,13 @@ function validatePath(path: CollectedPath): ImportedPath | SkippedItem {
   }
   const chordM = computeDistanceM(points[0], points[points.length - 1]);
   const hasLongSegment = segmentLengthsM.some(value => value > LONG_SEGMENT_M);
+  if (hasLongSegment && points.some(isZeroPosition)) {
+    return validatePath({
+      ...path,
+      points: points.filter(point => !isZeroPosition(point)),
+      notices: [...notices, 'missingPositions'],
+    });
+  }
   return {
     id,
     name,

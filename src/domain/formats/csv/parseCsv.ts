@@ -1,7 +1,7 @@
 import { MAX_POINT_COUNT, type LatLon } from '@furrowline/contracts';
 import { computeDistanceM } from '../../geodesy/geodesic';
 import type { Task } from '../../tasks';
-import { parsePosition } from '../coordinates';
+import { isZeroPosition, parsePosition } from '../coordinates';
 import { ImportError, locateError } from '../ImportError';
 import type { ItemCollector } from '../ItemCollector';
 import { checkPointCount } from '../limits';
@@ -95,7 +95,7 @@ function findPossibleFault(
   position: LatLon,
   layout: CsvLayout,
 ): RowFault | null {
-  if (position.lat === 0 && position.lon === 0) {
+  if (isZeroPosition(position)) {
     return 'zeroPosition';
   }
   const firstIndex = Math.min(layout.lat, layout.lon);

@@ -145,6 +145,23 @@ test('GPX segments are separate paths', () => {
   });
 });
 
+test('GPX points logged without a fix are omitted, with a notice', () => {
+  const noFix = '<trkpt lat="0.0" lon="0.0"/>';
+  const start = '<trkpt lat="43" lon="141"/>';
+  const end = '<trkpt lat="43.001" lon="141"/>';
+  const text = `<gpx><trk><trkseg>${noFix}${start}${noFix}${end}</trkseg><trkseg>${start}${noFix}</trkseg></trk></gpx>`;
+  expect(importFiles({ 'log.gpx': text })).toMatchObject({
+    paths: [
+      {
+        lengthM: expect.closeTo(111.09, 2),
+        replayAsRecorded: false,
+        notices: ['missingPositions'],
+      },
+    ],
+    skipped: [{ reason: 'empty' }],
+  });
+});
+
 describe('ISOXML', () => {
   test('subtracts a hole, and links the pattern to its field', () => {
     const { fields, paths } = importFiles({
