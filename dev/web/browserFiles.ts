@@ -39,5 +39,7 @@ export function createBrowserFiles(): Files {
         DOWNLOAD_URL_LIFETIME_MS,
       );
     },
+    // A page stores no copy of a picked or downloaded file.
+    deleteCachedFiles: () => Promise.resolve(),
   };
 }

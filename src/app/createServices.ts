@@ -40,7 +40,10 @@ export async function createServices(platform: Platform): Promise<AppServices> {
     auth,
     openAccount: accountId =>
       openAccount(accountId, { platform, auth, t: i18n.t }),
-    eraseAccount: accountId => eraseAccountDatabase({ ...platform, accountId }),
+    async eraseAccount(accountId) {
+      await eraseAccountDatabase({ ...platform, accountId });
+      await platform.files.deleteCachedFiles();
+    },
     onError: platform.crashReporter.captureError,
   });
   return { platform, preferencesStore, i18n, auth, session };

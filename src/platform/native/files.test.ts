@@ -5,7 +5,7 @@ function createFixture() {
   const picker = {
     pick: jest.fn().mockResolvedValue([{ uri: 'content://1', name: '北.csv' }]),
     keepLocalCopy: jest.fn().mockImplementation(async ({ files }) => {
-      const localUri = `file:///cache/${files[0].fileName}`;
+      const localUri = `file:///cache/random/${files[0].fileName}`;
       contentByPath.set(localUri, Buffer.from('43,141'));
       return [{ status: 'success', localUri }];
     }),
@@ -16,7 +16,15 @@ function createFixture() {
     CachesDirectoryPath: '/cache',
     exists: async () => true,
     mkdir: async () => {},
-    unlink: jest.fn(),
+    moveFile: async (sourcePath, targetPath) => {
+      contentByPath.set(targetPath, contentByPath.get(sourcePath));
+      contentByPath.delete(sourcePath);
+    },
+    unlink: async directory => {
+      [...contentByPath.keys()]
+        .filter(path => path.startsWith(`${directory}/`))
+        .forEach(path => contentByPath.delete(path));
+    },
     stat: async path => ({ size: contentByPath.get(path).length }),
     read: async (path, length, offset) =>
       contentByPath.get(path).toString('base64', offset, offset + length),
@@ -39,14 +47,31 @@ test('reads byte ranges of a picked file under its original name', async () => {
   expect(await file.readBytes(6, 100)).toHaveLength(0);
 });
 
-test('keeps earlier copies when the picker is cancelled', async () => {
-  const { files, picker, fileSystem } = createFixture();
+test('keeps earlier copies until other files are picked', async () => {
+  const { files, picker, contentByPath } = createFixture();
+  picker.pick.mockResolvedValueOnce([
+    { uri: 'content://1' },
+    { uri: 'content://2' },
+  ]);
   await files.pickFiles();
   picker.pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
   expect(await files.pickFiles()).toEqual([]);
-  expect(fileSystem.unlink).not.toHaveBeenCalled();
+  expect(contentByPath.size).toBe(2);
   await files.pickFiles();
-  expect(fileSystem.unlink).toHaveBeenCalledWith('file:///cache/import-0');
+  expect(contentByPath.size).toBe(1);
+});
+
+test('deletes the picked and shared files of an earlier launch', async () => {
+  const { files, contentByPath, ...libraries } = createFixture();
+  await files.pickFiles();
+  await files.shareFile({
+    name: 'jobs.csv',
+    mimeType: 'text/csv',
+    writeContent: appendText => appendText('a,b'),
+  });
+  expect(contentByPath.size).toBe(2);
+  await createFiles(libraries).deleteCachedFiles();
+  expect(contentByPath.size).toBe(0);
 });
 
 test('rejects when the local copy fails', async () => {

@@ -15,6 +15,7 @@ export interface FileLibraries {
     | 'appendFile'
     | 'exists'
     | 'mkdir'
+    | 'moveFile'
     | 'read'
     | 'stat'
     | 'unlink'
@@ -28,12 +29,17 @@ export function createFiles({
   share,
 }: FileLibraries): Files {
   const exportDirectory = `${fileSystem.CachesDirectoryPath}/export`;
-  const localCopyPaths: string[] = [];
+  const importDirectory = `${fileSystem.CachesDirectoryPath}/import`;
 
   async function removePath(path: string): Promise<void> {
     if (await fileSystem.exists(path)) {
       await fileSystem.unlink(path);
     }
+  }
+
+  async function resetDirectory(path: string): Promise<void> {
+    await removePath(path);
+    await fileSystem.mkdir(path);
   }
 
   async function pickDocuments(): Promise<
@@ -66,8 +72,10 @@ export function createFiles({
     if (copy.status === 'error') {
       throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
     }
-    localCopyPaths.push(copy.localUri);
-    const { size } = await fileSystem.stat(copy.localUri);
+    // The picker copies into a random directory, which a later launch could not find.
+    const path = `${importDirectory}/${fileName}`;
+    await fileSystem.moveFile(copy.localUri, path);
+    const { size } = await fileSystem.stat(path);
     return {
       name: document.name ?? fileName,
       sizeBytes: size,
@@ -75,9 +83,7 @@ export function createFiles({
         const length = Math.min(byteCount, size - offset);
         return length <= 0
           ? new Uint8Array()
-          : fromBase64(
-              await fileSystem.read(copy.localUri, length, offset, 'base64'),
-            );
+          : fromBase64(await fileSystem.read(path, length, offset, 'base64'));
       },
     };
   }
@@ -86,14 +92,13 @@ export function createFiles({
     async pickFiles() {
       const documents = await pickDocuments();
       if (documents.length > 0) {
-        await Promise.all(localCopyPaths.splice(0).map(removePath));
+        await resetDirectory(importDirectory);
       }
       return Promise.all(documents.map(copyDocument));
     },
     async shareFile({ name, mimeType, writeContent }) {
       // The receiving app may read the file after the sheet closes, so it is kept until the next export.
-      await removePath(exportDirectory);
-      await fileSystem.mkdir(exportDirectory);
+      await resetDirectory(exportDirectory);
       await writeContent(text =>
         fileSystem.appendFile(`${exportDirectory}/${name}`, text, 'utf8'),
       );
@@ -102,6 +107,9 @@ export function createFiles({
         type: mimeType,
         failOnCancel: false,
       });
+    },
+    async deleteCachedFiles() {
+      await Promise.all([importDirectory, exportDirectory].map(removePath));
     },
   };
 }

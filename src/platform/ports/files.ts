@@ -18,4 +18,6 @@ export interface Files {
   pickFiles(): Promise<PickedFile[]>;
   /** Opens the share sheet. Dismissing it is not an error. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's copies of picked and shared files, those of earlier launches included. */
+  deleteCachedFiles(): Promise<void>;
 }
