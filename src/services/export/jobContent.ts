@@ -16,7 +16,7 @@ interface JobContent {
 }
 
 /** Fetches what this device lacks of each job. Resolves to false when the backend does not provide it. */
-export async function tryDownloadJob(
+export async function tryDownloadJobs(
   { sync }: JobSource,
   ...jobIds: string[]
 ): Promise<boolean> {
@@ -35,7 +35,7 @@ export async function loadJobContent(
   source: JobSource,
   { id: jobId, trackPointCount }: Job,
 ): Promise<JobContent> {
-  await tryDownloadJob(source, jobId);
+  await tryDownloadJobs(source, jobId);
   const [snapshot, track] = await Promise.all([
     source.database.jobs.getSnapshot(jobId),
     source.database.tracks.readTrack(jobId),

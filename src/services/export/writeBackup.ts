@@ -13,7 +13,7 @@ import {
   openAccountDatabase,
   type AccountDatabaseOptions,
 } from '../database/openAccountDatabase';
-import { tryDownloadJob, type JobSource } from './jobContent';
+import { tryDownloadJobs, type JobSource } from './jobContent';
 
 const FLUSH_LENGTH = 256 * 1024;
 /** Progress advances once per batch of jobs. */
@@ -65,7 +65,7 @@ function createDownloader(
       MAX_FAILED_DOWNLOAD_COUNT,
     );
     for (; failureCount < maxFailureCount && !signal?.aborted; failureCount++) {
-      if (await tryDownloadJob(source, ...jobIds)) {
+      if (await tryDownloadJobs(source, ...jobIds)) {
         failureCount = 0;
         return;
       }

@@ -10,7 +10,7 @@ import type { ImportContent } from '../../domain/formats/types';
 import { validateItems } from '../../domain/formats/validateItems';
 import { runTask } from '../../domain/tasks';
 import type { AccountDatabase } from '../database/AccountDatabase';
-import { tryDownloadJob, type JobSource } from '../export/jobContent';
+import { tryDownloadJobs, type JobSource } from '../export/jobContent';
 
 /** A path that the account already holds, saved in a field or in the snapshot of a job. */
 export interface EarlierPath {
@@ -65,7 +65,7 @@ async function readLine(
     const path = await source.database.paths.get(id);
     return path && getPathLine(path);
   }
-  await tryDownloadJob(source, id);
+  await tryDownloadJobs(source, id);
   const snapshot = await source.database.jobs.getSnapshot(id);
   return snapshot && getSnapshotLine(name, snapshot);
 }
